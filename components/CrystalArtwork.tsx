@@ -1,0 +1,46 @@
+import { Image } from "expo-image";
+import { type ReactElement, useMemo } from "react";
+import { StyleSheet, useColorScheme, View } from "react-native";
+
+import { buildArtworkSvg } from "@/utils/artwork/buildArtworkSvg";
+import { createPalette } from "@/utils/artwork/palette";
+import type { NamedArtwork } from "@/utils/artwork/types";
+
+type CrystalArtworkProps = NamedArtwork & {
+  /** When false, only the stone and its shadow are drawn. */
+  hasBackdrop?: boolean;
+};
+
+/** A decorative drawing of a stone, whole and centred, that fills a parent of any aspect ratio. */
+export function CrystalArtwork({
+  name,
+  artwork,
+  hasBackdrop = true,
+}: CrystalArtworkProps): ReactElement {
+  const colourScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const source = useMemo(() => {
+    const svg = buildArtworkSvg({ name, artwork, colourScheme, hasBackdrop });
+    // On Android, expo-image decodes every data URI as Base64.
+    return { uri: `data:image/svg+xml;base64,${btoa(svg)}` };
+  }, [name, artwork, colourScheme, hasBackdrop]);
+  const backgroundColor = hasBackdrop
+    ? createPalette(artwork, colourScheme).backdrop
+    : "transparent";
+
+  return (
+    <View aria-hidden style={[styles.fill, { backgroundColor }]} testID="crystal-artwork">
+      <Image
+        accessibilityLabel=""
+        cachePolicy="memory"
+        contentFit="contain"
+        source={source}
+        style={StyleSheet.absoluteFill}
+        testID="crystal-artwork-image"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { width: "100%", height: "100%" },
+});

@@ -1,0 +1,41 @@
+import { buildBlurGradient, buildSharedGradients } from "./lighting";
+import { createPalette, type Palette } from "./palette";
+import { createRandomGenerator } from "./random";
+import { drawTumbled } from "./shapes/tumbled";
+import { buildElement } from "./svg";
+import type { ColourScheme, NamedArtwork } from "./types";
+
+type ArtworkSvgOptions = NamedArtwork & { colourScheme: ColourScheme; hasBackdrop: boolean };
+
+const VIEW_BOX_SIZE = 100;
+
+/** The glow fades out at the edges, so a view in `palette.backdrop` extends it with no seam. */
+function drawBackdrop({ backdrop, glow }: Palette): string[] {
+  const size = { width: VIEW_BOX_SIZE, height: VIEW_BOX_SIZE };
+  return [
+    buildElement("defs", {}, [buildBlurGradient("glow", glow, 1)]),
+    buildElement("rect", { ...size, fill: backdrop }),
+    buildElement("rect", { ...size, fill: "url(#glow)" }),
+  ];
+}
+
+/** Draws a stone as a square SVG document. The result is ASCII, and the same for the same options. */
+export function buildArtworkSvg({
+  name,
+  artwork,
+  colourScheme,
+  hasBackdrop,
+}: ArtworkSvgOptions): string {
+  const palette = createPalette(artwork, colourScheme);
+  const context = { palette, pattern: artwork.pattern, getRandom: createRandomGenerator(name) };
+  const attributes = {
+    xmlns: "http://www.w3.org/2000/svg",
+    viewBox: `0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`,
+    "stroke-linejoin": "round",
+  };
+  return buildElement("svg", attributes, [
+    buildElement("defs", {}, buildSharedGradients(palette)),
+    ...(hasBackdrop ? drawBackdrop(palette) : []),
+    ...drawTumbled(context),
+  ]);
+}
