@@ -1,0 +1,31 @@
+// Keeps Node's fetch classes, which the in-memory API uses, in place of Expo's native ones.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
+
+const UNTRANSPILED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "standard-navigation",
+  "tamagui",
+  "@tamagui",
+  "@shopify/flash-list",
+];
+
+module.exports = {
+  // A file's first test includes transpiling the app when the cache is cold.
+  testTimeout: 120_000,
+  projects: ["ios", "android"].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: "react-native-worklets/jest/resolver",
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+    modulePathIgnorePatterns: ["<rootDir>/(server|e2e|dist)/"],
+    setupFilesAfterEnv: ["<rootDir>/dev/testing/setup.js"],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
+      "/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/",
+    ],
+  })),
+};
