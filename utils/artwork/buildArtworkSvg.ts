@@ -1,13 +1,29 @@
 import { buildBlurGradient, buildSharedGradients } from "./lighting";
 import { createPalette, type Palette } from "./palette";
 import { createRandomGenerator } from "./random";
+import { drawBotryoidal } from "./shapes/botryoidal";
+import { drawCubes } from "./shapes/cubes";
+import { drawGeode, drawSlice } from "./shapes/nodules";
+import { drawBlade, drawCluster, drawColumn, drawPoint } from "./shapes/prisms";
 import { drawTumbled } from "./shapes/tumbled";
 import { buildElement } from "./svg";
-import type { ColourScheme, NamedArtwork } from "./types";
+import type { ArtworkShape, ColourScheme, DrawingContext, NamedArtwork } from "./types";
 
 type ArtworkSvgOptions = NamedArtwork & { colourScheme: ColourScheme; hasBackdrop: boolean };
 
 const VIEW_BOX_SIZE = 100;
+
+const SHAPE_RENDERERS: Record<ArtworkShape, (context: DrawingContext) => string[]> = {
+  cluster: drawCluster,
+  point: drawPoint,
+  column: drawColumn,
+  blade: drawBlade,
+  cubes: drawCubes,
+  tumbled: drawTumbled,
+  slice: drawSlice,
+  geode: drawGeode,
+  botryoidal: drawBotryoidal,
+};
 
 /** The glow fades out at the edges, so a view in `palette.backdrop` extends it with no seam. */
 function drawBackdrop({ backdrop, glow }: Palette): string[] {
@@ -36,6 +52,6 @@ export function buildArtworkSvg({
   return buildElement("svg", attributes, [
     buildElement("defs", {}, buildSharedGradients(palette)),
     ...(hasBackdrop ? drawBackdrop(palette) : []),
-    ...drawTumbled(context),
+    ...SHAPE_RENDERERS[artwork.shape](context),
   ]);
 }
