@@ -24,8 +24,8 @@ water_rating: avoid
 sunlight_rating: safe
 toxicity_rating: toxic
 toxicity_note: >-
-  This is an arsenic mineral. Handle it little, make no dust, wash your hands and keep it from
-  children and pets.
+  Arsenic makes up over a quarter of its weight. Handle it little, make no dust, wash your hands and
+  keep it from children and pets.
 properties: >-
   It has no old folklore; collectors buy it for the shock of fresh green against brown iron oxide.
 care_tips: >-

@@ -24,8 +24,8 @@ water_rating: avoid
 sunlight_rating: safe
 toxicity_rating: caution
 toxicity_note: >-
-  Its loose, copper-bearing fibres should not be inhaled or swallowed. Keep it covered and wash your
-  hands.
+  Its loose, copper-bearing fibres should not be inhaled or swallowed. Wash your hands if you touch
+  the rock they grow on.
 properties: >-
   Its following is among collectors with microscopes, who prize a deep pile that has never been
   touched.

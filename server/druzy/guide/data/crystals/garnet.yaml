@@ -1,5 +1,5 @@
 name: Garnet
-aliases: [Red garnet, Carbuncle]
+aliases: [Red garnet]
 summary: Group of hard silicate minerals
 description: >-
   Garnets grow as ready-faceted balls with twelve or twenty-four faces, most often wine red but also

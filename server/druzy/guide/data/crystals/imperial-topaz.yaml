@@ -1,5 +1,5 @@
 name: Imperial topaz
-aliases: [Precious topaz, Golden topaz, Sherry topaz]
+aliases: [Precious topaz, Golden topaz]
 summary: Golden-orange to pink topaz
 description: >-
   The most valued topaz glows like sherry, with a blush of pink or red at the ends. Almost all of it
