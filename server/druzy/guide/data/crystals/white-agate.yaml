@@ -1,5 +1,5 @@
 name: White agate
-aliases: [White chalcedony, Peace agate, Snow agate]
+aliases: [Peace agate, Snow agate]
 summary: Milky white chalcedony
 description: >-
   Agate with no iron or other pigment to colour it, so its fine quartz fibres simply scatter the
