@@ -3,7 +3,7 @@ aliases: [Smokey quartz, Cairngorm, Smoky topaz, Brown quartz]
 summary: Brown to grey quartz
 description: >-
   Natural radiation from the surrounding granite, acting on traces of aluminium, slowly turns clear
-  quartz the colour of tea or woodsmoke. The crystal itself is not radioactive.
+  quartz the colour of tea or woodsmoke. The process leaves no radioactivity in the stone.
 colours: [brown, grey, black]
 chakra_tags: [root]
 intention_tags: [grounding, protection, calm]
