@@ -33,6 +33,8 @@ export function CrystalArtwork({
         accessibilityLabel=""
         cachePolicy="memory"
         contentFit="contain"
+        // iOS then rasterises the SVG once, at the size of the view, while it decodes it.
+        enforceEarlyResizing
         source={source}
         style={StyleSheet.absoluteFill}
         testID="crystal-artwork-image"

@@ -32,7 +32,7 @@ export const FEATURED_ARTWORK = {
   },
   pyrite: {
     name: "Pyrite",
-    artwork: { shape: "cubes", pattern: "plain", colours: ["#D1AE4A", "#8A6C25"] },
+    artwork: { shape: "cubes", pattern: "plain", colours: ["#D4AC3F", "#6B4E14"] },
   },
   clearQuartz: {
     name: "Clear quartz",

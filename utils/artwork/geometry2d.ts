@@ -7,6 +7,7 @@ export type Point = { x: number; y: number };
 export type Outline = (angle: number) => number;
 
 export const FULL_TURN = 2 * Math.PI;
+export const ORIGIN: Point = { x: 0, y: 0 };
 
 /** Calls `createItem` with `count` evenly spaced fractions from 0 (inclusive) to 1 (exclusive). */
 export function sampleRange<Item>(
@@ -17,16 +18,17 @@ export function sampleRange<Item>(
   return Array.from({ length }, (_, index) => createItem(index / length, index));
 }
 
-export function createPolarPoint(
-  angle: number,
-  radius: number,
-  centre: Point = { x: 0, y: 0 },
-): Point {
+export function createPolarPoint(angle: number, radius: number, centre = ORIGIN): Point {
   return { x: centre.x + radius * Math.cos(angle), y: centre.y + radius * Math.sin(angle) };
 }
 
 export function interpolatePoints(from: Point, to: Point, ratio: number): Point {
   return { x: from.x + (to.x - from.x) * ratio, y: from.y + (to.y - from.y) * ratio };
+}
+
+/** Returns the largest x and y of `points`: the half-size of a shape around the origin. */
+export function calculateExtent(points: readonly Point[]): Point {
+  return { x: Math.max(...points.map(({ x }) => x)), y: Math.max(...points.map(({ y }) => y)) };
 }
 
 /** Pairs each vertex of a polygon with the next one, and the last with the first. */

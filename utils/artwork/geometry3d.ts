@@ -17,6 +17,8 @@ export type PrismDimensions = {
   baseScale: number;
   /** The thickness as a fraction of the width. */
   depthScale: number;
+  /** The slope of the top across the width. At 0 the top is level. */
+  slope: number;
 };
 
 const LIGHT_DIRECTION: Vector = { x: -0.64, y: -0.6, z: 0.48 };
@@ -67,24 +69,31 @@ export function calculateIllumination(face: Face, rollDegrees: number): number {
   return calculateDotProduct({ x, y, z: normal.z }, LIGHT_DIRECTION);
 }
 
-function createRingVertex(point: Point, y: number, scale: number): Vector {
-  return { x: point.x * scale, y, z: point.y * scale };
-}
-
-/** A horizontal cross-section at height `y`, scaled around the y axis. */
+/** A copy of a solid's cross-section, resized by `scale` and moved to height `y`. */
 type Ring = { y: number; scale: number };
 
-function createSideFaces(section: readonly Point[], top: Ring, bottom: Ring): Face[] {
+function createRingVertex(vertex: Vector, { y, scale }: Ring): Vector {
+  return { x: vertex.x * scale, y: y + vertex.y * scale, z: vertex.z * scale };
+}
+
+function createSection(sideCount: number, radius: number): Vector[] {
+  return sampleRange(sideCount, (fraction) => {
+    const { x, y } = createPolarPoint(fraction * FULL_TURN, radius);
+    return { x, y: 0, z: y };
+  });
+}
+
+function createSideFaces(section: readonly Vector[], top: Ring, bottom: Ring): Face[] {
   return listEdges(section).map(([from, to]) => [
-    createRingVertex(from, top.y, top.scale),
-    createRingVertex(to, top.y, top.scale),
-    createRingVertex(to, bottom.y, bottom.scale),
-    createRingVertex(from, bottom.y, bottom.scale),
+    createRingVertex(from, top),
+    createRingVertex(to, top),
+    createRingVertex(to, bottom),
+    createRingVertex(from, bottom),
   ]);
 }
 
-function createTopFace(section: readonly Point[], { y, scale }: Ring): Face {
-  const [first, second, third, ...rest] = section.map((point) => createRingVertex(point, y, scale));
+function createTopFace(section: readonly Vector[], top: Ring): Face {
+  const [first, second, third, ...rest] = section.map((vertex) => createRingVertex(vertex, top));
   if (!first || !second || !third) {
     throw new RangeError(`section length=${section.length} is below the minimum of 3`);
   }
@@ -99,11 +108,13 @@ export function createPrism({
   tipScale,
   baseScale,
   depthScale,
+  slope,
 }: PrismDimensions): Face[] {
-  const section = sampleRange(6, (fraction) => {
-    const { x, y } = createPolarPoint(fraction * FULL_TURN, radius);
-    return { x, y: y * depthScale };
-  });
+  const section = createSection(6, radius).map(({ x, z }) => ({
+    x,
+    y: x * slope,
+    z: z * depthScale,
+  }));
   const tip = { y: -length / 2, scale: tipScale };
   const shoulder = { y: tip.y + tipLength, scale: 1 };
   const base = { y: length / 2, scale: baseScale };
@@ -116,9 +127,7 @@ export function createPrism({
 
 /** Creates an upright cube. The base is never visible and has no face. */
 export function createCube(edgeLength: number): Face[] {
-  const section = sampleRange(4, (fraction) =>
-    createPolarPoint(fraction * FULL_TURN, edgeLength * Math.SQRT1_2),
-  );
+  const section = createSection(4, edgeLength * Math.SQRT1_2);
   const top = { y: -edgeLength / 2, scale: 1 };
   const base = { y: edgeLength / 2, scale: 1 };
   return [...createSideFaces(section, top, base), createTopFace(section, top)];

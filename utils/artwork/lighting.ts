@@ -1,10 +1,12 @@
 import { WHITE } from "./colours";
-import type { Point } from "./geometry2d";
+import { FULL_TURN, ORIGIN, type Point } from "./geometry2d";
 import type { Palette } from "./palette";
 import { buildGradient, buildTransformGroup, fillEllipse, fillPath } from "./svg";
 
 export const CENTRE_X = 50;
 export const GROUND_Y = 84;
+/** The direction of the light, which is at the top left, in radians. */
+export const LIGHT_ANGLE = FULL_TURN * 0.625;
 
 /** Builds a radial gradient with a soft edge, which replaces the unsupported blur filter. */
 export function buildBlurGradient(id: string, colour: string, opacity: number): string {
@@ -16,13 +18,13 @@ export function buildBlurGradient(id: string, colour: string, opacity: number): 
   ]);
 }
 
-/** Builds the gradients that shapes and patterns reference by ID. The light is at the top left. */
+/** Builds the gradients that shapes and patterns reference by ID. */
 export function buildSharedGradients({ secondary, highlight, shadow }: Palette): string[] {
   return [
     buildBlurGradient("whiteBlur", WHITE, 0.6),
     buildBlurGradient("highlightBlur", highlight, 0.6),
     buildBlurGradient("secondaryBlur", secondary, 0.85),
-    buildBlurGradient("shadowBlur", shadow, 0.3),
+    buildBlurGradient("shadowBlur", shadow, 0.2),
     buildBlurGradient("groundBlur", "#0d0818", 0.34),
     buildGradient("radial", { id: "curvature", cx: 0.38, cy: 0.3, r: 0.76 }, [
       [0, highlight, 0.34],
@@ -44,7 +46,7 @@ export function drawGroundShadow(radius: number): string {
 export function drawSparkle(centre: Point, radius: number): string {
   const starPath = `M0 -${radius}Q0 0 ${radius} 0Q0 0 0 ${radius}Q0 0 -${radius} 0Q0 0 0 -${radius}Z`;
   return buildTransformGroup(centre, 0, [
-    fillEllipse({ x: 0, y: 0 }, radius, radius, "url(#whiteBlur)"),
+    fillEllipse(ORIGIN, radius, radius, "url(#whiteBlur)"),
     fillPath(starPath, WHITE),
   ]);
 }

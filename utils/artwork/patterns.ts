@@ -1,5 +1,5 @@
 import { lightenColour, mixColours } from "./colours";
-import { createPolarPoint, FULL_TURN, type Point, sampleRange } from "./geometry2d";
+import { createPolarPoint, FULL_TURN, ORIGIN, type Point, sampleRange } from "./geometry2d";
 import type { RandomGenerator } from "./random";
 import {
   buildClipGroup,
@@ -13,31 +13,34 @@ import {
 } from "./svg";
 import type { ArtworkPattern, DrawingContext } from "./types";
 
-/** Draws elements that cover a circle of `radius` around the origin. */
-type PatternRenderer = (context: DrawingContext, radius: number) => string[];
+/** Draws elements that cover an ellipse around the origin, whose radii are `extent`. */
+type PatternRenderer = (context: DrawingContext, extent: Point) => string[];
 
-/** A closed `path` that fits a circle of `radius` around the origin. `id` is unique in the SVG. */
-type PatternRegion = { id: string; path: string; radius: number };
+/** A closed `path` around the origin, whose half-size is `extent`. `id` is unique in the SVG. */
+type PatternRegion = { id: string; path: string; extent: Point };
 
-function getRandomPoint(getRandom: RandomGenerator, radius: number): Point {
-  return createPolarPoint(getRandom(0, FULL_TURN), radius * Math.sqrt(getRandom(0, 1)));
+function getRandomPoint(getRandom: RandomGenerator, extent: Point): Point {
+  const { x, y } = createPolarPoint(getRandom(0, FULL_TURN), Math.sqrt(getRandom(0, 1)));
+  return { x: x * extent.x, y: y * extent.y };
 }
 
-function drawClouds({ getRandom }: DrawingContext, radius: number): string[] {
+function drawClouds({ getRandom }: DrawingContext, extent: Point): string[] {
   const gradientIds = ["shadowBlur", "secondaryBlur", "highlightBlur", "secondaryBlur"];
-  return sampleRange(radius / 8, () =>
+  return sampleRange(Math.ceil(extent.x / 9), () =>
     gradientIds.map((id) =>
       fillEllipse(
-        getRandomPoint(getRandom, radius * 0.8),
-        radius * getRandom(0.4, 0.8),
-        radius * getRandom(0.14, 0.4),
+        getRandomPoint(getRandom, extent),
+        getRandom(10, 22),
+        extent.y * getRandom(0.18, 0.42),
         `url(#${id})`,
       ),
     ),
   ).flat();
 }
 
-function drawStripes({ getRandom, palette }: DrawingContext, radius: number): string[] {
+function drawStripes({ getRandom, palette }: DrawingContext, extent: Point): string[] {
+  // Stripes must reach the edge of the region at any rotation.
+  const radius = Math.hypot(extent.x, extent.y);
   const amplitude = radius * getRandom(0.1, 0.3);
   const inflectionX = radius * getRandom(0, 0.3);
   return sampleRange(radius * 0.75, (fraction, index) => {
@@ -53,10 +56,10 @@ function drawStripes({ getRandom, palette }: DrawingContext, radius: number): st
   });
 }
 
-function drawSpecks({ getRandom, palette }: DrawingContext, radius: number): string[] {
+function drawSpecks({ getRandom, palette }: DrawingContext, extent: Point): string[] {
   const formatSpecks = (density: number, maximumRadius: number): string =>
-    sampleRange(Math.ceil(density * radius ** 2), () => {
-      const centre = getRandomPoint(getRandom, radius);
+    sampleRange(Math.ceil(density * extent.x * extent.y), () => {
+      const centre = getRandomPoint(getRandom, extent);
       const speckRadius = maximumRadius * getRandom(0.45, 1);
       const vertices = sampleRange(3 + 2 * maximumRadius, (fraction) =>
         createPolarPoint(fraction * FULL_TURN, speckRadius * getRandom(0.5, 1), centre),
@@ -65,7 +68,7 @@ function drawSpecks({ getRandom, palette }: DrawingContext, radius: number): str
     }).join("");
   return [
     fillPath(formatSpecks(0.012, 6), mixColours(palette.primary, palette.highlight, 0.6), 0.16),
-    fillPath(formatSpecks(0.02, 2.6), palette.secondary, 0.92),
+    fillPath(formatSpecks(0.024, 3), palette.secondary, 0.92),
     fillPath(formatSpecks(0.05, 1.1), palette.secondary, 0.75),
     fillPath(formatSpecks(0.05, 0.6), lightenColour(palette.secondary, 0.6), 0.85),
   ];
@@ -81,17 +84,17 @@ function createRandomWalk(
   let position = start;
   let heading = angle;
   const steps = sampleRange(length / stepLength, () => {
-    heading += getRandom(-0.2, 0.2);
+    heading += getRandom(-0.14, 0.14);
     position = createPolarPoint(heading + getRandom(-0.7, 0.7), stepLength, position);
     return position;
   });
   return [start, ...steps];
 }
 
-function drawVeins({ getRandom, palette }: DrawingContext, radius: number): string[] {
-  return sampleRange(radius / 9, (fraction) => {
-    const start = { x: -radius, y: radius * (1.5 * fraction - 0.55) };
-    const vein = createRandomWalk(getRandom, start, getRandom(-0.2, 0.2), radius * 2.3);
+function drawVeins({ getRandom, palette }: DrawingContext, extent: Point): string[] {
+  return sampleRange(Math.ceil(extent.y / 9), (fraction) => {
+    const start = { x: -extent.x, y: extent.y * (1.9 * fraction - 0.7) };
+    const vein = createRandomWalk(getRandom, start, getRandom(-0.2, 0.2), extent.x * 2.3);
     const lowerEdge = vein.map(({ x, y }) => ({ x, y: y + getRandom(0.45, 1.15) ** 2 }));
     const branches = vein
       .filter((_, index) => index % 5 === 3)
@@ -115,12 +118,12 @@ const PATTERN_RENDERERS: Record<Exclude<ArtworkPattern, "plain">, PatternRendere
 
 export function drawPattern(
   context: DrawingContext,
-  { id, path, radius }: PatternRegion,
+  { id, path, extent }: PatternRegion,
   rotationDegrees: number,
 ): string {
   if (context.pattern === "plain") {
     return "";
   }
-  const elements = PATTERN_RENDERERS[context.pattern](context, radius);
-  return buildClipGroup(id, path, [buildTransformGroup({ x: 0, y: 0 }, rotationDegrees, elements)]);
+  const elements = PATTERN_RENDERERS[context.pattern](context, extent);
+  return buildClipGroup(id, path, [buildTransformGroup(ORIGIN, rotationDegrees, elements)]);
 }

@@ -1,5 +1,5 @@
 import { mixColours, WHITE } from "../colours";
-import { createOutline, type Point, sampleOutline, sampleRange } from "../geometry2d";
+import { createOutline, ORIGIN, type Point, sampleOutline, sampleRange } from "../geometry2d";
 import { CENTRE_X, drawGroundShadow } from "../lighting";
 import { drawPattern } from "../patterns";
 import {
@@ -31,15 +31,13 @@ const SPHERE_PLACEMENTS = [
 
 /** Draws stripes as they appear on a sphere: as rings around an off-centre point. */
 function drawRings({ getRandom, palette }: DrawingContext, radius: number): string[] {
-  const focus = { x: radius * getRandom(-0.35, 0.3), y: radius * getRandom(-0.4, 0.05) };
+  const focus = { x: radius * getRandom(-0.4, -0.15), y: radius * getRandom(-0.5, -0.3) };
   return sampleRange(radius * 0.6, (fraction, index) => {
     const ringRadius = radius * (1 - fraction) + getRandom(-0.6, 0.6);
-    const bandColour = index % 2 === 0 ? palette.secondary : palette.highlight;
-    const fill = mixColours(
-      palette.primary,
-      bandColour,
-      index % 2 === 0 ? getRandom(0.3, 0.95) : getRandom(0, 0.5),
-    );
+    const fill =
+      index % 2 === 0
+        ? mixColours(palette.primary, palette.secondary, getRandom(0.5, 1) * (1 - fraction))
+        : mixColours(palette.primary, palette.highlight, getRandom(0, 0.5));
     return fillEllipse(
       { x: focus.x * fraction, y: focus.y * fraction },
       ringRadius,
@@ -57,7 +55,7 @@ function drawSphere(context: DrawingContext, { centre, radius }: Sphere, id: str
   const surface =
     pattern === "striped"
       ? buildClipGroup(id, path, drawRings(context, radius))
-      : drawPattern(context, { id, path, radius }, getRandom(0, 180));
+      : drawPattern(context, { id, path, extent: { x: radius, y: radius } }, getRandom(0, 180));
   const highlightCentre = { x: -radius * 0.36, y: -radius * 0.48 };
   return buildTransformGroup(centre, 0, [
     strokePath(path, palette.shadow, 0.7, 0.3),
@@ -65,13 +63,8 @@ function drawSphere(context: DrawingContext, { centre, radius }: Sphere, id: str
     surface,
     fillPath(path, "url(#curvature)"),
     buildTransformGroup(highlightCentre, -36, [
-      fillEllipse({ x: 0, y: 0 }, radius * 0.55, radius * 0.38, "url(#whiteBlur)"),
-      fillEllipse(
-        { x: 0, y: 0 },
-        radius * 0.14,
-        radius * 0.07,
-        mixColours(palette.highlight, WHITE, 0.75),
-      ),
+      fillEllipse(ORIGIN, radius * 0.55, radius * 0.38, "url(#whiteBlur)"),
+      fillEllipse(ORIGIN, radius * 0.14, radius * 0.07, mixColours(palette.highlight, WHITE, 0.75)),
     ]),
   ]);
 }

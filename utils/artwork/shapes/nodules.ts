@@ -1,16 +1,14 @@
 import { darkenColour, lightenColour, mixColours, WHITE } from "../colours";
 import {
+  calculateExtent,
   createOutline,
   createPolarPoint,
-  FULL_TURN,
-  interpolatePoints,
-  listEdges,
   type Outline,
   type Point,
   sampleOutline,
   sampleRange,
 } from "../geometry2d";
-import { CENTRE_X, drawGroundShadow, drawSparkle, GROUND_Y } from "../lighting";
+import { CENTRE_X, drawGroundShadow, drawSparkle, GROUND_Y, LIGHT_ANGLE } from "../lighting";
 import { drawPattern } from "../patterns";
 import type { RandomGenerator } from "../random";
 import {
@@ -18,20 +16,19 @@ import {
   buildTransformGroup,
   fillEllipse,
   fillPath,
-  formatPolygon,
   formatSpline,
   strokePath,
 } from "../svg";
 import type { DrawingContext } from "../types";
+import { drawPyramidRing } from "./drawPyramidRing";
 
 /** Returns the contour of the cut face at `scale`, from 0 (the centre) to 1 (the outer edge). */
 type ContourGenerator = (scale: number) => Outline;
 
 const MEAN_RADIUS = 35;
+const PATTERN_EXTENT = { x: MEAN_RADIUS, y: MEAN_RADIUS };
 const CONTOUR_POINT_COUNT = 28;
 const CRUST_COLOUR = "#9a8d7c";
-const LIGHT_ANGLE = FULL_TURN * 0.625;
-const PYRAMID_SIDE_COUNT = 5;
 const POLISH_REFLECTION_PATH = "M-45 8L8 -45L22 -45L-45 22ZM-45 27L27 -45L31 -45L-45 31Z";
 
 function createContourGenerator(getRandom: RandomGenerator): ContourGenerator {
@@ -44,35 +41,6 @@ function formatContour(contour: Outline): string {
   return formatSpline(sampleOutline(contour, CONTOUR_POINT_COUNT));
 }
 
-/** Draws pyramids, seen from above, along `contour`. Faces of one direction share a path. */
-function drawPyramidRing(
-  getRandom: RandomGenerator,
-  contour: Outline,
-  radius: number,
-  colour: string,
-): string[] {
-  const phase = getRandom(0, FULL_TURN);
-  const pyramids = sampleRange(2 + (5.2 * contour(phase)) / radius, (fraction) => {
-    const angle = phase + fraction * FULL_TURN;
-    const centre = createPolarPoint(angle, contour(angle) + getRandom(-0.8, 0.8));
-    const apex = interpolatePoints(centre, { x: 0, y: 0 }, getRandom(0, 0.08));
-    const rotation = getRandom(-0.6, 0.6);
-    const size = radius * getRandom(0.8, 1.2);
-    const corners = sampleRange(PYRAMID_SIDE_COUNT, (side) =>
-      createPolarPoint(rotation + side * FULL_TURN, size, centre),
-    );
-    return listEdges(corners).map((edge) => formatPolygon([apex, ...edge]));
-  });
-  return sampleRange(PYRAMID_SIDE_COUNT, (_, index) => {
-    const exposure = Math.cos(((index + 0.5) / PYRAMID_SIDE_COUNT) * FULL_TURN - LIGHT_ANGLE);
-    const fill =
-      exposure > 0
-        ? lightenColour(colour, exposure ** 2 * 0.95)
-        : darkenColour(colour, -exposure * 0.5);
-    return fillPath(pyramids.map((faces) => faces[index]).join(""), fill);
-  });
-}
-
 /** Draws the crust, whose back edge is offset by `depth`, and stands `cutFace` on the ground. */
 function drawNodule(
   { palette }: DrawingContext,
@@ -82,7 +50,7 @@ function drawNodule(
 ): string[] {
   const points = sampleOutline(edge, CONTOUR_POINT_COUNT);
   const path = formatSpline(points);
-  const centre = { x: CENTRE_X - depth.x / 2, y: GROUND_Y - Math.max(...points.map(({ y }) => y)) };
+  const centre = { x: CENTRE_X - depth.x / 2, y: GROUND_Y - calculateExtent(points).y };
   const crustColour = mixColours(CRUST_COLOUR, palette.primary, 0.12);
   return [
     drawGroundShadow(33),
@@ -147,7 +115,11 @@ function drawSliceSurface(context: DrawingContext, getContour: ContourGenerator)
   const path = formatContour(getContour(0.92));
   return [
     fillPath(path, context.palette.primary),
-    drawPattern(context, { id: "pattern", path, radius: MEAN_RADIUS }, context.getRandom(0, 180)),
+    drawPattern(
+      context,
+      { id: "pattern", path, extent: PATTERN_EXTENT },
+      context.getRandom(0, 180),
+    ),
   ];
 }
 
@@ -181,7 +153,11 @@ export function drawGeode(context: DrawingContext): string[] {
     fillPath(formatContour(getContour(0.9)), mixColours(palette.primary, palette.secondary, 0.5)),
     fillPath(formatContour(getContour(0.86)), palette.secondary),
     fillPath(formatContour(getContour(0.81)), mixColours(palette.highlight, WHITE, 0.8)),
-    drawPattern(context, { id: "pattern", path: wallPath, radius: MEAN_RADIUS }, getRandom(0, 180)),
+    drawPattern(
+      context,
+      { id: "pattern", path: wallPath, extent: PATTERN_EXTENT },
+      getRandom(0, 180),
+    ),
     fillPath(formatContour(getContour(0.73)), palette.highlight),
     fillPath(formatContour(getContour(0.64)), palette.shadow),
     ...pyramidRings.flat(),

@@ -1,16 +1,8 @@
-import { createPolarPoint, FULL_TURN, type Point, sampleRange } from "../geometry2d";
-import { createPrism, type PrismDimensions, rotateFace } from "../geometry3d";
-import { CENTRE_X, drawGroundShadow, drawSparkle, GROUND_Y } from "../lighting";
+import { sampleRange } from "../geometry2d";
+import { CENTRE_X, GROUND_Y } from "../lighting";
 import type { RandomGenerator } from "../random";
 import type { DrawingContext } from "../types";
-import { drawSolids, type Solid } from "./solid";
-
-/** The proportions that all prisms of a stone share. `tipRatio` is tip length over radius. */
-type PrismProfile = Pick<PrismDimensions, "tipScale" | "baseScale" | "depthScale"> & {
-  tipRatio: number;
-};
-
-type PrismPlacement = { base: Point; length: number; radius: number; rollDegrees: number };
+import { drawPrisms, type PrismPlacement, type PrismProfile } from "./drawPrisms";
 
 /** Two prisms, one on each side of the centre, that lean outwards. */
 type PrismPair = {
@@ -21,32 +13,34 @@ type PrismPair = {
   rollDegrees: number;
 };
 
-const PITCH_DEGREES = 17;
 const POINTED_PROFILE: PrismProfile = {
   tipRatio: 1.45,
   tipScale: 0.02,
   baseScale: 0.74,
   depthScale: 1,
+  slope: 0,
 };
 const COLUMN_PROFILE: PrismProfile = {
   tipRatio: 0.24,
   tipScale: 0.72,
   baseScale: 1,
   depthScale: 1,
+  slope: 0,
 };
 const BLADE_PROFILE: PrismProfile = {
-  tipRatio: 1.1,
-  tipScale: 0.3,
-  baseScale: 0.4,
-  depthScale: 0.4,
+  tipRatio: 0.4,
+  tipScale: 0.7,
+  baseScale: 0.42,
+  depthScale: 0.3,
+  slope: 0.7,
 };
 
 const CLUSTER_BACK_PAIRS: PrismPair[] = [
-  { offsetX: 5, baseY: 76, length: 56, radius: 6.5, rollDegrees: 15 },
-  { offsetX: 8, baseY: 79, length: 51, radius: 9, rollDegrees: 27 },
+  { offsetX: 5, baseY: 76, length: 54, radius: 5.5, rollDegrees: 16 },
+  { offsetX: 8, baseY: 79, length: 51, radius: 8.8, rollDegrees: 32 },
 ];
 const CLUSTER_FRONT_PAIRS: PrismPair[] = [
-  { offsetX: 13, baseY: 80, length: 31, radius: 6.8, rollDegrees: 52 },
+  { offsetX: 13, baseY: 80, length: 30, radius: 6.4, rollDegrees: 58 },
   { offsetX: 6, baseY: 83, length: 30, radius: 6.6, rollDegrees: 21 },
 ];
 
@@ -82,67 +76,35 @@ function createPairPlacements(
   });
 }
 
+/** Places either one or both prisms of `pair`. */
+function createSidePlacements(getRandom: RandomGenerator, pair: PrismPair): PrismPlacement[] {
+  const prismCount = Math.floor(getRandom(1, 3));
+  return createPairPlacements(getRandom, [pair]).slice(0, prismCount);
+}
+
 /** Places a row of small prisms in front, where it hides the bases of the large ones. */
-function createFrontRowPlacements(getRandom: RandomGenerator, pairCount: number): PrismPlacement[] {
-  const pairs = sampleRange(pairCount, (_, index) => {
-    const offsetX = 2.6 + 5.4 * index;
+function createFrontRowPlacements(getRandom: RandomGenerator): PrismPlacement[] {
+  const pairs = sampleRange(3, (_, index) => {
+    const offsetX = 3 + 6.6 * index;
     return {
       offsetX,
       baseY: GROUND_Y + 2.5 - index * 0.8,
-      length: getRandom(11, 16),
-      radius: 4,
+      length: getRandom(13, 18),
+      radius: 4.7,
       rollDegrees: offsetX * getRandom(1.4, 3.4),
     };
   });
   return createPairPlacements(getRandom, pairs.reverse());
 }
 
-function calculateAxisPoint({ base, rollDegrees }: PrismPlacement, distance: number): Point {
-  return createPolarPoint(((rollDegrees - 90) / 360) * FULL_TURN, distance, base);
-}
-
-function createPrismSolid(
-  getRandom: RandomGenerator,
-  profile: PrismProfile,
-  placement: PrismPlacement,
-): Solid {
-  const { length, radius, rollDegrees } = placement;
-  const yawDegrees = getRandom(-20, 20);
-  const faces = createPrism({ ...profile, length, radius, tipLength: radius * profile.tipRatio });
-  return {
-    faces: faces.map((face) => rotateFace(face, yawDegrees, PITCH_DEGREES)),
-    centre: calculateAxisPoint(placement, length * 0.48),
-    rollDegrees,
-  };
-}
-
-function drawPrisms(
-  context: DrawingContext,
-  profile: PrismProfile,
-  placements: readonly PrismPlacement[],
-): string[] {
-  const longest = placements.reduce((a, b) => (a.length >= b.length ? a : b));
-  const shoulder = calculateAxisPoint(
-    longest,
-    longest.length * 0.93 - longest.radius * profile.tipRatio,
-  );
-  const solids = placements.map((placement) =>
-    createPrismSolid(context.getRandom, profile, placement),
-  );
-  return [
-    drawGroundShadow(35),
-    ...drawSolids(context, solids),
-    drawSparkle({ x: shoulder.x - longest.radius * 0.55, y: shoulder.y }, 5.5),
-  ];
-}
-
 export function drawCluster(context: DrawingContext): string[] {
   const { getRandom } = context;
+  const omittedCount = Math.floor(getRandom(0, 3));
   return drawPrisms(context, POINTED_PROFILE, [
-    ...createPairPlacements(getRandom, CLUSTER_BACK_PAIRS),
-    createCentralPlacement(getRandom, 75, 12),
+    ...createPairPlacements(getRandom, CLUSTER_BACK_PAIRS).slice(omittedCount),
+    createCentralPlacement(getRandom, 76, 11.5),
     ...createPairPlacements(getRandom, CLUSTER_FRONT_PAIRS),
-    ...createFrontRowPlacements(getRandom, 4),
+    ...createFrontRowPlacements(getRandom),
   ]);
 }
 
@@ -157,7 +119,7 @@ export function drawPoint(context: DrawingContext): string[] {
   };
   return drawPrisms(context, POINTED_PROFILE, [
     createCentralPlacement(getRandom, 76, 16.5),
-    ...createPairPlacements(getRandom, [sidePair]).slice(0, Math.floor(getRandom(1, 3))),
+    ...createSidePlacements(getRandom, sidePair),
   ]);
 }
 
@@ -178,9 +140,9 @@ export function drawColumn(context: DrawingContext): string[] {
     rollDegrees: 18,
   };
   return drawPrisms(context, COLUMN_PROFILE, [
-    ...createPairPlacements(getRandom, [backPair]).slice(0, Math.floor(getRandom(1, 3))),
+    ...createSidePlacements(getRandom, backPair),
     createCentralPlacement(getRandom, 68, 14.5),
-    ...createPairPlacements(getRandom, [frontPair]).slice(0, 1),
+    ...createSidePlacements(getRandom, frontPair),
   ]);
 }
 
@@ -190,15 +152,14 @@ export function drawBlade(context: DrawingContext): string[] {
   const pairs = sampleRange(3, (fraction) => ({
     offsetX: 8 * (1 - fraction),
     baseY: GROUND_Y - 2,
-    length: 38 + 36 * fraction,
+    length: 36 + 36 * fraction,
     radius: 7.5,
     rollDegrees: spreadDegrees * (1 - fraction) ** 1.2,
   }));
   const frontPair = { offsetX: 3, baseY: GROUND_Y + 1, length: 33, radius: 6, rollDegrees: 17 };
   return drawPrisms(context, BLADE_PROFILE, [
     ...createPairPlacements(getRandom, pairs),
-    createCentralPlacement(getRandom, 74, 9),
+    createCentralPlacement(getRandom, 70, 8.5),
     ...createPairPlacements(getRandom, [frontPair]),
-    ...createFrontRowPlacements(getRandom, 2),
   ]);
 }

@@ -1,5 +1,6 @@
 import { WHITE } from "../colours";
 import {
+  calculateExtent,
   createOutline,
   createPolarPoint,
   FULL_TURN,
@@ -39,10 +40,12 @@ const GROUND_REFLECTION: Reflection = {
 };
 
 function createPebbleOutline(getRandom: RandomGenerator): Outline {
-  const outline = createOutline(getRandom, MEAN_RADIUS, [0, 0.06, 0.035, 0.012]);
+  const outline = createOutline(getRandom, MEAN_RADIUS, [0, 0.04, 0.032, 0.012]);
   const elongation = getRandom(0.07, 0.14);
-  const tilt = getRandom(-0.3, 0.65);
-  return (angle) => outline(angle) * (1 + elongation * Math.cos(2 * (angle + tilt)));
+  const tilt = getRandom(-0.3, 0.45);
+  // The sine term flattens the underside, so that the pebble rests on the ground.
+  return (angle) =>
+    outline(angle) * (1 + elongation * Math.cos(2 * (angle + tilt)) + 0.03 * Math.sin(3 * angle));
 }
 
 /** Formats a crescent that follows `outline` and tapers at both ends. */
@@ -63,15 +66,21 @@ export function drawTumbled(context: DrawingContext): string[] {
   const outline = createPebbleOutline(getRandom);
   const points = sampleOutline(outline, 20);
   const path = formatSpline(points);
-  const centre = { x: CENTRE_X, y: GROUND_Y + 0.5 - Math.max(...points.map(({ y }) => y)) };
-  const transmittedLightFill = pattern === "plain" ? "url(#secondaryBlur)" : "url(#shadowBlur)";
+  const extent = calculateExtent(points);
+  const centre = { x: CENTRE_X, y: GROUND_Y - extent.y };
+  const isTranslucent = pattern === "plain" || pattern === "cloudy";
   return [
     drawGroundShadow(37),
     buildTransformGroup(centre, 0, [
       fillPath(path, palette.primary),
-      drawPattern(context, { id: "pattern", path, radius: MEAN_RADIUS * 1.2 }, getRandom(-45, 20)),
+      drawPattern(context, { id: "pattern", path, extent }, getRandom(-45, 20)),
       buildClipGroup("pebble", path, [
-        fillEllipse({ x: 10, y: 12 }, 36, 28, transmittedLightFill),
+        fillEllipse(
+          { x: 10, y: 12 },
+          36,
+          28,
+          isTranslucent ? "url(#secondaryBlur)" : "url(#shadowBlur)",
+        ),
         fillPath(path, "url(#curvature)"),
         fillEllipse({ x: 16, y: 27 }, 28, 15, "url(#highlightBlur)"),
         fillEllipse({ x: -13, y: -16 }, 19, 13, "url(#highlightBlur)"),

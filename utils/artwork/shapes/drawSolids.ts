@@ -1,5 +1,5 @@
 import { lightenColour, mixColours, WHITE } from "../colours";
-import { interpolatePoints, type Point } from "../geometry2d";
+import { calculateExtent, interpolatePoints, type Point, sampleRange } from "../geometry2d";
 import { calculateIllumination, calculateNormal, type Face } from "../geometry3d";
 import { drawPattern } from "../patterns";
 import type { RandomGenerator } from "../random";
@@ -9,6 +9,7 @@ import {
   buildTransformGroup,
   fillPath,
   formatPolygon,
+  formatPolyline,
   strokePath,
 } from "../svg";
 import type { DrawingContext } from "../types";
@@ -18,16 +19,16 @@ export type Solid = { faces: readonly Face[]; centre: Point; rollDegrees: number
 
 // A face with this illumination shows the body colour unchanged.
 const NEUTRAL_ILLUMINATION = 0.36;
-// Patterns and reflections are invisible below this radius, and would only enlarge the SVG.
-const MIN_DETAIL_RADIUS = 12;
+// Patterns and reflections are invisible below this half-height, and would only enlarge the SVG.
+const MIN_DETAIL_EXTENT = 13;
 
 function buildSolidGradients({ palette, pattern }: DrawingContext): string {
   const { primary, secondary, highlight, shadow } = palette;
   const baseColour = pattern === "plain" ? secondary : mixColours(primary, secondary, 0.35);
   return buildElement("defs", {}, [
-    buildGradient("linear", { id: "body", x1: 0, y1: 0, x2: 0, y2: 1 }, [
+    buildGradient("linear", { id: "body", x1: 0.35, y1: 0, x2: 0.65, y2: 1 }, [
       [0.25, primary, 1],
-      [0.62, mixColours(primary, baseColour, 0.34), 1],
+      [0.6, mixColours(primary, baseColour, 0.4), 1],
       [1, baseColour, 1],
     ]),
     buildGradient("linear", { id: "lit", x1: 0, y1: 0, x2: 0.6, y2: 1 }, [
@@ -49,8 +50,8 @@ function buildSolidGradients({ palette, pattern }: DrawingContext): string {
 function drawFaceShading(face: Face, rollDegrees: number): string {
   const exposure = calculateIllumination(face, rollDegrees) - NEUTRAL_ILLUMINATION;
   return exposure > 0
-    ? fillPath(formatPolygon(face), "url(#lit)", exposure * 1.5)
-    : fillPath(formatPolygon(face), "url(#unlit)", 0.12 - exposure * 0.9);
+    ? fillPath(formatPolygon(face), "url(#lit)", exposure * 1.8)
+    : fillPath(formatPolygon(face), "url(#unlit)", 0.16 - exposure);
 }
 
 /** Formats a triangle inside `face` that imitates light reflected from within the crystal. */
@@ -65,28 +66,60 @@ function formatInternalReflection(
   ]);
 }
 
+/** Draws stripes as they appear on a crystal: as straight lines along each face. */
+function drawStriations({ getRandom, palette }: DrawingContext, faces: readonly Face[]): string {
+  const formatLines = (): string =>
+    faces
+      .flatMap(([first, second, third, fourth = third]) =>
+        sampleRange(2, (fraction) => {
+          const ratio = fraction + getRandom(0.1, 0.4);
+          return formatPolyline([
+            interpolatePoints(first, second, ratio),
+            interpolatePoints(fourth, third, ratio),
+          ]);
+        }),
+      )
+      .join("");
+  return (
+    strokePath(formatLines(), palette.secondary, 0.5, 0.4) +
+    strokePath(formatLines(), palette.highlight, 0.3, 0.6)
+  );
+}
+
 function drawSolid(
   context: DrawingContext,
   { faces, centre, rollDegrees }: Solid,
   id: string,
 ): string {
-  const { getRandom, palette } = context;
+  const { getRandom, palette, pattern } = context;
   const frontFaces = faces.filter((face) => calculateNormal(face).z > 0);
   const backFaces = faces.filter((face) => !frontFaces.includes(face));
   const path = frontFaces.map(formatPolygon).join("");
-  const radius = Math.max(...faces.flat().map(({ x, y }) => Math.hypot(x, y)));
-  const drawInterior = (): string[] => [
-    drawPattern(context, { id, path, radius }, getRandom(-20, 20)),
-    strokePath(backFaces.map(formatPolygon).join(""), WHITE, 0.3, 0.13),
+  const extent = calculateExtent(faces.flat());
+  const drawDetails = (): string[] => [
+    pattern === "striped"
+      ? drawStriations(context, frontFaces)
+      : drawPattern(context, { id, path, extent }, 0),
+    strokePath(
+      backFaces.map(([, ...vertices]) => formatPolyline(vertices)).join(""),
+      WHITE,
+      0.3,
+      0.16,
+    ),
     fillPath(
       frontFaces.map((face) => formatInternalReflection(face, getRandom)).join(""),
       "url(#reflection)",
     ),
   ];
   return buildTransformGroup(centre, rollDegrees, [
-    strokePath(path, palette.shadow, 0.9, 0.3),
-    fillPath(path, "url(#body)"),
-    ...(radius >= MIN_DETAIL_RADIUS ? drawInterior() : []),
+    buildElement("path", {
+      d: path,
+      fill: "url(#body)",
+      stroke: palette.shadow,
+      "stroke-width": 0.8,
+      "stroke-opacity": 0.25,
+    }),
+    ...(extent.y >= MIN_DETAIL_EXTENT ? drawDetails() : []),
     ...frontFaces.map((face) => drawFaceShading(face, rollDegrees)),
     strokePath(path, lightenColour(palette.highlight, 1), 0.28, 0.7),
   ]);
