@@ -33,8 +33,8 @@ function buildSolidGradients({ palette, pattern }: DrawingContext): string {
     ]),
     buildGradient("linear", { id: "lit", x1: 0, y1: 0, x2: 0.6, y2: 1 }, [
       [0, lightenColour(highlight, 0.7), 1],
-      [0.55, highlight, 0.55],
-      [1, highlight, 0.2],
+      [0.55, lightenColour(highlight, 0.3), 0.72],
+      [1, highlight, 0.3],
     ]),
     buildGradient("linear", { id: "unlit", x1: 0, y1: 0, x2: 0.6, y2: 1 }, [
       [0, shadow, 1],
@@ -116,12 +116,12 @@ function drawSolid(
       d: path,
       fill: "url(#body)",
       stroke: palette.shadow,
-      "stroke-width": 0.8,
-      "stroke-opacity": 0.25,
+      "stroke-width": 0.55,
+      "stroke-opacity": 0.4,
     }),
     ...(extent.y >= MIN_DETAIL_EXTENT ? drawDetails() : []),
     ...frontFaces.map((face) => drawFaceShading(face, rollDegrees)),
-    strokePath(path, lightenColour(palette.highlight, 1), 0.28, 0.7),
+    strokePath(path, lightenColour(palette.highlight, 1), 0.24, 0.6),
   ]);
 }
 

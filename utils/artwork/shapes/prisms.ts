@@ -99,7 +99,7 @@ function createFrontRowPlacements(getRandom: RandomGenerator): PrismPlacement[] 
 
 export function drawCluster(context: DrawingContext): string[] {
   const { getRandom } = context;
-  const omittedCount = Math.floor(getRandom(0, 3));
+  const omittedCount = Math.floor(getRandom(0, 2));
   return drawPrisms(context, POINTED_PROFILE, [
     ...createPairPlacements(getRandom, CLUSTER_BACK_PAIRS).slice(omittedCount),
     createCentralPlacement(getRandom, 76, 11.5),
