@@ -1,11 +1,11 @@
 import { render, screen } from "@testing-library/react-native";
 import { useColorScheme } from "react-native";
 
+import { CrystalArtwork } from "./CrystalArtwork";
+
 import { FEATURED_ARTWORK } from "@/constants/featuredArtwork";
 import { buildArtworkSvg } from "@/utils/artwork/buildArtworkSvg";
 import { createPalette } from "@/utils/artwork/palette";
-
-import { CrystalArtwork } from "./CrystalArtwork";
 
 const { amethyst } = FEATURED_ARTWORK;
 

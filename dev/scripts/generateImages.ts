@@ -8,7 +8,7 @@ import type { NamedArtwork } from "@/utils/artwork/types";
 const ICON_SIZE_PX = 1024;
 const PHOTO_SIZE_PX = 768;
 // Android may mask an adaptive icon down to a central circle of 66/108 of its width.
-const ADAPTIVE_ICON_MARGIN_PX = 172;
+const ADAPTIVE_ICON_MARGIN_PX = 156;
 
 const ICON_BACKGROUND_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">
   <radialGradient id="peach" cy="0.42" r="0.75">
@@ -75,7 +75,7 @@ async function generateImages(): Promise<void> {
   for (const [slug, stone] of Object.entries(PHOTO_STONES)) {
     const svg = buildArtworkSvg({ ...stone, colourScheme: "light", hasBackdrop: true });
     await rasteriseSvg(svg, PHOTO_SIZE_PX)
-      .jpeg({ quality: 86, mozjpeg: true })
+      .jpeg({ quality: 78, mozjpeg: true })
       .toFile(`dev/images/${slug}.jpg`);
   }
 }

@@ -4,7 +4,6 @@ import { CENTRE_X, drawGroundShadow } from "../lighting";
 import { drawPattern } from "../patterns";
 import {
   buildClipGroup,
-  buildElement,
   buildTransformGroup,
   fillEllipse,
   fillPath,

@@ -1,6 +1,7 @@
 import { createCube, rotateFace } from "../geometry3d";
 import { CENTRE_X, drawGroundShadow, drawSparkle } from "../lighting";
 import type { DrawingContext } from "../types";
+
 import { drawSolids } from "./drawSolids";
 
 // Ordered from back to front. Cubes on the ground roll little, so that they appear to rest on it.

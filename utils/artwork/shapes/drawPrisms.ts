@@ -3,6 +3,7 @@ import { createPrism, type PrismDimensions, rotateFace } from "../geometry3d";
 import { drawGroundShadow, drawSparkle } from "../lighting";
 import type { RandomGenerator } from "../random";
 import type { DrawingContext } from "../types";
+
 import { drawSolids, type Solid } from "./drawSolids";
 
 /** The proportions that all prisms of a stone share. `tipRatio` is tip length over radius. */

@@ -1,5 +1,11 @@
 import { lightenColour, mixColours, WHITE } from "../colours";
-import { calculateExtent, interpolatePoints, type Point, sampleRange } from "../geometry2d";
+import {
+  calculateExtent,
+  interpolatePoints,
+  listEdges,
+  type Point,
+  sampleRange,
+} from "../geometry2d";
 import { calculateIllumination, calculateNormal, type Face } from "../geometry3d";
 import { drawPattern } from "../patterns";
 import type { RandomGenerator } from "../random";
@@ -8,6 +14,7 @@ import {
   buildGradient,
   buildTransformGroup,
   fillPath,
+  formatPoint,
   formatPolygon,
   formatPolyline,
   strokePath,
@@ -18,7 +25,7 @@ import type { DrawingContext } from "../types";
 export type Solid = { faces: readonly Face[]; centre: Point; rollDegrees: number };
 
 // A face with this illumination shows the body colour unchanged.
-const NEUTRAL_ILLUMINATION = 0.36;
+const NEUTRAL_ILLUMINATION = 0.32;
 // Patterns and reflections are invisible below this half-height, and would only enlarge the SVG.
 const MIN_DETAIL_EXTENT = 13;
 
@@ -31,7 +38,7 @@ function buildSolidGradients({ palette, pattern }: DrawingContext): string {
       [0.6, mixColours(primary, baseColour, 0.4), 1],
       [1, baseColour, 1],
     ]),
-    buildGradient("linear", { id: "lit", x1: 0, y1: 0, x2: 0.6, y2: 1 }, [
+    buildGradient("linear", { id: "lit", x1: 0, y1: 0, x2: 0.15, y2: 1 }, [
       [0, lightenColour(highlight, 0.7), 1],
       [0.55, lightenColour(highlight, 0.3), 0.72],
       [1, highlight, 0.3],
@@ -50,8 +57,8 @@ function buildSolidGradients({ palette, pattern }: DrawingContext): string {
 function drawFaceShading(face: Face, rollDegrees: number): string {
   const exposure = calculateIllumination(face, rollDegrees) - NEUTRAL_ILLUMINATION;
   return exposure > 0
-    ? fillPath(formatPolygon(face), "url(#lit)", exposure * 1.8)
-    : fillPath(formatPolygon(face), "url(#unlit)", 0.16 - exposure);
+    ? fillPath(formatPolygon(face), "url(#lit)", exposure * 1.65)
+    : fillPath(formatPolygon(face), "url(#unlit)", 0.2 - exposure);
 }
 
 /** Formats a triangle inside `face` that imitates light reflected from within the crystal. */
@@ -86,6 +93,14 @@ function drawStriations({ getRandom, palette }: DrawingContext, faces: readonly 
   );
 }
 
+/** Formats the edges where two of `faces` meet, which excludes the silhouette. */
+function formatSharedEdges(faces: readonly Face[]): string {
+  const edges = faces
+    .flatMap(listEdges)
+    .map((edge) => `M${edge.map(formatPoint).sort().join("L")}`);
+  return edges.filter((edge, index) => edges.indexOf(edge) !== index).join("");
+}
+
 function drawSolid(
   context: DrawingContext,
   { faces, centre, rollDegrees }: Solid,
@@ -112,16 +127,11 @@ function drawSolid(
     ),
   ];
   return buildTransformGroup(centre, rollDegrees, [
-    buildElement("path", {
-      d: path,
-      fill: "url(#body)",
-      stroke: palette.shadow,
-      "stroke-width": 0.55,
-      "stroke-opacity": 0.4,
-    }),
+    strokePath(path, palette.shadow, 0.3, 0.45),
+    fillPath(path, "url(#body)"),
     ...(extent.y >= MIN_DETAIL_EXTENT ? drawDetails() : []),
     ...frontFaces.map((face) => drawFaceShading(face, rollDegrees)),
-    strokePath(path, lightenColour(palette.highlight, 1), 0.24, 0.6),
+    strokePath(formatSharedEdges(frontFaces), lightenColour(palette.highlight, 1), 0.2, 0.75),
   ]);
 }
 

@@ -20,6 +20,7 @@ import {
   strokePath,
 } from "../svg";
 import type { DrawingContext } from "../types";
+
 import { drawPyramidRing } from "./drawPyramidRing";
 
 /** Returns the contour of the cut face at `scale`, from 0 (the centre) to 1 (the outer edge). */

@@ -2,6 +2,7 @@ import { sampleRange } from "../geometry2d";
 import { CENTRE_X, GROUND_Y } from "../lighting";
 import type { RandomGenerator } from "../random";
 import type { DrawingContext } from "../types";
+
 import { drawPrisms, type PrismPlacement, type PrismProfile } from "./drawPrisms";
 
 /** Two prisms, one on each side of the centre, that lean outwards. */
