@@ -1,5 +1,5 @@
 name: Topaz
-aliases: [White topaz, Silver topaz, Mystic topaz]
+aliases: [White topaz, Silver topaz, Sherry topaz, Mystic topaz]
 summary: Aluminium fluorosilicate
 description: >-
   Hard, heavy prisms with a lozenge-shaped section, grown from fluorine-rich vapour in granite and
