@@ -1,0 +1,43 @@
+import pytest
+from django.core.cache import cache
+from rest_framework.test import APIClient
+
+from druzy.accounts.tests.clients import create_client
+from druzy.accounts.tests.factories import EditorFactory, UserFactory
+
+
+@pytest.fixture(autouse=True)
+def media_directory(settings, tmp_path):
+    settings.MEDIA_ROOT = tmp_path / "media"
+    return settings.MEDIA_ROOT
+
+
+@pytest.fixture(autouse=True)
+def _clear_cache():
+    cache.clear()
+
+
+@pytest.fixture
+def api_client(db):
+    """A guest's client."""
+    return APIClient()
+
+
+@pytest.fixture
+def collector(db):
+    return UserFactory()
+
+
+@pytest.fixture
+def collector_client(collector):
+    return create_client(collector)
+
+
+@pytest.fixture
+def editor(db):
+    return EditorFactory()
+
+
+@pytest.fixture
+def editor_client(editor):
+    return create_client(editor)

@@ -1,0 +1,27 @@
+from typing import Any
+from urllib.parse import parse_qs, urlsplit
+
+from rest_framework import pagination
+from rest_framework.response import Response
+
+
+class CursorPagination(pagination.CursorPagination):
+    """Answers `{next, results}`, where `next` is the value to send as `cursor`."""
+
+    ordering: tuple[str, ...] = ("-created_at", "-id")
+    page_size = 30
+    page_size_query_param = "page_size"
+    max_page_size = 200
+
+    def get_paginated_response(self, data: Any) -> Response:
+        return Response({"next": self.get_next_cursor(), "results": data})
+
+    def get_paginated_response_schema(self, schema: dict[str, Any]) -> dict[str, Any]:
+        return {
+            "type": "object",
+            "properties": {"next": {"type": "string", "nullable": True}, "results": schema},
+        }
+
+    def get_next_cursor(self) -> str | None:
+        url = self.get_next_link()
+        return parse_qs(urlsplit(url).query)[self.cursor_query_param][0] if url else None

@@ -1,0 +1,74 @@
+"""Loads the content that ships with the server, without overwriting what editors have done."""
+
+import hashlib
+import json
+import uuid
+from collections.abc import Callable, Mapping
+from pathlib import Path
+from typing import Any, TypeVar
+
+import yaml
+from django.core.serializers.json import DjangoJSONEncoder
+from django.db import IntegrityError, transaction
+from psycopg.errors import UniqueViolation
+
+from druzy.core.models import StarterContentRecord, TimestampedModel
+
+ContentT = TypeVar("ContentT", bound=TimestampedModel)
+Entry = dict[str, Any]
+
+
+def read_yaml(path: Path) -> Any:
+    return yaml.load(path.read_bytes(), Loader=yaml.CSafeLoader)
+
+
+def sync_starter_content(
+    model: type[ContentT],
+    entries: Mapping[str, Entry],
+    build_fields: Callable[[Entry], dict[str, Any]],
+) -> dict[str, ContentT]:
+    """Create a row for each new entry, and update the row of each changed entry.
+
+    `entries` maps a permanent key, such as a slug, to JSON-serialisable data. A row that was saved
+    or deleted since it was loaded is an editor's, and is skipped. Returns the rows written, by
+    key, so that the caller can set their relations.
+    """
+    row_ids = {key: derive_row_id(model, key) for key in entries}
+    records = StarterContentRecord.objects.in_bulk(row_ids.values())
+    rows = model._default_manager.filter(id__in=row_ids.values())
+    written_rows = {}
+
+    with transaction.atomic():
+        versions = dict(rows.select_for_update(no_key=True).values_list("id", "updated_at"))
+        for key, entry in entries.items():
+            row_id, checksum = row_ids[key], calculate_checksum(entry)
+            if record := records.get(row_id):
+                is_edited_or_deleted = versions.get(row_id) != record.row_updated_at
+                if is_edited_or_deleted or record.entry_checksum == checksum:
+                    continue
+            if row := write_row(model, row_id, build_fields(entry)):
+                StarterContentRecord(
+                    row_id=row_id, row_updated_at=row.updated_at, entry_checksum=checksum
+                ).save()
+                written_rows[key] = row
+    return written_rows
+
+
+def derive_row_id(model: type[TimestampedModel], key: str) -> uuid.UUID:
+    return uuid.uuid5(uuid.NAMESPACE_URL, f"druzy://{model._meta.label_lower}/{key}")
+
+
+def calculate_checksum(entry: Entry) -> str:
+    text = json.dumps(entry, sort_keys=True, cls=DjangoJSONEncoder)
+    return hashlib.sha256(text.encode()).hexdigest()
+
+
+def write_row(model: type[ContentT], row_id: uuid.UUID, fields: dict[str, Any]) -> ContentT | None:
+    """Return the saved row, or None if an editor's own row already has one of its unique values."""
+    try:
+        row, _ = model._default_manager.update_or_create(id=row_id, defaults=fields)
+    except IntegrityError as error:
+        if isinstance(error.__cause__, UniqueViolation):
+            return None
+        raise
+    return row

@@ -1,0 +1,22 @@
+from concurrent.futures import ThreadPoolExecutor
+from threading import Barrier
+
+from django.db import connection
+
+
+def run_concurrently(functions):
+    """Start the functions together, each on its own database connection, and return the results.
+
+    The calling test needs `@pytest.mark.django_db(transaction=True)`.
+    """
+    barrier = Barrier(len(functions))
+
+    def run_function(function):
+        barrier.wait()
+        try:
+            return function()
+        finally:
+            connection.close()
+
+    with ThreadPoolExecutor(len(functions)) as executor:
+        return list(executor.map(run_function, functions))

@@ -1,0 +1,1740 @@
+openapi: 3.0.3
+info:
+  title: Druzy API
+  version: 1.0.0
+paths:
+  /account:
+    get:
+      operationId: getAccount
+      tags:
+      - account
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: updateAccount
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUserRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: deleteAccount
+      tags:
+      - account
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /account/password:
+    put:
+      operationId: setPassword
+      description: Sets or changes the password, and signs out the user's other devices.
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SetPasswordRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /auth/magic:
+    post:
+      operationId: sendMagicCode
+      description: Emails a sign-in code and link, whether or not the address has
+        an account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '202':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /auth/magic/verify:
+    post:
+      operationId: verifyMagicCode
+      description: Redeems an emailed code. A new address gets an account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MagicCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MagicSession'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /auth/signin:
+    post:
+      operationId: signIn
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /auth/signout:
+    post:
+      operationId: signOut
+      description: Revokes this device's token.
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /auth/signup:
+    post:
+      operationId: signUp
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignUpRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /crystals:
+    get:
+      operationId: listCrystals
+      description: The whole guide from A to Z, which the app keeps for offline use.
+      parameters:
+      - in: header
+        name: If-None-Match
+        schema:
+          type: string
+      tags:
+      - crystals
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          headers:
+            ETag:
+              schema:
+                type: string
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Crystal'
+          description: ''
+        '304':
+          headers:
+            ETag:
+              schema:
+                type: string
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: createCrystal
+      tags:
+      - crystals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CrystalRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Crystal'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /crystals/{id}:
+    get:
+      operationId: getCrystal
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this crystal.
+        required: true
+      tags:
+      - crystals
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Crystal'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    put:
+      operationId: replaceCrystal
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this crystal.
+        required: true
+      tags:
+      - crystals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CrystalRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Crystal'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: updateCrystal
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this crystal.
+        required: true
+      tags:
+      - crystals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCrystalRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Crystal'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: deleteCrystal
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this crystal.
+        required: true
+      tags:
+      - crystals
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /health:
+    get:
+      operationId: checkHealth
+      description: Answers 200 while PostgreSQL and Redis are reachable, and 503 otherwise.
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /photos:
+    post:
+      operationId: createPhoto
+      tags:
+      - photos
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoUploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoUpload'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /photos/{id}:
+    get:
+      operationId: getPhoto
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this photo.
+        required: true
+      - in: query
+        name: signature
+        schema:
+          type: string
+        description: Grants access to a private photo.
+      tags:
+      - photos
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: deletePhoto
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this photo.
+        required: true
+      tags:
+      - photos
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /photos/{id}/thumbnail:
+    get:
+      operationId: getPhotoThumbnail
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this photo.
+        required: true
+      - in: query
+        name: signature
+        schema:
+          type: string
+        description: Grants access to a private photo.
+      tags:
+      - photos
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+components:
+  schemas:
+    Artwork:
+      type: object
+      properties:
+        shape:
+          $ref: '#/components/schemas/ArtworkShape'
+        pattern:
+          $ref: '#/components/schemas/ArtworkPattern'
+        colours:
+          type: array
+          items:
+            type: string
+            pattern: ^#[0-9A-Fa-f]{6}$
+          maxItems: 2
+          minItems: 2
+      required:
+      - colours
+      - pattern
+      - shape
+    ArtworkPattern:
+      enum:
+      - plain
+      - cloudy
+      - striped
+      - speckled
+      - veined
+      type: string
+    ArtworkRequest:
+      type: object
+      properties:
+        shape:
+          $ref: '#/components/schemas/ArtworkShape'
+        pattern:
+          $ref: '#/components/schemas/ArtworkPattern'
+        colours:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            pattern: ^#[0-9A-Fa-f]{6}$
+          maxItems: 2
+          minItems: 2
+      required:
+      - colours
+      - pattern
+      - shape
+    ArtworkShape:
+      enum:
+      - cluster
+      - point
+      - column
+      - blade
+      - cubes
+      - tumbled
+      - slice
+      - geode
+      - botryoidal
+      type: string
+    CareRating:
+      enum:
+      - safe
+      - caution
+      - avoid
+      - unknown
+      type: string
+    Chakra:
+      enum:
+      - root
+      - sacral
+      - solar_plexus
+      - heart
+      - throat
+      - third_eye
+      - crown
+      type: string
+    Colour:
+      enum:
+      - red
+      - orange
+      - yellow
+      - green
+      - blue
+      - purple
+      - pink
+      - brown
+      - black
+      - white
+      - grey
+      - colourless
+      - gold
+      - silver
+      - multicolour
+      type: string
+    Crystal:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+          description: An update must send back the value that it was based on.
+        artwork:
+          $ref: '#/components/schemas/Artwork'
+        ethicalSources:
+          type: array
+          items:
+            $ref: '#/components/schemas/EthicalSource'
+        similarCrystals:
+          type: array
+          items:
+            $ref: '#/components/schemas/SimilarCrystal'
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/CrystalPhoto'
+        imageUrls:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        slug:
+          type: string
+          readOnly: true
+          pattern: ^[-a-zA-Z0-9_]+$
+        name:
+          type: string
+          maxLength: 60
+        aliases:
+          type: array
+          items:
+            type: string
+            maxLength: 60
+        summary:
+          type: string
+          maxLength: 60
+        description:
+          type: string
+          maxLength: 1000
+        colours:
+          type: array
+          items:
+            $ref: '#/components/schemas/Colour'
+        varietyOf:
+          type: string
+          maxLength: 60
+        isManMade:
+          type: boolean
+        identifiable:
+          type: boolean
+          readOnly: true
+        hardnessMin:
+          type: number
+          format: double
+          maximum: 10
+          minimum: 1
+        hardnessMax:
+          type: number
+          format: double
+          maximum: 10
+          minimum: 1
+        specificGravityMin:
+          type: number
+          format: double
+          maximum: 23
+          minimum: 0.1
+        specificGravityMax:
+          type: number
+          format: double
+          maximum: 23
+          minimum: 0.1
+        composition:
+          type: string
+          maxLength: 100
+        streak:
+          $ref: '#/components/schemas/Streak'
+        lustres:
+          type: array
+          items:
+            $ref: '#/components/schemas/Lustre'
+        transparencies:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transparency'
+        crystalSystem:
+          $ref: '#/components/schemas/CrystalSystem'
+        magnetism:
+          $ref: '#/components/schemas/Magnetism'
+        waterRating:
+          $ref: '#/components/schemas/CareRating'
+        sunlightRating:
+          $ref: '#/components/schemas/CareRating'
+        toxicityRating:
+          $ref: '#/components/schemas/ToxicityRating'
+        toxicityNote:
+          type: string
+          maxLength: 500
+        careTips:
+          type: string
+          maxLength: 500
+        properties:
+          type: string
+          description: What tradition says of the stone.
+          maxLength: 1000
+        chakraTags:
+          type: array
+          items:
+            $ref: '#/components/schemas/Chakra'
+        intentionTags:
+          type: array
+          items:
+            $ref: '#/components/schemas/Intention'
+        zodiacSigns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ZodiacSign'
+        origins:
+          type: array
+          items:
+            type: string
+            maxLength: 60
+        ethicalNotes:
+          type: string
+          maxLength: 1000
+        treatments:
+          type: array
+          items:
+            type: string
+            maxLength: 200
+        imitations:
+          type: array
+          items:
+            type: string
+            maxLength: 200
+      required:
+      - aliases
+      - artwork
+      - careTips
+      - chakraTags
+      - colours
+      - composition
+      - crystalSystem
+      - description
+      - ethicalNotes
+      - ethicalSources
+      - hardnessMax
+      - hardnessMin
+      - id
+      - identifiable
+      - imageUrls
+      - imitations
+      - intentionTags
+      - isManMade
+      - lustres
+      - magnetism
+      - name
+      - origins
+      - photos
+      - properties
+      - similarCrystals
+      - slug
+      - specificGravityMax
+      - specificGravityMin
+      - streak
+      - summary
+      - sunlightRating
+      - toxicityNote
+      - toxicityRating
+      - transparencies
+      - treatments
+      - updatedAt
+      - varietyOf
+      - waterRating
+      - zodiacSigns
+    CrystalPhoto:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+          format: uri
+          readOnly: true
+        thumbnailUrl:
+          type: string
+          format: uri
+          readOnly: true
+        width:
+          type: integer
+          readOnly: true
+        height:
+          type: integer
+          readOnly: true
+        author:
+          type: string
+          maxLength: 200
+        licence:
+          type: string
+          maxLength: 60
+        licenceUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 200
+          - type: string
+            maxLength: 0
+        sourceUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 500
+          - type: string
+            maxLength: 0
+        commonsFileName:
+          type: string
+          maxLength: 255
+      required:
+      - author
+      - commonsFileName
+      - height
+      - id
+      - licence
+      - licenceUrl
+      - sourceUrl
+      - thumbnailUrl
+      - url
+      - width
+    CrystalPhotoRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        author:
+          type: string
+          minLength: 1
+          maxLength: 200
+        licence:
+          type: string
+          minLength: 1
+          maxLength: 60
+        licenceUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 200
+          - type: string
+            maxLength: 0
+        sourceUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 500
+          - type: string
+            maxLength: 0
+        commonsFileName:
+          type: string
+          maxLength: 255
+      required:
+      - author
+      - id
+      - licence
+    CrystalRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+          description: An update must send back the value that it was based on.
+        artwork:
+          $ref: '#/components/schemas/ArtworkRequest'
+        ethicalSources:
+          type: array
+          items:
+            $ref: '#/components/schemas/EthicalSourceRequest'
+        similarCrystals:
+          type: array
+          items:
+            $ref: '#/components/schemas/SimilarCrystalRequest'
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/CrystalPhotoRequest'
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        aliases:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 60
+        summary:
+          type: string
+          minLength: 1
+          maxLength: 60
+        description:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        colours:
+          type: array
+          items:
+            $ref: '#/components/schemas/Colour'
+        varietyOf:
+          type: string
+          maxLength: 60
+        isManMade:
+          type: boolean
+        hardnessMin:
+          type: number
+          format: double
+          maximum: 10
+          minimum: 1
+        hardnessMax:
+          type: number
+          format: double
+          maximum: 10
+          minimum: 1
+        specificGravityMin:
+          type: number
+          format: double
+          maximum: 23
+          minimum: 0.1
+        specificGravityMax:
+          type: number
+          format: double
+          maximum: 23
+          minimum: 0.1
+        composition:
+          type: string
+          minLength: 1
+          maxLength: 100
+        streak:
+          $ref: '#/components/schemas/Streak'
+        lustres:
+          type: array
+          items:
+            $ref: '#/components/schemas/Lustre'
+        transparencies:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transparency'
+        crystalSystem:
+          $ref: '#/components/schemas/CrystalSystem'
+        magnetism:
+          $ref: '#/components/schemas/Magnetism'
+        waterRating:
+          $ref: '#/components/schemas/CareRating'
+        sunlightRating:
+          $ref: '#/components/schemas/CareRating'
+        toxicityRating:
+          $ref: '#/components/schemas/ToxicityRating'
+        toxicityNote:
+          type: string
+          maxLength: 500
+        careTips:
+          type: string
+          minLength: 1
+          maxLength: 500
+        properties:
+          type: string
+          minLength: 1
+          description: What tradition says of the stone.
+          maxLength: 1000
+        chakraTags:
+          type: array
+          items:
+            $ref: '#/components/schemas/Chakra'
+        intentionTags:
+          type: array
+          items:
+            $ref: '#/components/schemas/Intention'
+        zodiacSigns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ZodiacSign'
+        origins:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 60
+        ethicalNotes:
+          type: string
+          maxLength: 1000
+        treatments:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 200
+        imitations:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 200
+      required:
+      - artwork
+      - careTips
+      - colours
+      - composition
+      - crystalSystem
+      - description
+      - hardnessMax
+      - hardnessMin
+      - lustres
+      - magnetism
+      - name
+      - properties
+      - specificGravityMax
+      - specificGravityMin
+      - streak
+      - summary
+      - sunlightRating
+      - toxicityRating
+      - transparencies
+      - waterRating
+    CrystalSystem:
+      enum:
+      - cubic
+      - tetragonal
+      - hexagonal
+      - trigonal
+      - orthorhombic
+      - monoclinic
+      - triclinic
+      - amorphous
+      - mixed
+      type: string
+    EmailRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    ErrorEnvelope:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - fields
+      - message
+    EthicalSource:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 200
+        url:
+          type: string
+          format: uri
+          maxLength: 500
+      required:
+      - title
+      - url
+    EthicalSourceRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        url:
+          type: string
+          format: uri
+          minLength: 1
+          maxLength: 500
+      required:
+      - title
+      - url
+    Health:
+      type: object
+      properties:
+        status:
+          type: string
+      required:
+      - status
+    Intention:
+      enum:
+      - calm
+      - sleep
+      - protection
+      - love
+      - abundance
+      - confidence
+      - clarity
+      - creativity
+      - grounding
+      - intuition
+      - energy
+      - communication
+      - change
+      - joy
+      type: string
+    Lustre:
+      enum:
+      - vitreous
+      - metallic
+      - pearly
+      - silky
+      - waxy
+      - resinous
+      - greasy
+      - adamantine
+      - dull
+      type: string
+    MagicCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+      required:
+      - code
+      - email
+    MagicSession:
+      type: object
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+        needsDisplayName:
+          type: boolean
+          description: The account was just created.
+        needsPassword:
+          type: boolean
+          description: The account has no password.
+      required:
+      - needsDisplayName
+      - needsPassword
+      - token
+      - user
+    Magnetism:
+      enum:
+      - none
+      - weak
+      - strong
+      type: string
+    PatchedCrystalRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+          description: An update must send back the value that it was based on.
+        artwork:
+          $ref: '#/components/schemas/ArtworkRequest'
+        ethicalSources:
+          type: array
+          items:
+            $ref: '#/components/schemas/EthicalSourceRequest'
+        similarCrystals:
+          type: array
+          items:
+            $ref: '#/components/schemas/SimilarCrystalRequest'
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/CrystalPhotoRequest'
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        aliases:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 60
+        summary:
+          type: string
+          minLength: 1
+          maxLength: 60
+        description:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        colours:
+          type: array
+          items:
+            $ref: '#/components/schemas/Colour'
+        varietyOf:
+          type: string
+          maxLength: 60
+        isManMade:
+          type: boolean
+        hardnessMin:
+          type: number
+          format: double
+          maximum: 10
+          minimum: 1
+        hardnessMax:
+          type: number
+          format: double
+          maximum: 10
+          minimum: 1
+        specificGravityMin:
+          type: number
+          format: double
+          maximum: 23
+          minimum: 0.1
+        specificGravityMax:
+          type: number
+          format: double
+          maximum: 23
+          minimum: 0.1
+        composition:
+          type: string
+          minLength: 1
+          maxLength: 100
+        streak:
+          $ref: '#/components/schemas/Streak'
+        lustres:
+          type: array
+          items:
+            $ref: '#/components/schemas/Lustre'
+        transparencies:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transparency'
+        crystalSystem:
+          $ref: '#/components/schemas/CrystalSystem'
+        magnetism:
+          $ref: '#/components/schemas/Magnetism'
+        waterRating:
+          $ref: '#/components/schemas/CareRating'
+        sunlightRating:
+          $ref: '#/components/schemas/CareRating'
+        toxicityRating:
+          $ref: '#/components/schemas/ToxicityRating'
+        toxicityNote:
+          type: string
+          maxLength: 500
+        careTips:
+          type: string
+          minLength: 1
+          maxLength: 500
+        properties:
+          type: string
+          minLength: 1
+          description: What tradition says of the stone.
+          maxLength: 1000
+        chakraTags:
+          type: array
+          items:
+            $ref: '#/components/schemas/Chakra'
+        intentionTags:
+          type: array
+          items:
+            $ref: '#/components/schemas/Intention'
+        zodiacSigns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ZodiacSign'
+        origins:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 60
+        ethicalNotes:
+          type: string
+          maxLength: 1000
+        treatments:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 200
+        imitations:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 200
+    PatchedUserRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 3
+          maxLength: 30
+        hasAcceptedGuidelines:
+          type: boolean
+    PhotoUpload:
+      type: object
+      description: A JPEG or PNG of at most 1.5 MB and 1024 px on its long edge.
+      properties:
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+          readOnly: true
+        thumbnailUrl:
+          type: string
+          readOnly: true
+        width:
+          type: integer
+          readOnly: true
+        height:
+          type: integer
+          readOnly: true
+        storageRef:
+          type: string
+          readOnly: true
+      required:
+      - height
+      - id
+      - storageRef
+      - thumbnailUrl
+      - url
+      - width
+    PhotoUploadRequest:
+      type: object
+      description: A JPEG or PNG of at most 1.5 MB and 1024 px on its long edge.
+      properties:
+        id:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+          writeOnly: true
+      required:
+      - file
+    Plan:
+      enum:
+      - free
+      - monthly
+      - yearly
+      type: string
+    PlanStatus:
+      enum:
+      - none
+      - active
+      - past_due
+      - canceled
+      type: string
+    Role:
+      enum:
+      - collector
+      - editor
+      type: string
+    Session:
+      type: object
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - token
+      - user
+    SetPasswordRequest:
+      type: object
+      properties:
+        currentPassword:
+          type: string
+          description: Not needed without a password, or within 15 minutes of using
+            a magic code.
+          maxLength: 128
+        newPassword:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - newPassword
+    SignInRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - email
+      - password
+    SignUpRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        displayName:
+          type: string
+          minLength: 3
+          maxLength: 30
+      required:
+      - displayName
+      - email
+      - password
+    SimilarCrystal:
+      type: object
+      properties:
+        crystalId:
+          type: string
+          format: uuid
+        distinction:
+          type: string
+          maxLength: 200
+      required:
+      - crystalId
+      - distinction
+    SimilarCrystalRequest:
+      type: object
+      properties:
+        crystalId:
+          type: string
+          format: uuid
+        distinction:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - crystalId
+      - distinction
+    Streak:
+      enum:
+      - white
+      - grey
+      - black
+      - brown
+      - red
+      - orange
+      - yellow
+      - green
+      - blue
+      - pink
+      - purple
+      - unknown
+      type: string
+    ToxicityRating:
+      enum:
+      - safe
+      - caution
+      - toxic
+      - unknown
+      type: string
+    Transparency:
+      enum:
+      - transparent
+      - translucent
+      - opaque
+      type: string
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        role:
+          allOf:
+          - $ref: '#/components/schemas/Role'
+          readOnly: true
+        hasPassword:
+          type: boolean
+          readOnly: true
+        isSuspended:
+          type: boolean
+          readOnly: true
+          description: Suspended from posting.
+        plan:
+          allOf:
+          - $ref: '#/components/schemas/Plan'
+          readOnly: true
+        planStatus:
+          allOf:
+          - $ref: '#/components/schemas/PlanStatus'
+          readOnly: true
+        planRenewsAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        creditsUsed:
+          type: integer
+          readOnly: true
+        creditsPeriodStart:
+          type: string
+          format: date
+          readOnly: true
+        creditsRemaining:
+          type: integer
+          nullable: true
+          description: Null on an unlimited plan.
+          readOnly: true
+        creditsResetOn:
+          type: string
+          format: date
+          readOnly: true
+        itemLimit:
+          type: integer
+          nullable: true
+          description: Null on an unlimited plan.
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        displayName:
+          type: string
+          maxLength: 30
+          minLength: 3
+        hasAcceptedGuidelines:
+          type: boolean
+      required:
+      - createdAt
+      - creditsPeriodStart
+      - creditsRemaining
+      - creditsResetOn
+      - creditsUsed
+      - displayName
+      - email
+      - hasAcceptedGuidelines
+      - hasPassword
+      - id
+      - isSuspended
+      - itemLimit
+      - plan
+      - planRenewsAt
+      - planStatus
+      - role
+    ZodiacSign:
+      enum:
+      - aries
+      - taurus
+      - gemini
+      - cancer
+      - leo
+      - virgo
+      - libra
+      - scorpio
+      - sagittarius
+      - capricorn
+      - aquarius
+      - pisces
+      type: string
+  securitySchemes:
+    tokenAuth:
+      type: http
+      scheme: bearer
