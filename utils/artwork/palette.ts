@@ -17,7 +17,7 @@ const DARK_BACKDROP_BASE = "#24242a";
 const MIN_BODY_LUMA = 0.15;
 const MAX_BODY_LUMA = 0.91;
 // Above this luma, a stone needs a darker backdrop to be distinct from it.
-const PALE_LUMA_THRESHOLD = 0.8;
+const PALE_LUMA_THRESHOLD = 0.85;
 
 /** Mixes `colour` with white or slate grey until its luma is from `minimum` to `maximum`. */
 function clampLuma(colour: string, minimum: number, maximum: number): string {
