@@ -13,6 +13,7 @@ THROTTLE_RATES = {
     "magic_code_email": "5/hour",
     # Values for a view's `throttle_scope`.
     "auth": "20/minute",
+    "plan_refresh": "20/minute",
     "photo_upload": "300/hour",
     "identification": "120/hour",
     "community_write": "60/hour",

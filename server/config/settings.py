@@ -62,6 +62,7 @@ AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator"},
     {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
 ]
+ENTITLEMENT_PROVIDER = env.str("ENTITLEMENT_PROVIDER", default="")
 
 # PostgreSQL
 

@@ -11,7 +11,9 @@ env.read_env(SERVER_DIRECTORY / "dev" / "defaults.env")
 
 from config.settings import *
 
-INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
+INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev", "dev.fake_store"]
+ROOT_URLCONF = "dev.urls"
+ENTITLEMENT_PROVIDER = "dev.fake_store.services.FakeEntitlementProvider"
 SECURE_SSL_REDIRECT = False
 
 # The browser preview runs on another port. Phones need no CORS.

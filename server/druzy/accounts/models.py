@@ -36,6 +36,9 @@ class PlanStatus(models.TextChoices):
     CANCELED = "canceled"
 
 
+PAID_PLAN_STATUSES = (PlanStatus.ACTIVE, PlanStatus.PAST_DUE)
+
+
 class User(UUIDModel, AbstractBaseUser):
     email = models.EmailField(unique=True)
     is_email_verified = models.BooleanField(default=False)
@@ -68,7 +71,7 @@ class User(UUIDModel, AbstractBaseUser):
 
     @property
     def has_unlimited_plan(self) -> bool:
-        is_paid = self.plan_status in (PlanStatus.ACTIVE, PlanStatus.PAST_DUE)
+        is_paid = self.plan_status in PAID_PLAN_STATUSES
         has_lapsed = (
             self.plan_renews_at is not None
             and self.plan_renews_at + PLAN_GRACE_PERIOD < timezone.now()

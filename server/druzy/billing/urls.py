@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from druzy.billing.views import RefreshPlanView
+
+urlpatterns = [path("plan/refresh", RefreshPlanView.as_view())]

@@ -1,0 +1,23 @@
+from typing import Any
+
+from django.core.management import BaseCommand, CommandError
+from django.utils import timezone
+
+from druzy.accounts.models import PAID_PLAN_STATUSES, User
+from druzy.billing.exceptions import BillingUnavailableError
+from druzy.billing.services import refresh_plan
+
+
+class Command(BaseCommand):
+    help = "Reload every paid plan whose renewal date has passed from the store. Run it daily."
+
+    def handle(self, *args: Any, **options: Any) -> None:
+        user_ids = User.objects.filter(
+            plan_status__in=PAID_PLAN_STATUSES, plan_renews_at__lte=timezone.now()
+        ).values_list("id", flat=True)
+        try:
+            for user_id in user_ids:
+                refresh_plan(user_id)
+        except BillingUnavailableError as error:
+            raise CommandError("ENTITLEMENT_PROVIDER is unset or unavailable") from error
+        self.stdout.write(f"Refreshed plans: {len(user_ids)}")
