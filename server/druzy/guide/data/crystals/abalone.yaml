@@ -22,15 +22,14 @@ variety_of: ""
 is_man_made: false
 water_rating: caution
 sunlight_rating: caution
-toxicity_rating: caution
-toxicity_note: >-
-  Dust from cutting or sanding the shell irritates the lungs. Whole shells are fine to handle.
+toxicity_rating: safe
+toxicity_note: ""
 properties: >-
   Māori carvers set pāua as the watchful eyes of their figures, and modern lore credits it with the
   calm of the sea.
 care_tips: >-
-  Line the shell with sand before resting anything smouldering in it, as heat cracks the nacre.
-  Perfume and vinegar dull it.
+  Line the shell with sand before burning anything in it, and keep perfume off it. Sand or drill it
+  only wet, as the dust harms lungs.
 origins: [New Zealand, Mexico, Australia, United States, South Africa]
 ethical_notes: ""
 ethical_sources: []

@@ -38,7 +38,7 @@ imitations: []
 similar_crystals:
   - slug: galena
     distinction: >-
-      Galena is brighter and shatters into little cubes, while acanthite dents and cuts like lead.
+      Galena is brighter and shows stepped, square cleavage, which acanthite lacks.
 artwork:
   shape: cubes
   pattern: plain

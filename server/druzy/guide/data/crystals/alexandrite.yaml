@@ -22,9 +22,8 @@ variety_of: Chrysoberyl
 is_man_made: false
 water_rating: safe
 sunlight_rating: safe
-toxicity_rating: caution
-toxicity_note: >-
-  Beryllium is locked in the crystal, so wearing it is fine. Only the dust from cutting is a hazard.
+toxicity_rating: safe
+toxicity_note: ""
 properties: >-
   A June birthstone, it was thought a good omen in Russia, whose imperial red and green it wears.
 care_tips: >-

@@ -25,7 +25,8 @@ sunlight_rating: safe
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-
-  Legend says a carbuncle lit Noah's ark, and travellers have long carried one for a safe return.
+  Medieval writers believed that a carbuncle shone by its own light, and it has stood for constancy
+  ever since.
 care_tips: >-
   Loose crystals can be scrubbed, but those in schist pop out if the flaky matrix is soaked. Skip
   the steam cleaner.

@@ -37,7 +37,7 @@ ethical_notes: >-
   2017 the environmental group Arnika estimated that only 4 of about 150 tonnes dug there each year
   were legal, with armed gangs controlling access.
 ethical_sources:
-  - title: US Department of Labor, List of Goods Produced by Child Labor or Forced Labor (2023 data)
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
   - title: Arnika on illegal amber mining in Ukraine
     url: http://english.arnika.org/ukraine/hot-spots/illegal-amber-mining

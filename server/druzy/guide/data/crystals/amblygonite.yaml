@@ -22,9 +22,8 @@ variety_of: ""
 is_man_made: false
 water_rating: caution
 sunlight_rating: safe
-toxicity_rating: caution
-toxicity_note: >-
-  Its dust carries lithium and fluoride. Solid pieces are fine to hold, but do not grind them dry.
+toxicity_rating: safe
+toxicity_note: ""
 properties: >-
   Recent lore recommends it to writers and performers as a token of composure before an audience.
 care_tips: >-

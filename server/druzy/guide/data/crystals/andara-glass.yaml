@@ -3,14 +3,15 @@ aliases: [Andara, Andara crystal, Monatomic andara]
 summary: Man-made glass
 description: >-
   These bright, glossy chunks are sold with tales of rare monatomic metals from California's
-  mountains. They are ordinary manufactured glass, like the lumps sold for gardens and aquariums.
+  mountains. They are manufactured glass of no fixed recipe, like the lumps sold for gardens and
+  aquariums.
 colours: [blue, green, yellow, multicolour]
 chakra_tags: [crown]
 intention_tags: [change]
 zodiac_signs: []
 hardness_min: 5
 hardness_max: 6
-composition: Soda-lime glass
+composition: Soda-lime glass with undisclosed colourants
 streak: white
 lustres: [vitreous]
 transparencies: [transparent, translucent]
@@ -22,7 +23,7 @@ variety_of: ""
 is_man_made: true
 water_rating: safe
 sunlight_rating: safe
-toxicity_rating: safe
+toxicity_rating: unknown
 toxicity_note: ""
 properties: >-
   Sellers claim that it speeds spiritual growth, a recent belief that accounts for most of its

@@ -27,8 +27,8 @@ toxicity_note: ""
 properties: >-
   Present-day lore links it with self-reliance and with finding like-minded company.
 care_tips: >-
-  Soft for a garnet, it scuffs if stored against quartz. Avoid acids, which loosen crystals from a
-  calcite matrix.
+  Crystals scuff if stored against quartz. Avoid acids, which loosen them from a calcite matrix, and
+  leave any fibrous matrix unbrushed.
 origins: [Mali, Russia, Italy, Mexico, Japan]
 ethical_notes: ""
 ethical_sources: []

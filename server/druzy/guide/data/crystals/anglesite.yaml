@@ -30,7 +30,8 @@ toxicity_note: >-
 properties: >-
   Lemon-yellow crystals from Touissit in Morocco are the ones that collectors compete for.
 care_tips: >-
-  Heavy and brittle, it can chip under its own weight. Seat it in foam and dust it with a puffer.
+  Heavy and brittle, it can chip under its own weight. Seat it in foam in a closed case, where it
+  will never need dusting.
 origins: [Morocco, Namibia, Italy, Australia, United Kingdom]
 ethical_notes: ""
 ethical_sources: []

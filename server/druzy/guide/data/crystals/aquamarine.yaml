@@ -22,9 +22,8 @@ variety_of: Beryl
 is_man_made: false
 water_rating: safe
 sunlight_rating: caution
-toxicity_rating: caution
-toxicity_note: >-
-  Harmless to wear or hold, but sawing or grinding it makes dust that contains beryllium.
+toxicity_rating: safe
+toxicity_note: ""
 properties: >-
   March's birthstone is mermaids' treasure in sailors' lore, carried for courage and a smooth
   crossing.

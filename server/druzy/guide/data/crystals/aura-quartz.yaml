@@ -8,6 +8,9 @@ aliases:
   - Angel aura
   - Aqua aura
   - Opal aura quartz
+  - Rose aura quartz
+  - Sunshine aura quartz
+  - Titanium aura quartz
 summary: Metal-coated quartz
 description: >-
   Real quartz goes into a vacuum chamber and comes out with a film of gold, titanium or other metal

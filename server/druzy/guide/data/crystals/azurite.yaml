@@ -28,7 +28,7 @@ toxicity_note: >-
   The blue that rubs off on fingers is a copper compound. Wash it off before eating and never inhale
   the powder.
 properties: >-
-  It is held to be a scholar's stone, kept at hand for insight and for making sense of dreams.
+  Tradition makes it the scholar's stone, kept at hand for insight and for making sense of dreams.
 care_tips: >-
   Keep it cool and dry, and dust it with a soft brush. Heat blackens it, and even weak acid
   dissolves the sparkle.

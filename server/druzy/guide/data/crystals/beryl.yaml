@@ -22,15 +22,13 @@ variety_of: ""
 is_man_made: false
 water_rating: safe
 sunlight_rating: safe
-toxicity_rating: caution
-toxicity_note: >-
-  An ore of beryllium. Intact crystals are safe to handle, but never breathe dust from crushing or
-  cutting one.
+toxicity_rating: safe
+toxicity_note: ""
 properties: >-
   Medieval and Renaissance seers gazed into polished beryl, believing that it showed hidden things.
 care_tips: >-
-  Big crystals often have cracks running across them, so support both ends when you lift or wash
-  one.
+  Big crystals are often cracked across, so support both ends when you wash one. Never grind it dry,
+  as the dust contains beryllium.
 origins: [Brazil, Madagascar, Pakistan, United States, Namibia]
 ethical_notes: ""
 ethical_sources: []

@@ -36,7 +36,7 @@ ethical_notes: >-
   data). The listing covers mica in general and does not single out biotite or collectors'
   specimens.
 ethical_sources:
-  - title: US Department of Labor, List of Goods Produced by Child Labor or Forced Labor (2023 data)
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
 treatments: []
 imitations: []

@@ -25,8 +25,7 @@ sunlight_rating: safe
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-
-  It is associated with the new moon, and used in rituals for setting intentions and starting
-  afresh.
+  The new moon is its customary hour, in rituals for setting intentions and starting afresh.
 care_tips: >-
   Roll it under one lamp to find the sheen. A fall on tiles can split a palm stone clean in two.
 origins: [Madagascar, India]

@@ -26,8 +26,8 @@ sunlight_rating: caution
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-
-  Opal's unlucky name is usually blamed on a Walter Scott novel, but the black kind is reputed to
-  bring good fortune.
+  Whatever is whispered about other opals, the black kind is reputed to bring its owner good
+  fortune.
 care_tips: >-
   Check the side for a glue line before washing, since water fogs doublets and triplets. Sudden heat
   can craze even a solid stone.

@@ -18,7 +18,7 @@ transparencies: [opaque]
 specific_gravity_min: 3.1
 specific_gravity_max: 3.25
 crystal_system: trigonal
-magnetism: weak
+magnetism: none
 variety_of: Tourmaline
 is_man_made: false
 water_rating: safe
@@ -29,8 +29,8 @@ properties: >-
   The best-known guardian in modern crystal lore, it is customarily set by the front door to keep
   ill will outside.
 care_tips: >-
-  Hard but crumbly, raw logs drop sharp crumbs in a bag. Clean the grooves with a wet toothbrush and
-  carry a tumbled one instead.
+  Raw logs are brittle and drop sharp crumbs in a bag, so carry a tumbled piece. A wet toothbrush
+  cleans the grooves.
 origins: [Brazil, Namibia, Pakistan, Madagascar, China]
 ethical_notes: ""
 ethical_sources: []

@@ -22,11 +22,11 @@ magnetism: none
 variety_of: Quartz
 is_man_made: false
 water_rating: safe
-sunlight_rating: caution
+sunlight_rating: safe
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-
-  It is regarded as a stone of self-discipline, carried by people trying to stick to a decision.
+  People trying to stick to a decision carry it, trusting its reputation for self-discipline.
 care_tips: >-
   Before washing bright beads, rub one with damp white cotton to see whether any dye comes off.
 origins: [India, Brazil]

@@ -1,5 +1,5 @@
 name: Blue lace agate
-aliases: []
+aliases: [Blue lace]
 summary: Pale blue banded agate
 description: >-
   Frills of white and powder blue run through it like lace edging. The classic stone formed in veins

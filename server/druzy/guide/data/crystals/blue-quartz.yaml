@@ -22,16 +22,14 @@ variety_of: Quartz
 is_man_made: false
 water_rating: safe
 sunlight_rating: safe
-toxicity_rating: caution
-toxicity_note: >-
-  Some pieces are coloured by asbestos-like fibres sealed in the quartz. They are fine to handle,
-  but should never be ground dry.
+toxicity_rating: safe
+toxicity_note: ""
 properties: >-
   It is said to suit tidy minds, or people who would like one, and is often kept where paperwork
   gathers.
 care_tips: >-
-  Natural pieces are colourfast and easy to wash. If the rinse water turns blue, yours has been
-  dyed.
+  If the rinse water turns blue, yours has been dyed. Natural pieces may hold asbestos-like fibres,
+  so never grind one dry.
 origins: [Brazil, Spain, United States, Madagascar]
 ethical_notes: ""
 ethical_sources: []

@@ -24,8 +24,8 @@ water_rating: safe
 sunlight_rating: safe
 toxicity_rating: caution
 toxicity_note: >-
-  Its fibres are asbestos locked in quartz. Polished stones are fine to handle, but avoid rough with
-  loose fibres and never grind it dry.
+  Its blue fibres are unaltered asbestos, locked in quartz. Polished stones are fine to wear, but
+  avoid rough with loose fibres and never grind it dry.
 properties: >-
   Named for a bird of prey's sight, it is a traveller's charm believed to help its owner see the
   wider picture.

@@ -27,8 +27,8 @@ toxicity_note: ""
 properties: >-
   A December birthstone and a fourth-anniversary gift, it is thought of as the writer's gem.
 care_tips: >-
-  For all its hardness, one sharp knock can cleave it. Choose warm suds over steam or ultrasonic
-  cleaning.
+  Daylight will not fade the treated blue, but one sharp knock can cleave the stone. Choose warm
+  suds over steam.
 origins: [Brazil, Nigeria, Sri Lanka, Russia, United States]
 ethical_notes: ""
 ethical_sources: []

@@ -38,7 +38,8 @@ treatments: [Usually stabilised or coated with resin]
 imitations: []
 similar_crystals:
   - slug: yellow-jasper
-    distinction: Yellow jasper is a duller mustard and steel will not scratch it.
+    distinction: >-
+      Yellow jasper is a duller mustard, without vivid orange and black stripes.
   - slug: mookaite
     distinction: Mookaite is hard and glossy, mixing ochre with burgundy instead of black.
 artwork:

@@ -37,7 +37,7 @@ ethical_notes: >-
   with child labour (2023 data). Carrollite is one such ore, though the list says nothing about
   specimens or individual sellers.
 ethical_sources:
-  - title: US Department of Labor, List of Goods Produced by Child Labor or Forced Labor (2023 data)
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
 treatments: [Calcite matrix trimmed or etched back to expose the crystals]
 imitations: []

@@ -23,9 +23,8 @@ variety_of: Chrysoberyl
 is_man_made: false
 water_rating: safe
 sunlight_rating: safe
-toxicity_rating: caution
-toxicity_note: >-
-  Set stones pose no risk from their beryllium, but dust from recutting must not be inhaled.
+toxicity_rating: safe
+toxicity_note: ""
 properties: >-
   Vedic astrology gives it to the shadow planet Ketu, and it is worn to guard against sudden
   misfortune.

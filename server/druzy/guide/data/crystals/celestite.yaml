@@ -1,5 +1,5 @@
 name: Celestite
-aliases: [Celestine, Celestite geode]
+aliases: [Celestine, Celestite geode, Blue celestite]
 summary: Strontium sulfate
 description: >-
   Named for its heavenly tint, it fills Madagascan geodes with glassy, ice-blue crystals. Oddly for

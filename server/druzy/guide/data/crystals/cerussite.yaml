@@ -30,8 +30,8 @@ toxicity_note: >-
 properties: >-
   An unbroken snowflake from Tsumeb in Namibia is one of mineral collecting's great trophies.
 care_tips: >-
-  It is so brittle that a jolt or a hot lamp can crack it. Carry it by hand instead of trusting the
-  post.
+  It is so brittle that a jolt or a hot lamp can crack it. Fix it in a padded box and never trust it
+  to the post.
 origins: [Namibia, Morocco, Australia, Iran, United States]
 ethical_notes: ""
 ethical_sources: []

@@ -37,7 +37,8 @@ treatments: [Lacquered to keep it from drying out]
 imitations: ["Laboratory-grown clusters on rock, sold as natural"]
 similar_crystals:
   - slug: azurite
-    distinction: Azurite is a darker, inkier blue, much heavier, and does not dissolve in water.
+    distinction: >-
+      Azurite is a darker, inkier blue and much heavier.
 artwork:
   shape: cluster
   pattern: plain

@@ -27,7 +27,7 @@ toxicity_note: >-
   It sheds copper-bearing grit and gives off sulfur fumes if heated. Clean your hands after handling
   rough lumps.
 properties: >-
-  It is popularly kept as a charm for prosperity, and is said to help lost things turn up.
+  Besides its name as a prosperity charm, shop lore credits it with helping lost things turn up.
 care_tips: >-
   Bathrooms and kitchens are too humid for it. If pieces in a box start to smell sharp, air them and
   add a desiccant.

@@ -22,15 +22,14 @@ variety_of: ""
 is_man_made: false
 water_rating: safe
 sunlight_rating: safe
-toxicity_rating: caution
-toxicity_note: >-
-  It contains beryllium, which matters only if the stone is ground to dust. Handling and wearing are
-  fine.
+toxicity_rating: safe
+toxicity_note: ""
 properties: >-
   A favourite of Victorian jewellers, it is associated with discipline and with quiet, lasting
   success.
 care_tips: >-
-  It will scratch nearly everything else in a jewellery box, so wrap it for their sake.
+  With no easy cleavage and a colour that holds in sun, it suits an everyday ring. Soapy water is
+  all it needs.
 origins: [Brazil, Sri Lanka, Madagascar, Tanzania, India]
 ethical_notes: ""
 ethical_sources: []

@@ -1,5 +1,5 @@
 name: Chrysocolla
-aliases: []
+aliases: [Chrysocolla malachite]
 summary: Hydrated copper silicate
 description: >-
   It sets like a blue-green gel in the cracks of copper deposits, crumbly when pure and hard where
@@ -28,7 +28,8 @@ toxicity_note: >-
   Soft pieces powder easily and the powder contains copper. Wash your hands, and never test one with
   your tongue.
 properties: >-
-  It is known as a teacher's stone, believed to help with knowing when to speak and when to listen.
+  Teachers are its customary owners, in the belief that it helps with knowing when to speak and when
+  to listen.
 care_tips: >-
   Porous pieces drink up water and skin oil, then crack as they dry. Keep it somewhere cool and wipe
   it with a dry cloth.
@@ -37,7 +38,7 @@ ethical_notes: >-
   Chrysocolla is a copper ore, and copper from DR Congo is on the US Department of Labor's child
   labour list (2023 data). The list does not mention chrysocolla itself or name any seller.
 ethical_sources:
-  - title: US Department of Labor, List of Goods Produced by Child Labor or Forced Labor (2023 data)
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
 treatments: [Commonly stabilised with resin]
 imitations: [Dyed jasper or magnesite, Reconstituted blocks bound with plastic]

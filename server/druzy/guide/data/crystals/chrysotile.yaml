@@ -40,8 +40,7 @@ imitations: []
 similar_crystals:
   - slug: satin-spar
     distinction: >-
-      Satin spar is rigid and cannot be teased into fluff; if you see loose fibres, leave them
-      alone.
+      Satin spar is rigid and never fluffy; if you see loose fibres, leave them alone.
   - slug: seraphinite
     distinction: Seraphinite has feathery silver plumes instead of straight, cross-fibred veins.
 artwork:

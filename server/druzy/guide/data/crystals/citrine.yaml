@@ -1,5 +1,11 @@
 name: Citrine
-aliases: [Yellow quartz, Madeira citrine, Natural citrine, Heat-treated amethyst, Congo citrine]
+aliases:
+  - Yellow quartz
+  - Madeira citrine
+  - Natural citrine
+  - Heat-treated amethyst
+  - Congo citrine
+  - Kundalini citrine
 summary: Yellow quartz
 description: >-
   Natural citrine is scarce, and usually the pale, slightly smoky colour of white wine. The

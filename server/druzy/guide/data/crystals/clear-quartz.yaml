@@ -1,5 +1,12 @@
 name: Clear quartz
-aliases: [Quartz, Rock crystal, Quartz crystal, Crystal quartz, Quartz point]
+aliases:
+  - Quartz
+  - Rock crystal
+  - Quartz crystal
+  - Crystal quartz
+  - Quartz point
+  - Quartz cluster
+  - Quartz geode
 summary: Colourless crystalline silica
 description: >-
   The Greeks took it for ice frozen too hard to melt and called it krystallos, the root of our word

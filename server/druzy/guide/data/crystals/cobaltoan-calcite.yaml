@@ -37,7 +37,7 @@ ethical_notes: >-
   Much comes from the cobalt mining belt of DR Congo, whose cobalt ore the US Department of Labor
   lists for child labour. The listing concerns ore, not collectors' pieces.
 ethical_sources:
-  - title: US Department of Labor, List of Goods Produced by Child Labor or Forced Labor
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
 treatments: []
 imitations: ["Dyed quartz druzy, which scratches glass"]

@@ -37,7 +37,7 @@ ethical_notes: >-
   Copper from DR Congo is on the US Department of Labor's child labour list. That finding is about
   the mining industry there and says nothing of specimens from elsewhere.
 ethical_sources:
-  - title: US Department of Labor, List of Goods Produced by Child Labor or Forced Labor
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
 treatments: [Brightened with acid, Lacquered against tarnish]
 imitations:

@@ -32,11 +32,11 @@ care_tips: >-
   it can stand.
 origins: [Italy, Japan, Taiwan, Tunisia]
 ethical_notes: >-
-  The wildlife trade monitor TRAFFIC reported in 2007 that most red and pink coral species had been
-  over-harvested, with some Pacific beds depleted within five years of being found.
+  The wildlife trade monitor TRAFFIC reported in 2009 that commercial harvesting of red and pink
+  corals had removed large, mature colonies, which may be hundreds of years old.
 ethical_sources:
-  - title: TRAFFIC on the trade in red and pink corals (2007)
-    url: https://www.traffic.org/vn/news/cites-backs-red-pink-and-other-corals/
+  - title: TRAFFIC on the trade in red and pink corals (2009)
+    url: https://www.traffic.org/es/news/pink-or-red-experts-debate-corals-future/
 treatments: [Dyed, Waxed or filled with resin]
 imitations:
   - Dyed bamboo coral, which may stain an acetone swab

@@ -1,5 +1,5 @@
 name: Crazy lace agate
-aliases: [Mexican lace agate, Laughter stone, Crazy agate]
+aliases: [Mexican lace agate, Laughter stone, Crazy agate, Mexican agate]
 summary: Agate with frilled bands
 description: >-
   Loops, eyes and zigzags of cream, red and ochre crowd every slice. Unlike most agates it formed in

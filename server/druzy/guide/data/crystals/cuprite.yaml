@@ -35,7 +35,7 @@ ethical_notes: >-
   Some specimens come out of the copper workings of DR Congo, an industry that the US Department of
   Labor lists for child labour. Cuprite itself is not named.
 ethical_sources:
-  - title: US Department of Labor, List of Goods Produced by Child Labor or Forced Labor
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
 treatments: []
 imitations: []

@@ -1,5 +1,5 @@
 name: Cuprosklodowskite
-aliases: [Jachymovite]
+aliases: []
 summary: Copper uranium silicate
 description: >-
   Its acid-green needles line cavities in weathered uranium ore. It was first mistaken for a copper

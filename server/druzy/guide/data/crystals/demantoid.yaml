@@ -23,15 +23,13 @@ variety_of: Andradite
 is_man_made: false
 water_rating: safe
 sunlight_rating: safe
-toxicity_rating: caution
-toxicity_note: >-
-  Cut gems are harmless, but rough crystals often sit on rock that holds asbestos. Keep fibrous
-  pieces boxed.
+toxicity_rating: safe
+toxicity_note: ""
 properties: >-
   A mark of wealth in tsarist Russia, it is now said to put the spark back into a long partnership.
 care_tips: >-
-  It is soft for a garnet and scuffs in an everyday ring. Clean gems by hand, and never brush the
-  fibrous rock under rough crystals.
+  Soft for a garnet, it scuffs in an everyday ring. Keep crystals on fibrous rock boxed and
+  unbrushed, as the fibres can be asbestos.
 origins: [Russia, Namibia, Madagascar, Iran, Italy]
 ethical_notes: ""
 ethical_sources: []

@@ -37,7 +37,7 @@ ethical_notes: >-
   Republic, DR Congo, Guinea, Liberia and Sierra Leone, and for forced labour in Angola and Sierra
   Leone. It names countries, not sellers.
 ethical_sources:
-  - title: US Department of Labor, List of Goods Produced by Child Labor or Forced Labor
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
 treatments:
   - Laser-drilled or fracture-filled

@@ -25,7 +25,7 @@ sunlight_rating: safe
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-
-  It is thought of as a steadying, unshowy stone that encourages giving without keeping count.
+  Steady and unshowy, it stands in modern lore for giving without keeping count.
 care_tips: >-
   A brief rinse does no harm if you dry it promptly. Bathroom sprays and lemon juice take off the
   pearly sheen.

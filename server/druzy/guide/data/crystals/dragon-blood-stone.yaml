@@ -22,7 +22,7 @@ variety_of: ""
 is_man_made: false
 water_rating: safe
 sunlight_rating: safe
-toxicity_rating: safe
+toxicity_rating: unknown
 toxicity_note: ""
 properties: >-
   The sellers' tale makes the green a dragon's hide and the red its blood, so it is carried for

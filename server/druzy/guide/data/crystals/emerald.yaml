@@ -35,7 +35,7 @@ ethical_notes: >-
   Colombian emeralds appear on the US Department of Labor's list of goods produced with child
   labour, as do gems in general from Zambia. No particular mine or dealer is identified.
 ethical_sources:
-  - title: US Department of Labor, List of Goods Produced by Child Labor or Forced Labor
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
 treatments: [Usually oiled or filled with resin, Cheap beads and rough often dyed]
 imitations:

@@ -25,7 +25,7 @@ sunlight_rating: safe
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-
-  It is said to multiply whatever you bring to it, generosity and grumbling alike.
+  Whatever you bring to it, generosity or grumbling, it is said to multiply.
 care_tips: >-
   Brush along the grooves, never across them, as slender crystals snap under sideways pressure.
 origins: [Pakistan, Peru, Austria, United States, Mali]

@@ -22,22 +22,20 @@ variety_of: ""
 is_man_made: false
 water_rating: caution
 sunlight_rating: caution
-toxicity_rating: caution
-toxicity_note: >-
-  It is fine to hold, but its dust contains fluoride and strong acids release a dangerous gas. Wash
-  after handling broken pieces.
+toxicity_rating: safe
+toxicity_note: ""
 properties: >-
   Nicknamed the genius stone, it is kept on desks in the belief that it puts muddled thoughts in
   order.
 care_tips: >-
-  A short drop or a dip in hot water can split it. Display it in shade, since some greens and blues
-  fade.
+  A short drop or hot water can split it, and some greens and blues fade in sun. Never clean it with
+  acid, which can release a dangerous gas.
 origins: [China, Mexico, United Kingdom, Namibia, Mongolia]
 ethical_notes: >-
   Fluorspar from Mongolia is on the US Department of Labor's list of goods produced with child
   labour. The entry does not distinguish specimens from industrial ore.
 ethical_sources:
-  - title: US Department of Labor, List of Goods Produced by Child Labor or Forced Labor
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
 treatments:
   - Oiled to look glossier

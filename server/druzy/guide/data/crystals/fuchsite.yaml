@@ -25,7 +25,7 @@ sunlight_rating: safe
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-
-  It is traditionally offered to people who look after everyone else, as a nudge to leave something
+  People who look after everyone else are traditionally offered it, as a nudge to leave something
   for themselves.
 care_tips: >-
   Raw pieces shed glitter, and soaking prises the layers apart. Sit it on a dish and dust it

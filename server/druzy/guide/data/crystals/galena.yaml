@@ -41,7 +41,8 @@ similar_crystals:
   - slug: stibnite
     distinction: Stibnite grows in long grooved blades and is much less dense.
   - slug: pyrite
-    distinction: Pyrite cubes are brassy and too hard for a knife to mark.
+    distinction: >-
+      Pyrite cubes are brassy and finely grooved, never lead grey.
   - slug: hematite
     distinction: Hematite is far harder and does not break into stepped cubes.
 artwork:

@@ -28,8 +28,7 @@ properties: >-
   A story credits it to monks who spilt copper into their glass, so it stands for ambition and happy
   accidents.
 care_tips: >-
-  Treat it like a drinking glass, easy to wash and sharp when chipped. Keys in the same pocket will
-  scuff it.
+  It washes easily, but a chip leaves a sharp edge, and keys in the same pocket will scuff it.
 origins: [China, Italy]
 ethical_notes: ""
 ethical_sources: []

@@ -25,8 +25,7 @@ sunlight_rating: safe
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-
-  Clear beryl was a favourite of Renaissance crystal gazers, and it is still regarded as a stone of
-  truthfulness.
+  Having no colour to hide behind, it is regarded in crystal lore as a stone of truthfulness.
 care_tips: >-
   Every smudge shows on it, so buff it with a lint-free cloth. Go lightly around any mica at the
   base.

@@ -25,7 +25,7 @@ sunlight_rating: caution
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-
-  It is thought of as a weekend sort of stone, kept for unwinding and returning to things refreshed.
+  Shop lore treats it as a weekend sort of stone, for unwinding and returning to things refreshed.
 care_tips: >-
   Being slightly porous, it darkens where hand cream or oil gets in. It also chips more easily than
   jasper.

@@ -28,8 +28,7 @@ properties: >-
   Plant lovers claim it as their own, believing that it favours anything which has to be grown
   slowly.
 care_tips: >-
-  Warmth gives it a static charge that attracts dust, so expect to rinse it often if it lives under
-  a lamp.
+  Steam and sudden heat can burst the fine tubes of fluid inside it, so wash it in lukewarm suds.
 origins: [Brazil, Afghanistan, Namibia, Nigeria, Mozambique]
 ethical_notes: ""
 ethical_sources: []

@@ -3,7 +3,7 @@ aliases: [Gypsum flower, Ram's horn gypsum, Rock gypsum]
 summary: Hydrated calcium sulfate
 description: >-
   Left behind wherever seas dry up, it is the mineral of selenite, alabaster and the plaster on your
-  walls. In a cave at Naica in Mexico its crystals reach eleven metres long.
+  walls. On cave walls it curls out into flowers and ram's horns.
 colours: [white, colourless, grey, brown]
 chakra_tags: [crown]
 intention_tags: [calm, clarity]
@@ -32,10 +32,10 @@ care_tips: >-
   brush.
 origins: [Mexico, Morocco, United States, Spain, Australia]
 ethical_notes: >-
-  The US Department of Labor reports child labour in gypsum production in Niger. Its list does not
-  name the countries that supply most crystal specimens.
+  The US Department of Labor reports child labour in gypsum production in Niger. The listing says
+  nothing of crystal specimens.
 ethical_sources:
-  - title: US Department of Labor, List of Goods Produced by Child Labor or Forced Labor
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
 treatments: [Sometimes dyed]
 imitations: []

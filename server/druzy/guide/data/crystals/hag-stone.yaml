@@ -22,7 +22,7 @@ variety_of: ""
 is_man_made: false
 water_rating: safe
 sunlight_rating: safe
-toxicity_rating: safe
+toxicity_rating: unknown
 toxicity_note: ""
 properties: >-
   British folk hung them on boats, beds and stable doors against witches, and said you could see

@@ -22,8 +22,9 @@ variety_of: ""
 is_man_made: false
 water_rating: avoid
 sunlight_rating: caution
-toxicity_rating: safe
-toxicity_note: ""
+toxicity_rating: caution
+toxicity_note: >-
+  It is safe to touch, but specimens are not food, and pets that lick it can get salt poisoning.
 properties: >-
   From Shinto shrines to European doorsteps, salt has been scattered to purify a place and keep bad
   luck out.
@@ -35,7 +36,7 @@ ethical_notes: >-
   Salt from Afghanistan, Bangladesh, Cambodia and Niger is listed for child labour by the US
   Department of Labor. The listing is for salt in general, not mineral specimens.
 ethical_sources:
-  - title: US Department of Labor, List of Goods Produced by Child Labor or Forced Labor
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
 treatments: [Sometimes dyed]
 imitations: [Crusts grown on twigs or wire in brine]

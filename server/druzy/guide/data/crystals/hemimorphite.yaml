@@ -22,14 +22,16 @@ variety_of: ""
 is_man_made: false
 water_rating: caution
 sunlight_rating: safe
-toxicity_rating: safe
-toxicity_note: ""
+toxicity_rating: caution
+toxicity_note: >-
+  This zinc ore often grows among lead and arsenic minerals, so wash your hands after handling rough
+  pieces.
 properties: >-
   It is associated with empathy, and with remembering that a quarrel looks different from its other
   end.
 care_tips: >-
   Rinse blue crusts quickly and let them air dry. The clear fans stand on crumbly ironstone and are
-  better just blown clean.
+  better kept under a cover.
 origins: [China, Mexico, DR Congo, United States]
 ethical_notes: ""
 ethical_sources: []

@@ -17,7 +17,7 @@ transparencies: [opaque]
 specific_gravity_min: 3.4
 specific_gravity_max: 3.9
 crystal_system: orthorhombic
-magnetism: none
+magnetism: weak
 variety_of: Enstatite
 is_man_made: false
 water_rating: safe
@@ -25,7 +25,7 @@ sunlight_rating: safe
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-
-  It is considered a thinker's stone, turned over in the hand until an answer arrives by itself.
+  Lore calls it a thinker's stone, to be turned over in the hand until an answer arrives by itself.
 care_tips: >-
   Fine scratches blur the sheen, so keep it apart from quartz and wipe it with a spectacle cloth.
 origins: [Canada, United States, Norway]

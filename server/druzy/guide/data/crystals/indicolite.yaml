@@ -25,7 +25,7 @@ sunlight_rating: safe
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-
-  It is called a listener's stone, thought to help people hear each other out before replying.
+  Nicknamed the listener's stone, it is thought to help people hear each other out before replying.
 care_tips: >-
   Long crystals often have cracks running across them. Wash them in tepid water and never carry one
   loose in a bag.

@@ -28,14 +28,14 @@ properties: >-
   Confucius likened it to virtue, and Chinese custom says that a bangle which breaks has taken a
   blow meant for you.
 care_tips: >-
-  Wash it in mild, lukewarm suds, as heat and solvents spoil waxed or treated pieces. Put bangles on
-  over a bed or a rug.
+  Use mild, lukewarm suds, as heat and solvents spoil treated pieces. Never sand it dry: rough
+  nephrite can carry asbestos-like fibres.
 origins: [China, Myanmar, Canada, Guatemala, New Zealand]
 ethical_notes: >-
   Jade from Myanmar is listed by the US Department of Labor for both child and forced labour. In
   2015 Global Witness tied the mining firms of Hpakant to generals, army companies and drug lords.
 ethical_sources:
-  - title: US Department of Labor, List of Goods Produced by Child Labor or Forced Labor
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
   - title: Global Witness, Lords of Jade (2015)
     url: https://doczz.net/doc/3212584/lords-of-jade---global-witness
@@ -50,7 +50,8 @@ similar_crystals:
   - slug: green-aventurine
     distinction: Aventurine twinkles with mica flakes, which jade never has.
   - slug: chrysoprase
-    distinction: Chrysoprase is lighter and shows no fibres or grains when backlit.
+    distinction: >-
+      Chrysoprase weighs less and shows no fibres or grains when backlit.
 artwork:
   shape: tumbled
   pattern: cloudy

@@ -1,5 +1,5 @@
 name: Kambaba jasper
-aliases: [Crocodile jasper, Kambaba stone, Kabamba jasper, Eldarite]
+aliases: [Crocodile jasper, Kambaba stone, Kabamba jasper, Eldarite, Crocodile stone]
 summary: Green volcanic rock with dark orbs
 description: >-
   Black eyes peer out of swampy green, like crocodiles in a river. It is widely sold as fossil

@@ -27,7 +27,7 @@ toxicity_note: ""
 properties: >-
   A small modern following links it with balance, though it is chiefly a collectors' rarity.
 care_tips: >-
-  The crystals are softer than a fingernail and peel like mica, so touch only the rock beneath them.
+  The crystals are as soft as a fingernail and peel like mica, so touch only the rock beneath them.
 origins: [Türkiye, Russia, India, Finland]
 ethical_notes: ""
 ethical_sources: []

@@ -1,5 +1,5 @@
 name: Larimar
-aliases: [Blue pectolite, Dolphin stone, Stefilia's stone]
+aliases: [Blue pectolite, Dolphin stone, Stefilia's stone, Atlantis stone]
 summary: Sea-blue pectolite
 description: >-
   Its pattern is sunlight on the floor of a shallow sea. It comes from one patch of volcanic hills

@@ -29,7 +29,7 @@ properties: >-
   Folklore passed it by, but the unusually large crystals from Zambia's Copperbelt are collectors'
   classics.
 care_tips: >-
-  A hand lens and a strong lamp show it best. Blow the crust clean, since cloth snags on the
+  A hand lens and a strong lamp show it best. Give it a lid against dust, since cloth snags on the
   crystals.
 origins: [Zambia, Slovakia, Portugal, DR Congo]
 ethical_notes: ""

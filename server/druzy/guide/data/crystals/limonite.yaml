@@ -22,13 +22,14 @@ variety_of: ""
 is_man_made: false
 water_rating: caution
 sunlight_rating: safe
-toxicity_rating: safe
+toxicity_rating: unknown
 toxicity_note: ""
 properties: >-
   Ochre has marked bodies and graves since prehistory, and today's lore reads it as a tie to the
   land.
 care_tips: >-
-  Powdery pieces stain fingers, cloth and shelves yellow. Sit yours on a card or in a tray.
+  Powdery pieces stain, so sit yours in a tray. Wash your hands too, since lumps from metal mines
+  can carry lead or arsenic.
 origins: [United States, France, Australia, Spain, Mexico]
 ethical_notes: ""
 ethical_sources: []

@@ -20,15 +20,15 @@ crystal_system: cubic
 magnetism: strong
 variety_of: Magnetite
 is_man_made: false
-water_rating: avoid
+water_rating: caution
 sunlight_rating: safe
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-
   In hoodoo it is named, fed with iron filings and asked to draw money or a lover closer.
 care_tips: >-
-  Heat, hard knocks and strong modern magnets can weaken its pull. Keep it dry, or its beard of
-  filings will rust.
+  Heat, hard knocks and strong modern magnets can weaken its pull. Dry it at once if it gets wet, or
+  its beard of filings will rust.
 origins: [United States, Mexico, Russia, Sweden]
 ethical_notes: ""
 ethical_sources: []

@@ -25,7 +25,7 @@ sunlight_rating: safe
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-
-  It is thought of as the kindlier obsidian, carried for self-belief and for dropping old habits.
+  Thought of as the kindlier obsidian, it is carried for self-belief and for dropping old habits.
 care_tips: >-
   A dropped piece breaks to a razor edge, so check for chips before it goes back in your pocket.
 origins: [Mexico, United States, Armenia]

@@ -39,7 +39,7 @@ ethical_notes: >-
 ethical_sources:
   - title: Respiratory health of artisanal miners in Katanga
     url: http://scirp.org/journal/paperinformation.aspx?paperid=72691
-  - title: US Department of Labor list of goods made with child or forced labour
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
 treatments: [Waxed or resin-filled to take a polish]
 imitations: ["Polymer clay or plastic, which feels much lighter and has stark black stripes"]

@@ -28,7 +28,7 @@ properties: >-
   Often given to someone who is grieving, it is associated with forgiveness and being gentle with
   yourself.
 care_tips: >-
-  Keys and coins will scuff it, so carry it in a pouch of its own. Fruit juice leaves matt spots.
+  Carry it in a pouch of its own, and wipe off fruit juice before it leaves matt spots.
 origins: [Peru, Pakistan, Bulgaria, China]
 ethical_notes: ""
 ethical_sources: []

@@ -17,7 +17,7 @@ transparencies: [opaque]
 specific_gravity_min: 3.7
 specific_gravity_max: 3.9
 crystal_system: cubic
-magnetism: none
+magnetism: weak
 variety_of: Andradite
 is_man_made: false
 water_rating: safe

@@ -21,7 +21,7 @@ magnetism: none
 variety_of: Opal
 is_man_made: false
 water_rating: caution
-sunlight_rating: safe
+sunlight_rating: caution
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-

@@ -25,7 +25,7 @@ sunlight_rating: safe
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-
-  Its discovery story has made it a modern love token, sold as a stone that came from the stars.
+  Sellers make a love token of its discovery story, calling it a stone that came from the stars.
 care_tips: >-
   An oily rainbow film can build up from hard water and soap. Rub it off with a jeweller's polishing
   cloth.

@@ -22,13 +22,13 @@ variety_of: ""
 is_man_made: false
 water_rating: caution
 sunlight_rating: caution
-toxicity_rating: caution
-toxicity_note: >-
-  Dust from sawing or sanding shell can harm the lungs. Finished pieces are fine to handle.
+toxicity_rating: safe
+toxicity_note: ""
 properties: >-
   As the lining of a creature's home, it has come to signify shelter and a mother's care.
 care_tips: >-
-  Perfume and silver dip eat the sheen, and dishwashers ruin it. A damp cloth is enough.
+  Perfume, silver dip and dishwashers ruin the sheen, so use a damp cloth. Sanding it dry makes dust
+  that harms the lungs.
 origins: [Australia, Indonesia, Philippines, China, French Polynesia]
 ethical_notes: ""
 ethical_sources: []

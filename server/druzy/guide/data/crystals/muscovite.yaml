@@ -34,7 +34,7 @@ ethical_notes: >-
   believe are produced with child labour. The list names countries, not sellers, and does not single
   out specimens.
 ethical_sources:
-  - title: US Department of Labor list of goods made with child or forced labour
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
 treatments: []
 imitations: []

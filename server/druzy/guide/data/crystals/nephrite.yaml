@@ -8,8 +8,8 @@ aliases:
   - Canadian jade
 summary: The tough, fibrous jade
 description: >-
-  Its fibres are felted so tightly that it shrugs off hammer blows that would shatter a diamond.
-  This is the jade of ancient China and of Māori adzes and pendants.
+  Its fibres are felted so tightly that it is harder to break than diamond, though far easier to
+  scratch. This is the jade of ancient China and of Māori adzes and pendants.
 colours: [green, white, black, brown]
 chakra_tags: [heart]
 intention_tags: [abundance, protection, calm]
@@ -28,16 +28,14 @@ variety_of: Actinolite
 is_man_made: false
 water_rating: safe
 sunlight_rating: safe
-toxicity_rating: caution
-toxicity_note: >-
-  Polished pieces are safe to wear. Rough can carry asbestos-like fibres, so never saw or sand it
-  dry.
+toxicity_rating: safe
+toxicity_note: ""
 properties: >-
-  Confucius likened it to virtue, and Māori hold that a piece gains standing each time it is handed
-  down.
+  Māori tradition holds that a piece should be given, and that it gains standing each time it is
+  handed down.
 care_tips: >-
-  Everyday wear suits it, and soap will do no harm. Check a pendant's cord, which will fail long
-  before the stone.
+  Everyday wear suits it, and soap does no harm. Rough can carry asbestos-like fibres, so never saw
+  or sand it dry.
 origins: [Canada, China, New Zealand, Russia]
 ethical_notes: ""
 ethical_sources: []

@@ -39,7 +39,7 @@ imitations: []
 similar_crystals:
   - slug: copper
     distinction: >-
-      Copper is soft and bends; nickeline is brittle, with a brownish-black streak.
+      Copper forms wires and branches, while nickeline comes as paler, solid lumps.
   - slug: bornite
     distinction: >-
       Bornite is lighter and soon tarnishes purple and blue.

@@ -2,8 +2,8 @@ name: Orange calcite
 aliases: [Mexican orange calcite]
 summary: Orange calcium carbonate
 description: >-
-  Chunks of it look good enough to eat, like orange sorbet, thanks to a trace of iron oxide. The
-  slick, waxy feel of raw pieces comes from a quick acid bath after mining.
+  Chunks of it look good enough to eat, like orange sorbet, thanks to a trace of iron oxide. Most is
+  quarried in Mexico, and a lamp behind it sets the whole piece glowing.
 colours: [orange, yellow]
 chakra_tags: [sacral, solar_plexus]
 intention_tags: [creativity, joy, energy]

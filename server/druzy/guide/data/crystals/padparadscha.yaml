@@ -35,7 +35,7 @@ ethical_notes: >-
   produced with child labour. That listing applies to the country's sapphires in general, not to any
   one colour or dealer.
 ethical_sources:
-  - title: US Department of Labor list of goods made with child or forced labour
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
 treatments: [Heated, Beryllium diffusion to add orange, "Irradiated, which fades"]
 imitations: ["Synthetic sapphire, with curved growth lines"]

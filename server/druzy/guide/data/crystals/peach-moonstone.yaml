@@ -20,7 +20,7 @@ crystal_system: monoclinic
 magnetism: none
 variety_of: Orthoclase
 is_man_made: false
-water_rating: caution
+water_rating: safe
 sunlight_rating: safe
 toxicity_rating: safe
 toxicity_note: ""

@@ -1,5 +1,5 @@
 name: Petrified wood
-aliases: [Fossil wood, Fossilised wood, Agatised wood, Silicified wood, Rainbow wood]
+aliases: [Fossil wood, Fossilised wood, Agatised wood, Silicified wood, Rainbow wood, Agatized wood]
 summary: Wood turned to silica
 description: >-
   Buried in volcanic ash before it could rot, a tree soaked up silica until it was stone, often with
@@ -25,8 +25,8 @@ sunlight_rating: safe
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-
-  It is the traditional stone of patience and ancestry, kept by those tracing their roots or waiting
-  out slow change.
+  Patience and ancestry are its traditional meanings, so people keep it while tracing their roots or
+  waiting out slow change.
 care_tips: >-
   Slabs are heavy and break along old cracks, so support the whole width and put felt underneath.
 origins: [Madagascar, United States, Indonesia, Argentina]

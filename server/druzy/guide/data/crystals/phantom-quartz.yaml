@@ -25,7 +25,7 @@ sunlight_rating: safe
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-
-  It is read as a picture of personal growth, in which every earlier self is still there.
+  Believers see in it a picture of personal growth, in which every earlier self is still there.
 care_tips: >-
   The ghost is sealed in and cannot wash out. Light it from the side against a plain background to
   count the layers.

@@ -22,15 +22,14 @@ variety_of: ""
 is_man_made: false
 water_rating: safe
 sunlight_rating: caution
-toxicity_rating: caution
-toxicity_note: >-
-  Whole crystals are fine to hold, but it is rich in beryllium, so never grind it or breathe its
-  dust.
+toxicity_rating: safe
+toxicity_note: ""
 properties: >-
   Crystal workers rank it among the most intense of stones for visions, a reputation that has driven
   up its price.
 care_tips: >-
-  Sherry-coloured crystals can bleach within days of sunshine; colourless ones have nothing to lose.
+  Sherry-coloured crystals can bleach within days of sunshine. Leave any cutting to a professional,
+  as its dust is rich in beryllium.
 origins: [Brazil, Russia, Myanmar, Nigeria, Madagascar]
 ethical_notes: ""
 ethical_sources: []

@@ -35,7 +35,7 @@ ethical_notes: >-
   Madagascar is a major source, and its mica appears on the US Department of Labor's list of goods
   produced with child labour. The entry covers mica of every kind and identifies no sellers.
 ethical_sources:
-  - title: US Department of Labor list of goods made with child or forced labour
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
 treatments: []
 imitations: []

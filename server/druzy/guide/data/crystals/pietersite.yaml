@@ -24,12 +24,12 @@ water_rating: safe
 sunlight_rating: safe
 toxicity_rating: caution
 toxicity_note: >-
-  It holds crocidolite asbestos fibres locked in silica. Polished stones are fine to wear, but never
-  cut or sand it dry.
+  Its blue patches hold asbestos fibres locked in silica. Polished stones are fine to wear, but
+  avoid fibrous rough and never cut or sand it dry.
 properties: >-
   Its stormy face has made it a charm for keeping your head while everything around you shifts.
 care_tips: >-
-  Healed seams run all through it and can part in an ultrasonic cleaner. One small spotlight shows
+  Old fractures run all through it and can part in an ultrasonic cleaner. One small spotlight shows
   the movement best.
 origins: [Namibia, China]
 ethical_notes: ""

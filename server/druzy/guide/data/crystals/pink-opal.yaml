@@ -25,8 +25,7 @@ sunlight_rating: caution
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-
-  It is popularly called a gift of Pachamama, the Andean earth mother, and given as a comfort after
-  heartache.
+  Modern lore makes it a comfort after heartache, customarily given by a friend.
 care_tips: >-
   It is slightly porous, so take it off before applying creams, and keep it from hot windowsills.
 origins: [Peru, Mexico, Australia]

@@ -27,15 +27,15 @@ toxicity_note: ""
 properties: >-
   It joins sapphire's old meaning of faithfulness to a newer one, that tenderness can be tough.
 care_tips: >-
-  Little can harm it, but it will scratch nearly everything else in the jewellery box, so give it
-  its own slot.
+  Warm suds and a toothbrush are enough. If it was very cheap it may be glass-filled, so keep acids
+  and bleach away.
 origins: [Madagascar, Sri Lanka, Myanmar, Tanzania]
 ethical_notes: >-
   Sapphires from Madagascar, a leading source of pink stones, are on the US Department of Labor's
   list of goods made with child labour. The listing concerns the country and says nothing of
   individual mines or sellers.
 ethical_sources:
-  - title: US Department of Labor list of goods made with child or forced labour
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
 treatments: [Commonly heated to reduce purple, Cheap stones filled with lead glass]
 imitations: ["Flame-fusion synthetic sapphire, flawless and very cheap", Pink cubic zirconia]

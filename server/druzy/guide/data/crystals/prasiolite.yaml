@@ -25,7 +25,7 @@ sunlight_rating: avoid
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-
-  It is spoken of as a go-between for head and heart, to be held when the two disagree.
+  When head and heart disagree, crystal lore proposes it as the go-between.
 care_tips: >-
   Irradiated stones can lose their green after a short time in strong sun. Store it dark and leave
   it behind on beach days.

@@ -20,7 +20,7 @@ crystal_system: orthorhombic
 magnetism: none
 variety_of: ""
 is_man_made: false
-water_rating: caution
+water_rating: safe
 sunlight_rating: safe
 toxicity_rating: safe
 toxicity_note: ""
@@ -28,7 +28,8 @@ properties: >-
   Believers use it for remembering dreams and, more practically, for finding the will to clear out
   cupboards.
 care_tips: >-
-  Its fibrous balls can split from the centre under heat, so choose a short, cool wash over steam.
+  Lukewarm soapy water is fine, but never steam it, as heat can split its fibrous balls from the
+  centre.
 origins: [Mali, Australia, South Africa, China, United States]
 ethical_notes: ""
 ethical_sources: []
@@ -37,7 +38,7 @@ imitations: ["Frosted green glass, without the fine radiating fibres"]
 similar_crystals:
   - slug: chrysoprase
     distinction: >-
-      Chrysoprase is a denser, bluer green with no fibres or dark needles inside.
+      Chrysoprase is a stronger, bluer green with no fibres or dark needles inside.
   - slug: jade
     distinction: >-
       Jade is less see-through and never grows in bubbly crusts.

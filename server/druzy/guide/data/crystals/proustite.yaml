@@ -40,7 +40,7 @@ imitations: ["Laboratory-grown crystals, sometimes faceted"]
 similar_crystals:
   - slug: pyrargyrite
     distinction: >-
-      Pyrargyrite is darker, with a purplish streak instead of a scarlet one.
+      Pyrargyrite is a darker, more purplish red. Both are toxic, so compare by eye.
   - slug: cinnabar
     distinction: >-
       Cinnabar is much heavier and usually forms blocky twins on white dolomite.

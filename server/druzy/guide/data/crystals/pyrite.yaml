@@ -1,5 +1,5 @@
 name: Pyrite
-aliases: [Fool's gold, Iron pyrite, Iron pyrites, Pyrites]
+aliases: [Fool's gold, Iron pyrite, Iron pyrites, Pyrites, Pyrite cube]
 summary: Brassy iron sulfide
 description: >-
   The mirror-faced cubes from Navajún in Spain look machined, but come out of the ground that way.

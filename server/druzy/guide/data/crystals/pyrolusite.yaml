@@ -43,7 +43,7 @@ similar_crystals:
       Manganite has stouter prisms and a brown streak.
   - slug: stibnite
     distinction: >-
-      Stibnite's blades are longer and brighter, and leave a lead-grey mark.
+      Stibnite's blades are longer and brighter; it is toxic, so compare by eye.
 artwork:
   shape: cluster
   pattern: striped

@@ -17,7 +17,7 @@ transparencies: [transparent, translucent]
 specific_gravity_min: 3.58
 specific_gravity_max: 3.84
 crystal_system: cubic
-magnetism: none
+magnetism: weak
 variety_of: ""
 is_man_made: false
 water_rating: safe
@@ -25,8 +25,8 @@ sunlight_rating: safe
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-
-  Legend says that Noah lit the ark with a glowing red stone, and travellers wore garnets to come
-  safely home.
+  Czech patriots wore it as a national emblem in the 1800s, and Bohemian lore says that it brings
+  good cheer.
 care_tips: >-
   Antique pieces may be foil-backed or glued, and water spoils them though the gem is unharmed. Use
   a dry brush on those.

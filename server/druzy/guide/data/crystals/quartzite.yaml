@@ -1,5 +1,5 @@
 name: Quartzite
-aliases: [Metaquartzite]
+aliases: [Metaquartzite, Malaysia jade, Candy jade]
 summary: Sandstone fused by metamorphism
 description: >-
   Its sand grains are welded so firmly that it breaks through them instead of round them. It caps

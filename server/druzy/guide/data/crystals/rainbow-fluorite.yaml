@@ -30,12 +30,8 @@ care_tips: >-
   The tip of a tower will cleave off in a single fall. Set it well back on a shaded shelf, since sun
   weakens the bands.
 origins: [China, Mexico, Argentina]
-ethical_notes: >-
-  The US Department of Labor lists fluorspar, the ore name for fluorite, from Mongolia as produced
-  with child labour. Most banded material is sold as Chinese, and the listing does not cover that.
-ethical_sources:
-  - title: US Department of Labor list of goods made with child or forced labour
-    url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
+ethical_notes: ""
+ethical_sources: []
 treatments: [Resin-coated or filled to hide cracks]
 imitations: ["Striped glass, which is lighter and may hold bubbles"]
 similar_crystals:

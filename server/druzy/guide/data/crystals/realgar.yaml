@@ -1,6 +1,6 @@
 name: Realgar
 aliases: [Ruby of arsenic, Ruby sulphur]
-summary: Red arsenic sulphide
+summary: Red arsenic sulfide
 description: >-
   These scarlet crystals from hot springs and cool ore veins are undone by light, which turns them
   to yellow powder. The same change has altered old paintings that used it as a pigment.

@@ -2,8 +2,8 @@ name: Red calcite
 aliases: []
 summary: Iron-stained calcite
 description: >-
-  Hematite dust trapped during growth gives this calcite its brick and salmon shades. The rough
-  Mexican chunks in shops owe their wet, waxy look to a quick dip in acid.
+  Hematite dust trapped during growth gives this calcite its brick and salmon shades. Most is sold
+  as rough Mexican chunks, with rusty clouds drifting through clearer stone.
 colours: [red, orange, white]
 chakra_tags: [root]
 intention_tags: [energy, grounding]
@@ -28,8 +28,7 @@ properties: >-
   Among red stones it is reckoned the gentle one, said to lend steady warmth instead of a rush of
   drive.
 care_tips: >-
-  Keys and coins will scuff it in a pocket. Wipe it with a barely damp cloth and keep limescale
-  remover far away.
+  A barely damp cloth keeps the gloss, which limescale remover would strip in seconds.
 origins: [Mexico, China]
 ethical_notes: ""
 ethical_sources: []

@@ -28,8 +28,7 @@ properties: >-
   Egyptians carved it into the knot of Isis, an amulet laid at the neck of the dead in the belief
   that it would guard them.
 care_tips: >-
-  Few stones are tougher, so carry it every day if you like. Just keep it from rubbing against
-  softer tumbles.
+  Soap, sun and pocket wear do it no harm. Just keep it from rubbing against softer tumbles.
 origins: [India, South Africa, Brazil, Madagascar]
 ethical_notes: ""
 ethical_sources: []

@@ -28,8 +28,8 @@ properties: >-
   People who put things off are told to keep it on the desk, as it is reputed to stir them into
   starting.
 care_tips: >-
-  The baked-in colour is permanent and needs no shade. Buff along the grain to keep the moving band
-  crisp.
+  The baked-in colour needs no shade. Buff it with a cloth, never sandpaper, as traces of asbestos
+  fibre can remain inside.
 origins: [South Africa, Namibia]
 ethical_notes: ""
 ethical_sources: []

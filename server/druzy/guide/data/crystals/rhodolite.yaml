@@ -17,7 +17,7 @@ transparencies: [transparent]
 specific_gravity_min: 3.74
 specific_gravity_max: 3.94
 crystal_system: cubic
-magnetism: none
+magnetism: weak
 variety_of: Pyrope
 is_man_made: false
 water_rating: safe

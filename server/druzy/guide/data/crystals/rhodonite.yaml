@@ -25,7 +25,7 @@ sunlight_rating: safe
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-
-  It is the customary stone for making up after a quarrel, said to help both sides forgive.
+  Custom offers it as a peace token after a quarrel, when it is said to help both sides forgive.
 care_tips: >-
   Dry it promptly after a rinse and do not leave it in the garden, where weather slowly blackens the
   pink.

@@ -3,7 +3,7 @@ aliases: [Pink quartz, Star rose quartz]
 summary: Pink quartz
 description: >-
   Its haze and its blush both come from mineral fibres far finer than a hair. It fills the cores of
-  pegmatites in great masses without crystal faces, so shop points have been cut to shape.
+  pegmatites in great masses without crystal faces, so nearly all shop points are cut to shape.
 colours: [pink]
 chakra_tags: [heart]
 intention_tags: [love, calm, sleep]

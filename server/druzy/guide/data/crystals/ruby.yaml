@@ -36,7 +36,7 @@ ethical_notes: >-
   (2023 data). Global Witness argued in 2021 that jewellers who buy them risk funding military
   abuses.
 ethical_sources:
-  - title: "US Department of Labor: goods produced by child or forced labour (2023 data)"
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
   - title: "Global Witness: Conflict Rubies (2021)"
     url: https://fdokumen.com/documents/conflict-rubies-global-witness.html

@@ -1,5 +1,5 @@
 name: Sapphire
-aliases: [Blue sapphire, Neelam, Yellow sapphire, Fancy sapphire]
+aliases: [Blue sapphire, Neelam, Yellow sapphire, Fancy sapphire, White sapphire, Pukhraj]
 summary: Gem corundum, classically blue
 description: >-
   Iron and titanium together give the famous blue, but gem corundum of any colour except red takes
@@ -35,7 +35,7 @@ ethical_notes: >-
   Sapphires from Madagascar are on the US Department of Labor's list of goods produced with child
   labour (2023 data). The list names countries, not individual mines or sellers.
 ethical_sources:
-  - title: "US Department of Labor: goods produced by child or forced labour (2023 data)"
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
 treatments:
   - Usually heated

@@ -1,5 +1,11 @@
 name: Satin spar
-aliases: [Satin spar selenite, Satin spar gypsum, Fibrous gypsum]
+aliases:
+  - Satin spar selenite
+  - Satin spar gypsum
+  - Fibrous gypsum
+  - Selenite wand
+  - Selenite tower
+  - Peach selenite
 summary: Silky fibrous gypsum
 description: >-
   Most white wands, towers and lamps sold as selenite are really this fibrous form of gypsum. It

@@ -1,5 +1,5 @@
 name: Septarian
-aliases: [Septarian nodule, Septaria, Septarian concretion, Dragon stone]
+aliases: [Septarian nodule, Septaria, Septarian concretion, Dragon stone, Dragon egg]
 summary: Cracked mudstone filled with calcite
 description: >-
   A ball of sea-floor mud hardened, cracked from the inside and was mended by minerals. Slices show

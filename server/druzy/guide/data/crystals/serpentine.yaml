@@ -1,5 +1,5 @@
 name: Serpentine
-aliases: [New jade, Antigorite, Bowenite, Lizardite, Healerite, Infinite stone]
+aliases: [New jade, Antigorite, Bowenite, Lizardite, Healerite, Infinite stone, Olive jade]
 summary: Green magnesium silicate group
 description: >-
   When water works its way into rock from the Earth's mantle, the result is this waxy green stone,

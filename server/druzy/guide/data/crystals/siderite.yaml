@@ -39,7 +39,8 @@ similar_crystals:
   - slug: dolomite
     distinction: Dolomite has the same curved rhombs but is paler and much lighter.
   - slug: sphalerite
-    distinction: Sphalerite has a brighter, resinous shine and smells of sulphur when scratched.
+    distinction: >-
+      Sphalerite has a brighter, resinous shine and never forms curved rhombs.
 artwork:
   shape: cluster
   pattern: plain

@@ -1,6 +1,6 @@
 name: Sphalerite
 aliases: [Zinc blende, Blende, Black jack, Cleiophane, Marmatite]
-summary: Zinc sulphide
+summary: Zinc sulfide
 description: >-
   The chief ore of zinc runs from black to clear honey, and when faceted it has over three times the
   fire of diamond. Its name means deceiver, as miners kept taking it for lead ore.

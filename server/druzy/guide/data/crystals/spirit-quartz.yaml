@@ -1,5 +1,5 @@
 name: Spirit quartz
-aliases: [Cactus quartz, Cactus amethyst, Porcupine quartz, Spirit amethyst]
+aliases: [Cactus quartz, Cactus amethyst, Porcupine quartz, Spirit amethyst, Fairy quartz]
 summary: Quartz coated in tiny points
 description: >-
   Each crystal wears a prickly coat of smaller ones, leaving only its tip smooth. The lilac clusters

@@ -36,7 +36,7 @@ ethical_notes: >-
   Myanmar's rubies appear on a US government list of goods made with child and forced labour (2023
   data). It does not treat star stones separately, so ask for the country of origin.
 ethical_sources:
-  - title: "US Department of Labor: goods produced by child or forced labour (2023 data)"
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
 treatments: [Filled with lead glass, Star induced by titanium diffusion]
 imitations: ["Synthetic star ruby, with rays so sharp that they look painted"]

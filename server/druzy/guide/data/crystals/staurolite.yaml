@@ -1,5 +1,5 @@
 name: Staurolite
-aliases: [Fairy cross, Fairy cross stone]
+aliases: [Fairy cross, Fairy cross stone, Fairy stone]
 summary: Cross-shaped iron aluminium silicate
 description: >-
   Pairs of stubby brown crystals grow through each other to make natural crosses, then weather out

@@ -1,6 +1,6 @@
 name: Stibnite
 aliases: [Antimonite, Antimony glance]
-summary: Antimony sulphide
+summary: Antimony sulfide
 description: >-
   Sheaves of steel-bright swords that look far tougher than they are, since a fingernail can mark
   them. It is the main ore of antimony, and Japan's Ichinokawa mine gave crystals as long as an arm.

@@ -28,8 +28,8 @@ properties: >-
   Polynesian legend tells how the god Oro came down on a rainbow and gave the pearl oyster to
   humankind.
 care_tips: >-
-  Let hairspray and scent dry before you put pearls on, and wipe each one afterwards. Do not store
-  them airtight.
+  The dark nacre may be only a millimetre or so thick, so keep it from scent, chlorine and gritty
+  cloths. Do not store it airtight.
 origins: [French Polynesia, Cook Islands, Fiji]
 ethical_notes: ""
 ethical_sources: []

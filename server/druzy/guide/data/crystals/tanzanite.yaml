@@ -34,7 +34,7 @@ ethical_notes: >-
   The US Department of Labor has reason to believe that child labour is used to produce tanzanite in
   Tanzania, its only source (2023 data). The listing does not identify mines or dealers.
 ethical_sources:
-  - title: "US Department of Labor: goods produced by child or forced labour (2023 data)"
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
 treatments: [Nearly always heated to remove brown, Pale stones occasionally coated]
 imitations:
@@ -42,7 +42,8 @@ imitations:
   - Violet glass or cubic zirconia, the same colour from all sides
 similar_crystals:
   - slug: iolite
-    distinction: Iolite is greyer and lighter, and goes almost colourless from one side.
+    distinction: >-
+      Iolite is greyer, weighs less and goes almost colourless from one side.
   - slug: sapphire
     distinction: Sapphire is denser, keeps crisp facet edges and shows less violet.
   - slug: amethyst

@@ -1,6 +1,6 @@
 name: Tetrahedrite
 aliases: [Fahlore, Grey copper ore]
-summary: Copper antimony sulphosalt
+summary: Copper antimony sulfosalt
 description: >-
   Named for its crystals, which are sharp, steel-grey pyramids with four triangular faces. It is a
   copper ore, but miners have often cared more about the silver hidden in it.

@@ -25,7 +25,7 @@ sunlight_rating: safe
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-
-  It is known as a performer's stone, thought to coax shy people into enjoying the spotlight.
+  Shy performers carry it, as it is thought to coax them into enjoying the spotlight.
 care_tips: >-
   White patches may be calcite, which pits in acidic jewellery dips, so stay with ordinary soap.
 origins: [Norway, Australia, Austria, United States]

@@ -28,8 +28,8 @@ properties: >-
   With three stones in one, it has a reputation for stamina and is a favourite charm of people who
   work long shifts.
 care_tips: >-
-  Towel it off straight after rinsing so that no rust starts in the seams, and give heavy slabs a
-  solid stand.
+  Towel it off after rinsing so that no rust starts in the seams. Have it sawn only wet, as the
+  golden bands can hold asbestos fibres.
 origins: [Australia, South Africa]
 ethical_notes: ""
 ethical_sources: []

@@ -1,10 +1,10 @@
 name: Tiger's eye
-aliases: [Tiger eye, Tigereye, Golden tiger's eye]
+aliases: [Tiger eye, Tigereye, Golden tiger's eye, Yellow tiger eye]
 summary: Silky golden quartz
 description: >-
   A band of light rolls across it, reflected from parallel fibres sealed in quartz. They began as
-  blue crocidolite and rusted to gold; most of the world's supply is from South Africa's Northern
-  Cape.
+  blue crocidolite and largely rusted to gold; most of the world's supply is from South Africa's
+  Northern Cape.
 colours: [gold, brown, yellow]
 chakra_tags: [solar_plexus, sacral]
 intention_tags: [confidence, protection, abundance]
@@ -29,8 +29,8 @@ properties: >-
   Like other stones that seem to stare, it is worn to turn back the evil eye, and taken to
   interviews for courage.
 care_tips: >-
-  Polished pieces need only soap and water. Leave sawing to someone with wet equipment, as rough can
-  have loose fibres.
+  Polished pieces need only soap and water. Never saw or sand it dry, and pass over rough with loose
+  fibres, which can be asbestos.
 origins: [South Africa, Australia, Namibia]
 ethical_notes: ""
 ethical_sources: []

@@ -25,8 +25,7 @@ sunlight_rating: safe
 toxicity_rating: safe
 toxicity_note: ""
 properties: >-
-  An ancient Greek poem on stones advises tying a tree-patterned agate to the plough oxen to win a
-  heavy harvest.
+  Plant lovers tuck a piece among the roots as a charm for slow, steady growth.
 care_tips: >-
   It can sit in a plant pot without harm; scrub the green spots now and then, as they are softer and
   trap soil.

@@ -21,7 +21,7 @@ crystal_system: monoclinic
 magnetism: none
 variety_of: ""
 is_man_made: false
-water_rating: caution
+water_rating: avoid
 sunlight_rating: safe
 toxicity_rating: toxic
 toxicity_note: >-

@@ -37,7 +37,7 @@ ethical_notes: >-
   Wolframite from DR Congo is listed by the US Department of Labor for both child and forced labour
   (2023 data). The listing concerns the ore and does not single out collectors' specimens.
 ethical_sources:
-  - title: "US Department of Labor: goods produced by child or forced labour (2023 data)"
+  - title: US Department of Labor list of goods made with child or forced labour (2023 data)
     url: https://github.com/USDepartmentofLabor/Child-Labor/blob/master/Child%20Labor/goods_2016.xml
 treatments: []
 imitations: []

@@ -1,5 +1,5 @@
 name: Yellow aventurine
-aliases: [Golden aventurine]
+aliases: [Golden aventurine, Yellow jade]
 summary: Golden quartzite with mica
 description: >-
   A sugary quartz rock stained butter yellow by iron, with scattered flakes of mica. Many pieces

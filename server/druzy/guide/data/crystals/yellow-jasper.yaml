@@ -38,7 +38,8 @@ similar_crystals:
   - slug: mookaite
     distinction: Mookaite mixes its mustard with plum, red and cream.
   - slug: bumblebee-jasper
-    distinction: Bumblebee jasper is soft, with vivid orange and black stripes.
+    distinction: >-
+      Bumblebee jasper has vivid orange and black stripes; it holds arsenic, so do not scratch it.
 artwork:
   shape: tumbled
   pattern: veined

@@ -24,8 +24,8 @@ water_rating: safe
 sunlight_rating: caution
 toxicity_rating: caution
 toxicity_note: >-
-  It holds traces of uranium and thorium. Ordinary cut gems are fine to wear, but green stones and
-  large rough can be mildly radioactive, so do not grind them.
+  Ordinary cut gems are fine to wear. Green stones and large rough can be mildly radioactive from
+  uranium and thorium, so do not grind those or carry them daily.
 properties: >-
   Medieval lapidaries promised that jacinth would bring a traveller sound sleep and a warm welcome
   at any inn.
