@@ -14,6 +14,7 @@ from config.settings import *
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev", "dev.fake_store"]
 ROOT_URLCONF = "dev.urls"
 ENTITLEMENT_PROVIDER = "dev.fake_store.services.FakeEntitlementProvider"
+GUIDE_PHOTO_DIRECTORY = env.str("GUIDE_PHOTO_DIRECTORY", default="")
 SECURE_SSL_REDIRECT = False
 
 # The browser preview runs on another port. Phones need no CORS.

@@ -1,6 +1,7 @@
 from typing import Any
 
-from django.core.management import BaseCommand, call_command
+from django.conf import settings
+from django.core.management import BaseCommand, CommandParser, call_command
 from django.db import connection
 from psycopg import sql
 
@@ -10,14 +11,27 @@ from druzy.core.connections import connect_to_database
 class Command(BaseCommand):
     help = "Create the database if it is missing, migrate it, and load content and sample data."
 
-    def handle(self, *args: Any, **options: Any) -> None:
+    def add_arguments(self, parser: CommandParser) -> None:
+        parser.add_argument("--recreate", action="store_true", help="Drop the database first.")
+
+    def handle(self, *args: Any, recreate: bool, **options: Any) -> None:
         database_name = connection.settings_dict["NAME"]
+        if recreate:
+            drop_database(database_name)
         create_missing_database(database_name)
         call_command("check_connections")
         call_command("migrate", verbosity=0)
         call_command("load_content")
+        if directory := settings.GUIDE_PHOTO_DIRECTORY:
+            call_command("import_guide_photos", "--directory", directory)
         call_command("load_sample_data")
         self.stdout.write(f"Database {database_name} is ready.")
+
+
+def drop_database(name: str) -> None:
+    with connect_to_database("postgres") as server:
+        statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
+        server.execute(statement.format(sql.Identifier(name)))
 
 
 def create_missing_database(name: str) -> None:
