@@ -55,7 +55,13 @@ def sync_starter_content(
 
 
 def derive_row_id(model: type[TimestampedModel], key: str) -> uuid.UUID:
-    return uuid.uuid5(uuid.NAMESPACE_URL, f"druzy://{model._meta.label_lower}/{key}")
+    """Return the entry's permanent ID.
+
+    A model's IDs differ only in their last 48 bits. Random bytes do not compress, and the guide's
+    download holds over a thousand IDs.
+    """
+    model_id = uuid.uuid5(uuid.NAMESPACE_URL, f"druzy://{model._meta.label_lower}")
+    return uuid.UUID(bytes=model_id.bytes[:10] + uuid.uuid5(model_id, key).bytes[10:])
 
 
 def calculate_checksum(entry: Entry) -> str:
