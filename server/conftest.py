@@ -1,3 +1,5 @@
+import socket
+
 import pytest
 from django.core.cache import cache
 from rest_framework.test import APIClient
@@ -41,3 +43,11 @@ def editor(db):
 @pytest.fixture
 def editor_client(editor):
     return create_client(editor)
+
+
+@pytest.fixture
+def closed_port():
+    """A local port that refuses connections, to stand for a service that is down."""
+    with socket.socket() as probe:
+        probe.bind(("127.0.0.1", 0))
+        return probe.getsockname()[1]

@@ -1,0 +1,52 @@
+import os
+import secrets
+import subprocess
+import sys
+
+import pytest
+
+from config.environment import SERVER_DIRECTORY
+
+PRODUCTION_ENVIRONMENT = {
+    "DJANGO_SETTINGS_MODULE": "config.settings",
+    "SECRET_KEY": secrets.token_urlsafe(50),
+    "ALLOWED_HOSTS": "api.example.com",
+    "DATABASE_URL": "postgres://127.0.0.1/druzy",
+    "REDIS_URL": "redis://127.0.0.1",
+    "EMAIL_URL": "smtp://127.0.0.1",
+    "DEFAULT_FROM_EMAIL": "hello@example.com",
+}
+
+
+def run_production_command(*arguments):
+    return subprocess.run(
+        [sys.executable, "manage.py", *arguments],
+        cwd=SERVER_DIRECTORY,
+        env=os.environ | PRODUCTION_ENVIRONMENT,
+        capture_output=True,
+        text=True,
+    )
+
+
+def test_deployment_checks_pass():
+    result = run_production_command("check", "--deploy", "--fail-level", "WARNING")
+
+    assert result.returncode == 0, result.stderr
+
+
+@pytest.mark.parametrize(
+    "script",
+    [
+        pytest.param(
+            "import sys, config.asgi, config.urls; assert 'dev' not in sys.modules", id="imports"
+        ),
+        pytest.param(
+            "from django.conf import settings; assert not settings.ENTITLEMENT_PROVIDER",
+            id="entitlement provider",
+        ),
+    ],
+)
+def test_production_has_no_stand_ins(script):
+    result = run_production_command("shell", "--command", script)
+
+    assert result.returncode == 0, result.stderr
