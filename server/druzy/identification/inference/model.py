@@ -1,0 +1,68 @@
+"""The identification model: an image encoder and the prototypes that it is compared with."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, replace
+from functools import cache
+from pathlib import Path
+from typing import Self
+
+import numpy as np
+from PIL import Image
+
+from druzy.identification.inference.encoder import Encoder
+from druzy.identification.inference.labels import NOT_A_STONE_LABEL
+from druzy.identification.inference.metadata import ModelMetadata
+from druzy.identification.inference.prototypes import Prototypes
+from druzy.identification.inference.ranking import Prediction
+from druzy.identification.inference.vectors import Embedding, normalize_vectors
+
+MODEL_DIRECTORY = Path(__file__).parent / "artifacts"
+
+
+@dataclass(frozen=True)
+class IdentificationModel:
+    metadata: ModelMetadata
+    encoder: Encoder
+    prototypes: Prototypes
+
+    @property
+    def version(self) -> str:
+        return self.metadata.version
+
+    @property
+    def labels(self) -> tuple[str, ...]:
+        """The slugs of the identifiable crystals."""
+        return tuple(label for label in self.prototypes.labels if label != NOT_A_STONE_LABEL)
+
+    def embed_image(self, image: Image.Image) -> Embedding:
+        return self.encoder.embed_image(image)
+
+    def merge_references(self, references: Mapping[str, Sequence[Embedding]]) -> Self:
+        """Return a copy whose prototypes include the reference embeddings of each label."""
+        return replace(self, prototypes=self.prototypes.merge_references(references))
+
+    def predict_labels(self, embeddings: Sequence[Embedding]) -> Prediction:
+        """Classify one stone from the embeddings of one or more photos of it."""
+        embedding = normalize_vectors(np.stack(embeddings).mean(axis=0))
+        logits = self.metadata.logit_scale * self.prototypes.vectors @ embedding
+        scores = dict(
+            zip(
+                self.prototypes.labels,
+                (np.exp(logits) * self.prototypes.priors).tolist(),
+                strict=True,
+            )
+        )
+        not_a_stone_score = scores.pop(NOT_A_STONE_LABEL)
+        total_score = sum(scores.values())
+        return Prediction(
+            probabilities={label: score / total_score for label, score in scores.items()},
+            is_stone=max(scores.values()) > not_a_stone_score,
+        )
+
+
+@cache
+def load_model(directory: Path = MODEL_DIRECTORY) -> IdentificationModel:
+    """Load the model in `directory`, once for each process."""
+    return IdentificationModel(
+        ModelMetadata.load(directory), Encoder(directory), Prototypes.load(directory)
+    )
