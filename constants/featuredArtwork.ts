@@ -4,7 +4,7 @@ import type { NamedArtwork } from "@/utils/artwork/types";
 export const FEATURED_ARTWORK = {
   amethyst: {
     name: "Amethyst",
-    artwork: { shape: "cluster", pattern: "plain", colours: ["#7E3FC4", "#E6D6F7"] },
+    artwork: { shape: "cluster", pattern: "plain", colours: ["#5B2A9A", "#B58FE0"] },
   },
   malachite: {
     name: "Malachite",
