@@ -1,0 +1,35 @@
+import { type ComponentType, createContext, use } from "react";
+import type { Alert } from "react-native";
+
+export interface TokenStore {
+  readToken: () => string | null;
+  writeToken: (token: string) => Promise<void>;
+  deleteToken: () => Promise<void>;
+}
+
+export interface DatePickerProps {
+  value: Date;
+  maximumDate?: Date;
+  onChange: (date: Date) => void;
+  onClose: () => void;
+}
+
+/** What the app needs from outside itself. The entry point supplies it. */
+export interface Services {
+  apiUrl: string;
+  fetch: typeof fetch;
+  tokenStore: TokenStore;
+  /** Returns a local file in a form that `fetch` can upload. */
+  readFile: (uri: string) => Promise<Blob>;
+  showAlert: typeof Alert.alert;
+  openSettings: () => Promise<void>;
+  DatePicker: ComponentType<DatePickerProps>;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error("useServices was called outside ServicesContext");
+  return services;
+}

@@ -1,0 +1,19 @@
+import { File } from "expo-file-system";
+import { openSettings } from "expo-linking";
+import { Alert } from "react-native";
+
+import { NativeDatePicker } from "./NativeDatePicker";
+import type { Services } from "./Services";
+import { secureTokenStore } from "./secureTokenStore";
+
+export function createPhoneServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    fetch,
+    tokenStore: secureTokenStore,
+    readFile: async (uri) => new File(uri),
+    showAlert: Alert.alert,
+    openSettings,
+    DatePicker: NativeDatePicker,
+  };
+}
