@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { YStack } from "tamagui";
+
+import { MenuRow, type MenuRowProps } from "./MenuRow";
+import { Sheet, type SheetProps } from "./Sheet";
+
+interface ActionSheetProps extends SheetProps {
+  actions: MenuRowProps[];
+}
+
+export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactNode {
+  return (
+    <Sheet {...sheetProps}>
+      <YStack paddingHorizontal="$screen">
+        {actions.map((action) => (
+          <MenuRow
+            key={action.label}
+            {...action}
+            accessory={null}
+            onPress={() => {
+              sheetProps.onClose();
+              action.onPress();
+            }}
+          />
+        ))}
+      </YStack>
+    </Sheet>
+  );
+}

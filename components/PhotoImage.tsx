@@ -1,0 +1,59 @@
+import { Image, type ImageContentFit } from "expo-image";
+import { type ReactNode, useState } from "react";
+import { View } from "tamagui";
+
+import { Icon } from "./Icon";
+
+import { useIsOffline } from "@/hooks/useIsOffline";
+import { useThemeColour } from "@/hooks/useThemeColour";
+import { buildPhotoSource, type PhotoSize } from "@/utils/photoSource";
+import type { AnyPhoto } from "@/utils/photos";
+
+interface PhotoImageProps {
+  photo: AnyPhoto;
+  size?: PhotoSize;
+  contentFit?: ImageContentFit;
+  /** Leave out when nearby text says what the photo shows. */
+  label?: string;
+  /** Shown when the photo cannot be loaded. */
+  fallback?: ReactNode;
+}
+
+/** Fills its parent. A full-size photo that cannot be loaded gives way to its cached thumbnail. */
+export function PhotoImage(props: PhotoImageProps): ReactNode {
+  const { photo, size = "thumbnail", contentFit = "cover", label = "", fallback } = props;
+  const loadingColour = useThemeColour("$inputBackground");
+  // A recycled list cell, or a connection that returns, makes a new attempt.
+  const attemptKey = `${photo.id}:${useIsOffline()}`;
+  const [failedAttemptKey, setFailedAttemptKey] = useState<string | null>(null);
+
+  if (failedAttemptKey === attemptKey) {
+    if (size === "full") return <PhotoImage {...props} size="thumbnail" />;
+    return fallback ?? <MissingPhoto />;
+  }
+
+  return (
+    <Image
+      source={buildPhotoSource(photo, size)}
+      recyclingKey={photo.id}
+      cachePolicy="memory-disk"
+      contentFit={contentFit}
+      accessible={label !== ""}
+      accessibilityLabel={label}
+      onError={() => setFailedAttemptKey(attemptKey)}
+      style={{
+        width: "100%",
+        height: "100%",
+        backgroundColor: contentFit === "cover" ? loadingColour : undefined,
+      }}
+    />
+  );
+}
+
+function MissingPhoto(): ReactNode {
+  return (
+    <View flex={1} alignItems="center" justifyContent="center" backgroundColor="$inputBackground">
+      <Icon name="image-outline" size={24} colour="$textSecondary" />
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+
+import { ActionSheet } from "./ActionSheet";
+import type { SheetProps } from "./Sheet";
+
+import { usePhotoPicker } from "@/hooks/usePhotoPicker";
+import type { LocalPhoto } from "@/utils/photos";
+
+interface PhotoSourceSheetProps extends Omit<SheetProps, "title"> {
+  maxCount: number;
+  onPick: (photos: LocalPhoto[]) => void;
+}
+
+export function PhotoSourceSheet({
+  maxCount,
+  onPick,
+  ...sheetProps
+}: PhotoSourceSheetProps): ReactNode {
+  const { takePhoto, pickPhotos } = usePhotoPicker();
+
+  return (
+    <ActionSheet
+      {...sheetProps}
+      title="Add a photo"
+      actions={[
+        {
+          icon: "camera-outline",
+          label: "Take a photo",
+          onPress: async () => onPick(await takePhoto()),
+        },
+        {
+          icon: "images-outline",
+          label: "Choose from gallery",
+          onPress: async () => onPick(await pickPhotos(maxCount)),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { type ReactNode, useEffect } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { View } from "tamagui";
+
+import { Text } from "./Text";
+
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { hideToast, useToastStore } from "@/stores/toast";
+
+const TOAST_DURATION_MS = 4000;
+
+export function Toast(): ReactNode {
+  const message = useToastStore((state) => state.message);
+  const insets = useSafeAreaInsets();
+  useAnnouncement(message);
+
+  useEffect(() => {
+    if (message === null) return;
+    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [message]);
+
+  if (message === null) return null;
+
+  return (
+    <View
+      role="status"
+      position="absolute"
+      top={insets.top + 8}
+      alignSelf="center"
+      maxWidth="90%"
+      paddingHorizontal={16}
+      paddingVertical={11}
+      borderRadius="$card"
+      backgroundColor="$text"
+      pointerEvents="none"
+      transition="dialog"
+      enterStyle={{ opacity: 0, y: -16 }}
+    >
+      <Text color="$background" textAlign="center">
+        {message}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from "react";
+import { Pressable, type PressableProps } from "react-native";
+import { type ViewStyle, usePropsAndStyle } from "tamagui";
+
+export type TouchableProps = ViewStyle &
+  Omit<PressableProps, keyof ViewStyle | "children" | "style"> & { children?: ReactNode };
+
+/**
+ * The base of every control. React Native's Pressable supplies the touch and screen reader
+ * behaviour, and Tamagui the style props.
+ */
+export function Touchable(props: TouchableProps): ReactNode {
+  const [pressableProps, style] = usePropsAndStyle(props);
+
+  return (
+    <Pressable
+      role="button"
+      {...(pressableProps as PressableProps)}
+      style={({ pressed }) => [style as object, (pressed || props.disabled) && { opacity: 0.5 }]}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { type QueryFunctionContext, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { z } from "zod";
+
+import { type Crystal, listCrystals } from "@/api/generated";
+import { zCrystal } from "@/api/generated/zod.gen";
+import { defineOfflineQuery } from "@/api/offlineQuery";
+
+const NOT_MODIFIED_STATUS = 304;
+const NO_CRYSTALS: CrystalsById = new Map();
+
+interface Guide {
+  etag: string | null;
+  crystals: Crystal[];
+}
+
+export type CrystalsById = ReadonlyMap<string | null | undefined, Crystal>;
+
+async function fetchGuide({ client, queryKey }: QueryFunctionContext): Promise<Guide> {
+  const cachedGuide = client.getQueryData<Guide>(queryKey);
+  const { data, error, response } = await listCrystals({
+    headers: { "If-None-Match": cachedGuide?.etag ?? undefined },
+    throwOnError: false,
+  });
+
+  if (data) return { etag: response.headers.get("ETag"), crystals: data };
+  // There is no response when the connection failed.
+  if (cachedGuide && response?.status === NOT_MODIFIED_STATUS) return cachedGuide;
+  throw error;
+}
+
+export const guideQuery = defineOfflineQuery<Guide>(
+  "guide",
+  z.object({ etag: z.string().nullable(), crystals: z.array(zCrystal) }),
+  fetchGuide,
+);
+
+/** The whole guide, from A to Z. */
+export function useCrystals(): UseQueryResult<Crystal[]> {
+  return useQuery({ ...guideQuery, select: (guide) => guide.crystals });
+}
+
+function indexCrystals(guide: Guide): CrystalsById {
+  return new Map(guide.crystals.map((crystal) => [crystal.id, crystal]));
+}
+
+/** Empty until the guide has loaded. Each caller builds an index, so call it once for a list. */
+export function useCrystalsById(): CrystalsById {
+  return useQuery({ ...guideQuery, select: indexCrystals }).data ?? NO_CRYSTALS;
+}

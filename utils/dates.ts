@@ -1,0 +1,21 @@
+import dayjs from "dayjs";
+
+/** "2027-02-01" is local midnight here. `new Date` would read it as UTC, a day early in the west. */
+export function parseCalendarDate(calendarDate: string): Date {
+  return dayjs(calendarDate).toDate();
+}
+
+/** Returns the local day of `date` as YYYY-MM-DD. */
+export function toCalendarDate(date: Date): string {
+  return dayjs(date).format("YYYY-MM-DD");
+}
+
+/** Formats a calendar date or a timestamp as "1 February 2027". */
+export function formatDate(isoDate: string): string {
+  return dayjs(isoDate).format("D MMMM YYYY");
+}
+
+/** Formats a calendar date or a timestamp as "1 February". */
+export function formatDayAndMonth(isoDate: string): string {
+  return dayjs(isoDate).format("D MMMM");
+}
