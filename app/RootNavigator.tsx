@@ -1,0 +1,55 @@
+import { createStackNavigator } from "@react-navigation/stack";
+import type { ReactNode } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { TabNavigator } from "./TabNavigator";
+
+import type { RootStackParamList } from "@/constants/routes";
+import { useIsSignedIn, useSessionStore } from "@/stores/session";
+import { AccountSetupScreen } from "@/views/auth/AccountSetupScreen";
+import { MagicCodeScreen } from "@/views/auth/MagicCodeScreen";
+import { SignInScreen } from "@/views/auth/SignInScreen";
+import { SignUpScreen } from "@/views/auth/SignUpScreen";
+
+const Stack = createStackNavigator<RootStackParamList>();
+
+const publicScreens = (
+  <>
+    <Stack.Screen name="Tabs" component={TabNavigator} />
+  </>
+);
+
+const guestScreens = (
+  <>
+    <Stack.Screen name="SignIn" component={SignInScreen} />
+    <Stack.Screen name="SignUp" component={SignUpScreen} />
+    <Stack.Screen name="MagicCode" component={MagicCodeScreen} />
+  </>
+);
+
+const collectorScreens = <></>;
+
+export function RootNavigator(): ReactNode {
+  const isSignedIn = useIsSignedIn();
+  const needsAccountSetup = useSessionStore((state) => state.accountSetupStep !== null);
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? "none" : undefined,
+        cardStyle: { flex: 1 },
+      }}
+    >
+      {needsAccountSetup ? (
+        <Stack.Screen name="AccountSetup" component={AccountSetupScreen} />
+      ) : (
+        <>
+          {publicScreens}
+          {isSignedIn ? collectorScreens : guestScreens}
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}

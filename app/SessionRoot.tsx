@@ -1,0 +1,44 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { QueryClientProvider } from "@tanstack/react-query";
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { type ReactNode, useEffect, useState } from "react";
+import { useColorScheme } from "react-native";
+import { TamaguiProvider } from "tamagui";
+
+import { RootNavigator } from "./RootNavigator";
+import { linking } from "./linking";
+import { NAVIGATION_THEMES } from "./navigationThemes";
+
+import { persistOfflineQueries } from "@/api/offlineQuery";
+import { createQueryClient } from "@/api/queryClient";
+import { Toast } from "@/components/Toast";
+import { tamaguiConfig } from "@/tamagui.config";
+
+/**
+ * Everything that belongs to one user: the query cache and the screens. It is remounted when the
+ * token changes, so the next user starts on Home with none of the previous user's data.
+ */
+export function SessionRoot(): ReactNode {
+  const [queryClient] = useState(createQueryClient);
+  const themeName = useColorScheme() === "dark" ? "dark" : "light";
+
+  useEffect(() => persistOfflineQueries(queryClient), [queryClient]);
+
+  // Sheets render inside TamaguiProvider, so it comes after the providers that they need.
+  return (
+    <QueryClientProvider client={queryClient}>
+      <NavigationContainer
+        linking={linking}
+        theme={NAVIGATION_THEMES[themeName]}
+        onReady={SplashScreen.hide}
+      >
+        <TamaguiProvider config={tamaguiConfig} defaultTheme={themeName}>
+          <StatusBar style="auto" />
+          <RootNavigator />
+          <Toast />
+        </TamaguiProvider>
+      </NavigationContainer>
+    </QueryClientProvider>
+  );
+}

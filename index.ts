@@ -1,0 +1,9 @@
+import { registerRootComponent } from "expo";
+
+import { createApp } from "@/app/createApp";
+import { createPhoneServices } from "@/services/phoneServices";
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL was not set when the app was bundled");
+
+registerRootComponent(createApp(createPhoneServices(apiUrl)));
