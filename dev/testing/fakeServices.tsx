@@ -1,0 +1,28 @@
+import { View } from "react-native";
+
+import type { FakeApi } from "../api/FakeApi";
+
+import type { Services } from "@/services/Services";
+
+export function createFakeServices(api: FakeApi, initialToken: string | null): Services {
+  let storedToken = initialToken;
+
+  return {
+    apiUrl: "https://api.example.com",
+    fetch: api.fetch,
+    tokenStore: {
+      readToken: () => storedToken,
+      writeToken: async (token) => {
+        storedToken = token;
+      },
+      deleteToken: async () => {
+        storedToken = null;
+      },
+    },
+    readFile: async (uri) => new Blob([uri]),
+    showAlert: jest.fn(),
+    openSettings: jest.fn(),
+    // A test chooses a date with fireEvent(screen.getByTestId("date-picker"), "change", date).
+    DatePicker: () => <View testID="date-picker" />,
+  };
+}

@@ -1,0 +1,23 @@
+const DEVICES = [
+  { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+  { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+];
+/** Covers a sheet's transition, a list's new layout and the decoding of images. */
+const LAYOUT_DELAY_MS = 600;
+const THEME_DELAY_MS = 200;
+
+/** Saves the current state on both devices and in both themes, as screenshots/NAME-WIDTH-THEME.png. */
+export async function captureScreen(page, name) {
+  const devTools = await page.context().newCDPSession(page);
+
+  for (const { viewport, insets } of DEVICES) {
+    await page.setViewportSize(viewport);
+    await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    for (const colorScheme of ["dark", "light"]) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(THEME_DELAY_MS);
+      await page.screenshot({ path: `screenshots/${name}-${viewport.width}-${colorScheme}.png` });
+    }
+  }
+}
