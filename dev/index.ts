@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 
 import { createBrowserServices } from "./browser/browserServices";
 import { buildDevApiUrl } from "./devApi";
+import { DEV_SUPPORT_EMAIL } from "./supportEmail";
 
 import { createApp } from "@/app/createApp";
 import { createPhoneServices } from "@/services/phoneServices";
@@ -11,6 +12,9 @@ import { createPhoneServices } from "@/services/phoneServices";
 const services =
   Platform.OS === "web"
     ? createBrowserServices()
-    : createPhoneServices(buildDevApiUrl(`http://${Constants.expoConfig?.hostUri}`));
+    : createPhoneServices({
+        apiUrl: buildDevApiUrl(`http://${Constants.expoConfig?.hostUri}`),
+        supportEmail: DEV_SUPPORT_EMAIL,
+      });
 
 registerRootComponent(createApp(services));

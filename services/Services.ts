@@ -14,9 +14,14 @@ export interface DatePickerProps {
   onClose: () => void;
 }
 
-/** What the app needs from outside itself. The entry point supplies it. */
-export interface Services {
+/** What differs between one deployment of the app and another. */
+export interface Settings {
   apiUrl: string;
+  supportEmail: string;
+}
+
+/** What the app needs from outside itself. The entry point supplies it. */
+export interface Services extends Settings {
   fetch: typeof fetch;
   tokenStore: TokenStore;
   /** Returns a local file in a form that `fetch` can upload. */

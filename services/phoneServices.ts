@@ -3,12 +3,12 @@ import { openSettings } from "expo-linking";
 import { Alert } from "react-native";
 
 import { NativeDatePicker } from "./NativeDatePicker";
-import type { Services } from "./Services";
+import type { Services, Settings } from "./Services";
 import { secureTokenStore } from "./secureTokenStore";
 
-export function createPhoneServices(apiUrl: string): Services {
+export function createPhoneServices(settings: Settings): Services {
   return {
-    apiUrl,
+    ...settings,
     fetch,
     tokenStore: secureTokenStore,
     readFile: async (uri) => new File(uri),

@@ -1,4 +1,5 @@
 import { buildDevApiUrl } from "../devApi";
+import { DEV_SUPPORT_EMAIL } from "../supportEmail";
 
 import { BrowserDatePicker } from "./BrowserDatePicker";
 import { showBrowserAlert } from "./showBrowserAlert";
@@ -9,6 +10,7 @@ import type { Services } from "@/services/Services";
 export function createBrowserServices(): Services {
   return {
     apiUrl: localStorage.getItem(API_URL_STORAGE_KEY) ?? buildDevApiUrl(location.href),
+    supportEmail: DEV_SUPPORT_EMAIL,
     fetch,
     tokenStore: {
       readToken: () => localStorage.getItem(TOKEN_STORAGE_KEY),

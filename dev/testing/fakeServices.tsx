@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import type { FakeApi } from "../api/FakeApi";
+import { DEV_SUPPORT_EMAIL } from "../supportEmail";
 
 import type { Services } from "@/services/Services";
 
@@ -9,6 +10,7 @@ export function createFakeServices(api: FakeApi, initialToken: string | null): S
 
   return {
     apiUrl: "https://api.example.com",
+    supportEmail: DEV_SUPPORT_EMAIL,
     fetch: api.fetch,
     tokenStore: {
       readToken: () => storedToken,

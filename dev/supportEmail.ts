@@ -1,0 +1,1 @@
+export const DEV_SUPPORT_EMAIL = "support@example.com";
