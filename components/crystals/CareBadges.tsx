@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { XStack } from "tamagui";
+
+import { Badge } from "../Badge";
+import type { IconName } from "../Icon";
+
+import type { ThemeColour } from "@/tamagui.config";
+import type { CareNote } from "@/utils/careNotes";
+
+const TOPIC_ICONS: Record<CareNote["topic"], IconName> = {
+  toxicity: "hand-left",
+  water: "water",
+  sunlight: "sunny",
+  scratching: "cut",
+};
+
+const RATING_FILLS: Record<CareNote["rating"], ThemeColour> = {
+  safe: "$selectedBackground",
+  caution: "$warningBackground",
+  avoid: "$warningBackground",
+  toxic: "$dangerBackground",
+  unknown: "$inputBackground",
+};
+
+/** Shows the result of `getCareWarnings` or `getCareNotes`. Renders nothing for an empty list. */
+export function CareBadges({ notes }: { notes: readonly CareNote[] }): ReactNode {
+  if (notes.length === 0) return null;
+
+  return (
+    <XStack flexWrap="wrap" gap="$grid">
+      {notes.map((note) => (
+        <CareBadge key={note.topic} {...note} />
+      ))}
+    </XStack>
+  );
+}
+
+function CareBadge({ topic, rating, label }: CareNote): ReactNode {
+  const isHealthHazard = topic === "toxicity" && (rating === "caution" || rating === "toxic");
+  if (isHealthHazard) return <Badge label={label} icon="warning" fill={RATING_FILLS.toxic} />;
+
+  const icon = rating === "unknown" ? "help-circle" : TOPIC_ICONS[topic];
+  return <Badge label={label} icon={icon} fill={RATING_FILLS[rating]} />;
+}

@@ -1,0 +1,112 @@
+import { StatusBar } from "expo-status-bar";
+import { type ReactNode, useState } from "react";
+import { Modal, useWindowDimensions } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { scheduleOnRN } from "react-native-worklets";
+import { fitContainer, Gallery, type VerticalPullOptions } from "react-native-zoom-toolkit";
+import { styled, View, XStack } from "tamagui";
+
+import { IconButton } from "../IconButton";
+import { PhotoImage } from "../PhotoImage";
+import { Text } from "../Text";
+
+import { PhotoCredit } from "./PhotoCredit";
+import { type GalleryPhoto, hasCredit } from "./galleryPhoto";
+
+/** Far enough that a slanted swipe between photos does not close the viewer. */
+const DISMISS_DRAG_DISTANCE = 110;
+
+const Toolbar = styled(View, {
+  position: "absolute",
+  left: 0,
+  right: 0,
+  backgroundColor: "$scrim",
+});
+
+interface PhotoViewerProps {
+  photos: GalleryPhoto[];
+  subject: string;
+  fallback?: ReactNode;
+  initialIndex: number;
+  /** Receives the index of the photo that was showing. */
+  onClose: (index: number) => void;
+}
+
+/** Full-screen photos: pinch or double-tap to zoom, swipe to page, and drag up or down to close. */
+export function PhotoViewer({
+  photos,
+  subject,
+  fallback,
+  initialIndex,
+  onClose,
+}: PhotoViewerProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const windowSize = useWindowDimensions();
+  const [index, setIndex] = useState(initialIndex);
+  const currentPhoto = photos[index];
+
+  function closeAfterDrag({ translateY, released }: VerticalPullOptions): void {
+    "worklet";
+    if (released && Math.abs(translateY) > DISMISS_DRAG_DISTANCE) scheduleOnRN(onClose, index);
+  }
+
+  return (
+    <Modal
+      animationType="fade"
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={() => onClose(index)}
+    >
+      <StatusBar style="light" />
+      {/* An Android modal is a separate window, which the app's gesture root does not cover. */}
+      <GestureHandlerRootView>
+        <View flex={1} zIndex={0} backgroundColor="$mediaBackground">
+          <Gallery
+            data={photos}
+            keyExtractor={(photo) => photo.id}
+            initialIndex={initialIndex}
+            gap={16}
+            onIndexChange={setIndex}
+            onVerticalPull={closeAfterDrag}
+            renderItem={(photo) => (
+              <View {...fitContainer(photo.width / photo.height, windowSize)}>
+                <PhotoImage
+                  photo={photo}
+                  size="full"
+                  contentFit="contain"
+                  label={subject}
+                  fallback={fallback}
+                />
+              </View>
+            )}
+          />
+        </View>
+        <Toolbar top={0} paddingTop={insets.top}>
+          <XStack alignItems="center" gap={4} paddingLeft={6} paddingRight="$screen">
+            <IconButton
+              icon="close"
+              label="Close photo"
+              variant="overlay"
+              onPress={() => onClose(index)}
+            />
+            <Text role="heading" bold color="$mediaText" flex={1} numberOfLines={1}>
+              {subject}
+            </Text>
+            {photos.length > 1 && (
+              <Text variant="small" color="$mediaText">
+                {index + 1} of {photos.length}
+              </Text>
+            )}
+          </XStack>
+        </Toolbar>
+        {currentPhoto && hasCredit(currentPhoto) && (
+          <Toolbar bottom={0} paddingBottom={insets.bottom}>
+            <PhotoCredit photo={currentPhoto} />
+          </Toolbar>
+        )}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
