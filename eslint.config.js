@@ -20,6 +20,8 @@ const LAYERS = [
 const layerZones = LAYERS.slice(1).map((target, index) => ({
   target,
   from: LAYERS.slice(0, index + 1).flat(),
+  // api/generated declares the domain's types, which every layer uses.
+  except: ["generated"],
   message: "Imports go from higher layers to lower ones. See docs/architecture.md.",
 }));
 
