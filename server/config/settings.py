@@ -1,6 +1,7 @@
 """Production settings. `.env.example` lists the environment variables."""
 
 import django_stubs_ext
+from botocore.config import Config as BotoConfig
 
 from config import api_settings
 from config.environment import SERVER_DIRECTORY, env, read_service_url
@@ -70,6 +71,8 @@ ENTITLEMENT_PROVIDER = env.str("ENTITLEMENT_PROVIDER", default="")
 SERVICE_TIMEOUT_SECONDS = 5
 
 database = env.db_url_config(read_service_url("DATABASE_URL", ["postgres", "postgresql"]))
+if not database["NAME"]:
+    raise SystemExit("DATABASE_URL names no database: expected a path such as /druzy")
 database["CONN_HEALTH_CHECKS"] = True
 database.setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
@@ -121,6 +124,11 @@ if bucket_name := env.str("S3_BUCKET_NAME", default=""):
                 "bucket_name": bucket_name,
                 "endpoint_url": env.str("S3_ENDPOINT_URL", default="") or None,
                 "region_name": env.str("S3_REGION_NAME", default="") or None,
+                "client_config": BotoConfig(
+                    connect_timeout=SERVICE_TIMEOUT_SECONDS,
+                    read_timeout=SERVICE_TIMEOUT_SECONDS,
+                    retries={"total_max_attempts": 2},
+                ),
             },
         }
     }

@@ -50,3 +50,11 @@ def test_production_has_no_stand_ins(script):
     result = run_production_command("shell", "--command", script)
 
     assert result.returncode == 0, result.stderr
+
+
+def test_database_url_without_name_fails_with_one_line(monkeypatch):
+    monkeypatch.setitem(PRODUCTION_ENVIRONMENT, "DATABASE_URL", "postgres://127.0.0.1")
+
+    result = run_production_command("check")
+
+    assert result.stderr == "DATABASE_URL names no database: expected a path such as /druzy\n"

@@ -34,6 +34,11 @@ OUTAGE_ERRORS = (
     # Raised by file storage and by smtplib.
     OSError,
 )
+# Replaces DRF's wording, which is written for developers.
+MESSAGES_BY_CODE = {
+    "not_authenticated": "Sign in to continue.",
+    "throttled": "That's too many tries for now. Please wait a while and try again.",
+}
 
 
 def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
@@ -65,9 +70,6 @@ def translate_exception(exception: Exception) -> exceptions.APIException | None:
             return NotFoundError()
         case exceptions.ParseError():
             return MalformedRequestError()
-        case exceptions.NotAuthenticated():
-            exception.detail = exceptions.ErrorDetail("Sign in to continue.", "not_authenticated")
-            return exception
         case exceptions.APIException():
             return exception
         case DjangoValidationError():
@@ -84,7 +86,8 @@ def build_error_response(error: exceptions.APIException) -> JsonResponse:
 
 def build_envelope(error: exceptions.APIException) -> dict[str, Any]:
     if not isinstance(error, exceptions.ValidationError):
-        return {"code": error.get_codes(), "message": error.detail, "fields": {}}
+        code = str(error.get_codes())
+        return {"code": code, "message": MESSAGES_BY_CODE.get(code, error.detail), "fields": {}}
 
     fields = {name: flatten_messages(detail) for name, detail in as_serializer_error(error).items()}
     messages = fields.pop(api_settings.NON_FIELD_ERRORS_KEY, ["Check what you entered."])

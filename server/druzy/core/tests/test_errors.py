@@ -6,7 +6,7 @@ import pytest
 import redis
 from botocore.exceptions import EndpointConnectionError
 from django.db import OperationalError
-from rest_framework.exceptions import ValidationError
+from rest_framework.exceptions import Throttled, ValidationError
 
 from druzy.core.views import CheckHealthView
 
@@ -99,3 +99,9 @@ def test_bug_answers_server_error_without_details(get_error_response):
         "message": "Something went wrong on our side. Please try again.",
         "fields": {},
     }
+
+
+def test_throttled_message_is_in_users_words(get_error_response):
+    message = get_error_response(Throttled(wait=60)).json()["message"]
+
+    assert message == "That's too many tries for now. Please wait a while and try again."
