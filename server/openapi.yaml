@@ -263,6 +263,205 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /categories:
+    get:
+      operationId: listCategories
+      tags:
+      - categories
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Category'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: createCategory
+      tags:
+      - categories
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CategoryRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Category'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /categories/{id}:
+    get:
+      operationId: getCategory
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this category.
+        required: true
+      tags:
+      - categories
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Category'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    put:
+      operationId: replaceCategory
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this category.
+        required: true
+      tags:
+      - categories
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CategoryRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Category'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: updateCategory
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this category.
+        required: true
+      tags:
+      - categories
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCategoryRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Category'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: deleteCategory
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this category.
+        required: true
+      tags:
+      - categories
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /crystals:
     get:
       operationId: listCrystals
@@ -493,6 +692,214 @@ paths:
               schema:
                 $ref: '#/components/schemas/Health'
           description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /items:
+    get:
+      operationId: listItems
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - items
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCollectionItemList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: createItem
+      tags:
+      - items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CollectionItemRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CollectionItem'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /items/{id}:
+    get:
+      operationId: getItem
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this collection item.
+        required: true
+      tags:
+      - items
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CollectionItem'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    put:
+      operationId: replaceItem
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this collection item.
+        required: true
+      tags:
+      - items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CollectionItemRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CollectionItem'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: updateItem
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this collection item.
+        required: true
+      tags:
+      - items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCollectionItemRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CollectionItem'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: deleteItem
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this collection item.
+        required: true
+      tags:
+      - items
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: Error
           content:
@@ -741,6 +1148,35 @@ components:
       - avoid
       - unknown
       type: string
+    Category:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 30
+      required:
+      - id
+      - name
+      - userId
+    CategoryRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 30
+      required:
+      - name
     Chakra:
       enum:
       - root
@@ -751,6 +1187,190 @@ components:
       - third_eye
       - crown
       type: string
+    CollectionItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        catalogueNumber:
+          type: integer
+          readOnly: true
+        crystalId:
+          type: string
+          format: uuid
+          nullable: true
+        customCrystalName:
+          type: string
+          description: Free text, for a crystal that the guide lacks.
+          maxLength: 100
+        customName:
+          type: string
+          maxLength: 100
+        categoryId:
+          type: string
+          format: uuid
+          nullable: true
+        identificationId:
+          type: string
+          format: uuid
+          nullable: true
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The cover comes first.
+          maxItems: 5
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+          readOnly: true
+        notes:
+          type: string
+          maxLength: 2000
+        intention:
+          type: string
+          maxLength: 280
+        storageLocation:
+          type: string
+          maxLength: 100
+        acquiredOn:
+          type: string
+          format: date
+          nullable: true
+        source:
+          type: string
+          description: Who sold or gave the stone.
+          maxLength: 200
+        locality:
+          type: string
+          description: Where it was found.
+          maxLength: 200
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          nullable: true
+        currency:
+          description: ISO 4217.
+          oneOf:
+          - type: string
+            pattern: ^([A-Z]{3})?$
+            maxLength: 3
+          - type: string
+            maxLength: 0
+        weightGrams:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,3})?$
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - acquiredOn
+      - catalogueNumber
+      - categoryId
+      - createdAt
+      - crystalId
+      - currency
+      - customCrystalName
+      - customName
+      - id
+      - identificationId
+      - intention
+      - locality
+      - notes
+      - photoIds
+      - photos
+      - price
+      - source
+      - storageLocation
+      - updatedAt
+      - userId
+      - weightGrams
+    CollectionItemRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        crystalId:
+          type: string
+          format: uuid
+          nullable: true
+        customCrystalName:
+          type: string
+          description: Free text, for a crystal that the guide lacks.
+          maxLength: 100
+        customName:
+          type: string
+          maxLength: 100
+        categoryId:
+          type: string
+          format: uuid
+          nullable: true
+        identificationId:
+          type: string
+          format: uuid
+          nullable: true
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The cover comes first.
+          maxItems: 5
+        notes:
+          type: string
+          maxLength: 2000
+        intention:
+          type: string
+          maxLength: 280
+        storageLocation:
+          type: string
+          maxLength: 100
+        acquiredOn:
+          type: string
+          format: date
+          nullable: true
+        source:
+          type: string
+          description: Who sold or gave the stone.
+          maxLength: 200
+        locality:
+          type: string
+          description: Where it was found.
+          maxLength: 200
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          nullable: true
+        currency:
+          description: ISO 4217.
+          oneOf:
+          - type: string
+            pattern: ^([A-Z]{3})?$
+            maxLength: 3
+          - type: string
+            maxLength: 0
+        weightGrams:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,3})?$
+          nullable: true
     Colour:
       enum:
       - red
@@ -1342,6 +1962,100 @@ components:
       - weak
       - strong
       type: string
+    PaginatedCollectionItemList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CollectionItem'
+      required:
+      - next
+      - results
+    PatchedCategoryRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 30
+    PatchedCollectionItemRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        crystalId:
+          type: string
+          format: uuid
+          nullable: true
+        customCrystalName:
+          type: string
+          description: Free text, for a crystal that the guide lacks.
+          maxLength: 100
+        customName:
+          type: string
+          maxLength: 100
+        categoryId:
+          type: string
+          format: uuid
+          nullable: true
+        identificationId:
+          type: string
+          format: uuid
+          nullable: true
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The cover comes first.
+          maxItems: 5
+        notes:
+          type: string
+          maxLength: 2000
+        intention:
+          type: string
+          maxLength: 280
+        storageLocation:
+          type: string
+          maxLength: 100
+        acquiredOn:
+          type: string
+          format: date
+          nullable: true
+        source:
+          type: string
+          description: Who sold or gave the stone.
+          maxLength: 200
+        locality:
+          type: string
+          description: Where it was found.
+          maxLength: 200
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          nullable: true
+        currency:
+          description: ISO 4217.
+          oneOf:
+          - type: string
+            pattern: ^([A-Z]{3})?$
+            maxLength: 3
+          - type: string
+            maxLength: 0
+        weightGrams:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,3})?$
+          nullable: true
     PatchedCrystalRequest:
       type: object
       properties:
@@ -1491,6 +2205,33 @@ components:
           maxLength: 30
         hasAcceptedGuidelines:
           type: boolean
+    Photo:
+      type: object
+      description: A photo with signed URLs, which work for a day for whoever holds
+        them.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        url:
+          type: string
+          readOnly: true
+        thumbnailUrl:
+          type: string
+          readOnly: true
+        width:
+          type: integer
+          readOnly: true
+        height:
+          type: integer
+          readOnly: true
+      required:
+      - height
+      - id
+      - thumbnailUrl
+      - url
+      - width
     PhotoUpload:
       type: object
       description: A JPEG or PNG of at most 1.5 MB and 1024 px on its long edge.

@@ -1,6 +1,7 @@
 import { FakeServer } from "./FakeServer";
 import { FakeTable } from "./FakeTable";
 import { buildUser, createAccountRoutes } from "./accounts";
+import { buildCategory, buildItem, createCategoryRoutes, createItemRoutes } from "./collection";
 import { buildCrystal, createCrystalRoutes } from "./crystals";
 import { buildPhoto, createPhotoRoutes } from "./photos";
 
@@ -9,10 +10,14 @@ export class FakeApi extends FakeServer {
   readonly user = buildUser();
   readonly photos = new FakeTable(buildPhoto);
   readonly crystals = new FakeTable(buildCrystal);
+  readonly categories = new FakeTable(buildCategory);
+  readonly items = new FakeTable(buildItem);
 
   protected readonly routes = [
     ...createAccountRoutes(this),
+    ...createCategoryRoutes(this),
     ...createCrystalRoutes(this),
+    ...createItemRoutes(this),
     ...createPhotoRoutes(this),
   ];
 }

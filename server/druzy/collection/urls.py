@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from druzy.collection.views import CategoryViewSet, CollectionItemViewSet
+from druzy.core.routers import Router
 
-urlpatterns: list[URLPattern] = []
+router = Router()
+router.register("categories", CategoryViewSet)
+router.register("items", CollectionItemViewSet)
+
+urlpatterns = router.urls
