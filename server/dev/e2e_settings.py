@@ -19,7 +19,7 @@ os.environ.update(
     S3_BUCKET_NAME="",
 )
 
-from dev.settings import *  # noqa: E402
+from dev.settings import *
 
 # Every test signs up a user, and Argon2 is slow by design.
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
