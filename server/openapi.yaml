@@ -113,6 +113,272 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /articles:
+    get:
+      operationId: listArticles
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: excludeKind
+        schema:
+          type: string
+          enum:
+          - industry
+          - news
+          - tip
+      - in: query
+        name: includeScheduled
+        schema:
+          type: boolean
+          default: false
+        description: Adds content that is not due yet. Ignored except for editors.
+      - in: query
+        name: kind
+        schema:
+          type: string
+          enum:
+          - industry
+          - news
+          - tip
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - articles
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedArticleList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: createArticle
+      tags:
+      - articles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ArticleRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Article'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /articles/{id}:
+    get:
+      operationId: getArticle
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this article.
+        required: true
+      tags:
+      - articles
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Article'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    put:
+      operationId: replaceArticle
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this article.
+        required: true
+      tags:
+      - articles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ArticleRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Article'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: updateArticle
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this article.
+        required: true
+      tags:
+      - articles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedArticleRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Article'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: deleteArticle
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this article.
+        required: true
+      tags:
+      - articles
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /articles/daily-tip:
+    get:
+      operationId: getDailyTip
+      description: The tip of the day, which is the same for everyone and changes
+        at midnight UTC.
+      tags:
+      - articles
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DailyTip'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /auth/magic:
     post:
       operationId: sendMagicCode
@@ -704,6 +970,318 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /horoscopes:
+    get:
+      operationId: listHoroscopes
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: includeScheduled
+        schema:
+          type: boolean
+          default: false
+        description: Adds content that is not due yet. Ignored except for editors.
+      - in: query
+        name: month
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: sign
+        schema:
+          type: string
+          enum:
+          - aquarius
+          - aries
+          - cancer
+          - capricorn
+          - gemini
+          - leo
+          - libra
+          - pisces
+          - sagittarius
+          - scorpio
+          - taurus
+          - virgo
+      tags:
+      - horoscopes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedHoroscopeList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: createHoroscope
+      tags:
+      - horoscopes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HoroscopeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Horoscope'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /horoscopes/{id}:
+    get:
+      operationId: getHoroscope
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this horoscope.
+        required: true
+      tags:
+      - horoscopes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Horoscope'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    put:
+      operationId: replaceHoroscope
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this horoscope.
+        required: true
+      tags:
+      - horoscopes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HoroscopeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Horoscope'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: updateHoroscope
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this horoscope.
+        required: true
+      tags:
+      - horoscopes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedHoroscopeRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Horoscope'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: deleteHoroscope
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this horoscope.
+        required: true
+      tags:
+      - horoscopes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /horoscopes/latest:
+    get:
+      operationId: listLatestHoroscopes
+      description: The current month's horoscopes or, if it has none, the latest earlier
+        month's.
+      tags:
+      - horoscopes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Horoscope'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /horoscopes/months:
+    get:
+      operationId: listHoroscopeMonths
+      description: |-
+        The months that have horoscopes, newest first, each with the signs that it lacks.
+
+        With `includeScheduled`, the current month and the next are listed even when empty.
+      parameters:
+      - in: query
+        name: includeScheduled
+        schema:
+          type: boolean
+          default: false
+        description: Adds content that is not due yet. Ignored except for editors.
+      tags:
+      - horoscopes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/HoroscopeMonth'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /items:
     get:
       operationId: listItems
@@ -1084,6 +1662,128 @@ paths:
                 $ref: '#/components/schemas/ErrorEnvelope'
 components:
   schemas:
+    Article:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 120
+        body:
+          type: string
+          description: Markdown.
+          maxLength: 20000
+        kind:
+          $ref: '#/components/schemas/ArticleKind'
+        sourceOrg:
+          type: string
+          maxLength: 100
+        sourceUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 500
+          - type: string
+            maxLength: 0
+        coverPhoto:
+          allOf:
+          - $ref: '#/components/schemas/PublicPhoto'
+          nullable: true
+          readOnly: true
+        coverUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        coverCrystalId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The crystal whose picture is the cover when there is no cover
+            photo.
+        readingMinutes:
+          type: integer
+          readOnly: true
+        isPublished:
+          type: boolean
+          readOnly: true
+        publishedAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+          description: An update must send back the value that it was based on.
+      required:
+      - body
+      - coverCrystalId
+      - coverPhoto
+      - coverUrl
+      - id
+      - isPublished
+      - kind
+      - publishedAt
+      - readingMinutes
+      - sourceOrg
+      - sourceUrl
+      - title
+      - updatedAt
+    ArticleKind:
+      enum:
+      - news
+      - industry
+      - tip
+      type: string
+    ArticleRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        body:
+          type: string
+          minLength: 1
+          description: Markdown.
+          maxLength: 20000
+        kind:
+          $ref: '#/components/schemas/ArticleKind'
+        sourceOrg:
+          type: string
+          maxLength: 100
+        sourceUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 500
+          - type: string
+            maxLength: 0
+        coverPhotoId:
+          type: string
+          format: uuid
+          writeOnly: true
+          nullable: true
+        coverCrystalId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The crystal whose picture is the cover when there is no cover
+            photo.
+        publishedAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+          description: An update must send back the value that it was based on.
+      required:
+      - body
+      - kind
+      - title
     Artwork:
       type: object
       properties:
@@ -1833,6 +2533,15 @@ components:
       - amorphous
       - mixed
       type: string
+    DailyTip:
+      type: object
+      properties:
+        tip:
+          allOf:
+          - $ref: '#/components/schemas/Article'
+          nullable: true
+      required:
+      - tip
     EmailRequest:
       type: object
       properties:
@@ -1895,6 +2604,77 @@ components:
           type: string
       required:
       - status
+    Horoscope:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        month:
+          type: string
+          pattern: ^[0-9]{4}-(0[1-9]|1[0-2])$
+          maxLength: 7
+        sign:
+          $ref: '#/components/schemas/ZodiacSign'
+        text:
+          type: string
+          maxLength: 1000
+        crystalId:
+          type: string
+          format: uuid
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+          description: An update must send back the value that it was based on.
+      required:
+      - crystalId
+      - id
+      - month
+      - sign
+      - text
+      - updatedAt
+    HoroscopeMonth:
+      type: object
+      properties:
+        month:
+          type: string
+        missingSigns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ZodiacSign'
+      required:
+      - missingSigns
+      - month
+    HoroscopeRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        month:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{4}-(0[1-9]|1[0-2])$
+          maxLength: 7
+        sign:
+          $ref: '#/components/schemas/ZodiacSign'
+        text:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        crystalId:
+          type: string
+          format: uuid
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+          description: An update must send back the value that it was based on.
+      required:
+      - month
+      - sign
+      - text
     Intention:
       enum:
       - calm
@@ -1962,6 +2742,19 @@ components:
       - weak
       - strong
       type: string
+    PaginatedArticleList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Article'
+      required:
+      - next
+      - results
     PaginatedCollectionItemList:
       type: object
       properties:
@@ -1975,6 +2768,64 @@ components:
       required:
       - next
       - results
+    PaginatedHoroscopeList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Horoscope'
+      required:
+      - next
+      - results
+    PatchedArticleRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        body:
+          type: string
+          minLength: 1
+          description: Markdown.
+          maxLength: 20000
+        kind:
+          $ref: '#/components/schemas/ArticleKind'
+        sourceOrg:
+          type: string
+          maxLength: 100
+        sourceUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 500
+          - type: string
+            maxLength: 0
+        coverPhotoId:
+          type: string
+          format: uuid
+          writeOnly: true
+          nullable: true
+        coverCrystalId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The crystal whose picture is the cover when there is no cover
+            photo.
+        publishedAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+          description: An update must send back the value that it was based on.
     PatchedCategoryRequest:
       type: object
       properties:
@@ -2196,6 +3047,31 @@ components:
             type: string
             minLength: 1
             maxLength: 200
+    PatchedHoroscopeRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        month:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{4}-(0[1-9]|1[0-2])$
+          maxLength: 7
+        sign:
+          $ref: '#/components/schemas/ZodiacSign'
+        text:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        crystalId:
+          type: string
+          format: uuid
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+          description: An update must send back the value that it was based on.
     PatchedUserRequest:
       type: object
       properties:
@@ -2287,6 +3163,33 @@ components:
       - past_due
       - canceled
       type: string
+    PublicPhoto:
+      type: object
+      description: A photo with stable URLs, which work while public content uses
+        it.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        url:
+          type: string
+          readOnly: true
+        thumbnailUrl:
+          type: string
+          readOnly: true
+        width:
+          type: integer
+          readOnly: true
+        height:
+          type: integer
+          readOnly: true
+      required:
+      - height
+      - id
+      - thumbnailUrl
+      - url
+      - width
     Role:
       enum:
       - collector

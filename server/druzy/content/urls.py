@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from druzy.content.views import ArticleViewSet, HoroscopeViewSet
+from druzy.core.routers import Router
 
-urlpatterns: list[URLPattern] = []
+router = Router()
+router.register("articles", ArticleViewSet, basename="article")
+router.register("horoscopes", HoroscopeViewSet, basename="horoscope")
+
+urlpatterns = router.urls

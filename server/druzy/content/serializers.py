@@ -1,0 +1,117 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from druzy.content.models import Article, Horoscope
+from druzy.content.services import HoroscopeMonth
+from druzy.core.locks import acquire_transaction_lock
+from druzy.core.serializers import EditorContentSerializer, RelatedIdField
+from druzy.guide.choices import ZodiacSign
+from druzy.guide.models import Crystal
+from druzy.photos.serializers import EditorialPhotoIdField, PhotoSerializer, PublicPhotoSerializer
+
+MISSING_SOURCE_MESSAGES = {
+    "source_org": "Name the organisation whose work this summarises.",
+    "source_url": "Link to the work that this summarises.",
+}
+
+
+def get_resulting_value(
+    serializer: serializers.Serializer[Any], attrs: dict[str, Any], field_name: str
+) -> Any:
+    """Return the value that `field_name` will have once saved. A PATCH may leave it out."""
+    return attrs.get(field_name, getattr(serializer.instance, field_name, None))
+
+
+class ScheduleQuerySerializer(serializers.Serializer[None]):
+    include_scheduled = serializers.BooleanField(
+        default=False, help_text="Adds content that is not due yet. Ignored except for editors."
+    )
+
+
+class ArticleSerializer(EditorContentSerializer[Article]):
+    cover_photo = serializers.SerializerMethodField()
+    cover_url = serializers.SerializerMethodField()
+    cover_photo_id = EditorialPhotoIdField(
+        source="cover_photo", used_by="articles", write_only=True, required=False, allow_null=True
+    )
+    cover_crystal_id = RelatedIdField[Crystal](
+        source="cover_crystal",
+        queryset=Crystal.objects.all(),
+        required=False,
+        allow_null=True,
+        help_text="The crystal whose picture is the cover when there is no cover photo.",
+    )
+
+    class Meta:
+        model = Article
+        fields = [
+            "id",
+            "title",
+            "body",
+            "kind",
+            "source_org",
+            "source_url",
+            "cover_photo",
+            "cover_url",
+            "cover_photo_id",
+            "cover_crystal_id",
+            "reading_minutes",
+            "is_published",
+            "published_at",
+            "updated_at",
+        ]
+
+    @extend_schema_field(PublicPhotoSerializer(allow_null=True))
+    def get_cover_photo(self, article: Article) -> dict[str, Any] | None:
+        return self.create_cover_serializer(article).data if article.cover_photo else None
+
+    def get_cover_url(self, article: Article) -> str | None:
+        photo = article.cover_photo
+        return self.create_cover_serializer(article).get_url(photo) if photo else None
+
+    def create_cover_serializer(self, article: Article) -> PublicPhotoSerializer:
+        # A scheduled article's cover is still private, so its editors need signed URLs.
+        serializer_class = PublicPhotoSerializer if article.is_published else PhotoSerializer
+        return serializer_class(article.cover_photo, context=self.context)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        errors = {
+            field_name: message
+            for field_name, message in MISSING_SOURCE_MESSAGES.items()
+            if not get_resulting_value(self, attrs, field_name)
+        }
+        if errors and get_resulting_value(self, attrs, "kind") == Article.Kind.INDUSTRY:
+            raise serializers.ValidationError(errors)
+        return attrs
+
+
+class DailyTipSerializer(serializers.Serializer[dict[str, Article | None]]):
+    tip = ArticleSerializer(allow_null=True)
+
+
+class HoroscopeSerializer(EditorContentSerializer[Horoscope]):
+    crystal_id = RelatedIdField[Crystal](
+        source="crystal", queryset=Crystal.objects.all(), required=False, allow_null=True
+    )
+
+    class Meta:
+        model = Horoscope
+        fields = ["id", "month", "sign", "text", "crystal_id", "updated_at"]
+        # `validate` replaces DRF's uniqueness check, which two simultaneous saves can both pass.
+        validators: list[Any] = []
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        month = get_resulting_value(self, attrs, "month")
+        sign = get_resulting_value(self, attrs, "sign")
+        acquire_transaction_lock(f"horoscope:{month}:{sign}")
+        other_horoscopes = Horoscope.objects.exclude(id=get_resulting_value(self, attrs, "id"))
+        if other_horoscopes.filter(month=month, sign=sign).exists():
+            raise serializers.ValidationError("This sign already has a horoscope for that month.")
+        return attrs
+
+
+class HoroscopeMonthSerializer(serializers.Serializer[HoroscopeMonth]):
+    month = serializers.CharField()
+    missing_signs = serializers.ListField(child=serializers.ChoiceField(ZodiacSign.choices))

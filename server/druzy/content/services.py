@@ -1,0 +1,48 @@
+from collections.abc import Iterable
+from dataclasses import dataclass
+
+from django.contrib.postgres.aggregates import ArrayAgg
+from django.db.models import QuerySet, Subquery
+from django.utils import timezone
+
+from druzy.content.models import Article, Horoscope
+from druzy.guide.choices import ZodiacSign
+
+
+@dataclass(frozen=True)
+class HoroscopeMonth:
+    month: str
+    missing_signs: list[ZodiacSign]
+
+
+def select_daily_tip() -> Article | None:
+    """Return today's tip. The tips take turns in publication order, one for each UTC day."""
+    day_start = timezone.now().replace(hour=0, minute=0, second=0, microsecond=0)
+    # A tip published during the day joins tomorrow; today it would shift the index.
+    tips = Article.objects.filter(kind=Article.Kind.TIP, published_at__lte=day_start)
+    tip_ids = list(tips.order_by("published_at", "id").values_list("id", flat=True))
+    if not tip_ids:
+        return None
+    return tips.filter(id=tip_ids[day_start.toordinal() % len(tip_ids)]).first()
+
+
+def find_latest_horoscopes() -> QuerySet[Horoscope]:
+    """Return the current month's horoscopes or, if it has none, the latest earlier month's."""
+    latest_month = Horoscope.objects.filter_published().order_by("-month").values("month")[:1]
+    return Horoscope.objects.filter(month=Subquery(latest_month)).order_by("sign")
+
+
+def summarise_months(
+    horoscopes: QuerySet[Horoscope], required_months: Iterable[str]
+) -> list[HoroscopeMonth]:
+    """Describe each month of `horoscopes` and each of `required_months`, newest first."""
+    signs_by_month = dict(horoscopes.values_list("month").annotate(signs=ArrayAgg("sign")))
+    return [
+        HoroscopeMonth(
+            month=month,
+            missing_signs=[
+                sign for sign in ZodiacSign if sign not in signs_by_month.get(month, [])
+            ],
+        )
+        for month in sorted({*signs_by_month, *required_months}, reverse=True)
+    ]
