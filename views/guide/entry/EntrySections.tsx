@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+
+import { AuthorshipNote } from "./AuthorshipNote";
+import { CareSection } from "./CareSection";
+import { EntrySummary } from "./EntrySummary";
+import { FakesSection } from "./FakesSection";
+import { HardnessSection } from "./HardnessSection";
+import { MineralFactsSection } from "./MineralFactsSection";
+import { SourcingSection } from "./SourcingSection";
+import { TraditionSection } from "./TraditionSection";
+
+import type { Crystal } from "@/api/generated";
+import { LookAlikeList } from "@/components/crystals/LookAlikeList";
+
+export function EntrySections({ crystal }: { crystal: Crystal }): ReactNode {
+  return (
+    <>
+      <EntrySummary crystal={crystal} />
+      <CareSection crystal={crystal} />
+      <TraditionSection crystal={crystal} />
+      <LookAlikeList crystal={crystal} />
+      <FakesSection crystal={crystal} />
+      <SourcingSection crystal={crystal} />
+      <HardnessSection crystal={crystal} />
+      <MineralFactsSection crystal={crystal} />
+      <AuthorshipNote crystal={crystal} />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { type ReactNode, useState } from "react";
+
+import { FacetOptions, type FilterProps } from "./FacetOptions";
+import { FACET_NAMES, type FacetName, FACETS } from "./guideFilters";
+
+import { Chip } from "@/components/Chip";
+import { HorizontalList } from "@/components/HorizontalList";
+import { Sheet } from "@/components/Sheet";
+
+/** Formats "Colour", "Colour: Green" or "Colour: Green +2". */
+function formatFacetLabel(facetName: FacetName, selectedValues: readonly string[]): string {
+  const { title, options } = FACETS[facetName];
+  const firstOption = options.find(({ value }) => value === selectedValues[0]);
+  if (!firstOption) return title;
+
+  const label = `${title}: ${firstOption.label}`;
+  return selectedValues.length > 1 ? `${label} +${selectedValues.length - 1}` : label;
+}
+
+export function FilterBar({ crystals, filters, onChange }: FilterProps): ReactNode {
+  // The facet outlives `isSheetOpen`, so that the sheet keeps its content while it closes.
+  const [sheetFacetName, setSheetFacetName] = useState<FacetName>("colour");
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function openSheet(facetName: FacetName): void {
+    setSheetFacetName(facetName);
+    setIsSheetOpen(true);
+  }
+
+  function closeSheet(): void {
+    setIsSheetOpen(false);
+  }
+
+  return (
+    <>
+      <HorizontalList>
+        {FACET_NAMES.map((facetName) => (
+          <Chip
+            key={facetName}
+            label={formatFacetLabel(facetName, filters[facetName])}
+            trailingIcon="chevron-down"
+            fill={filters[facetName].length > 0 ? "$selectedBackground" : "$accentSubtle"}
+            onPress={() => openSheet(facetName)}
+          />
+        ))}
+        <Chip
+          label="Identifiable by photo"
+          icon="aperture"
+          fill="$accentSubtle"
+          isSelected={filters.isIdentifiable}
+          onPress={() => onChange({ ...filters, isIdentifiable: !filters.isIdentifiable })}
+        />
+      </HorizontalList>
+      <Sheet isTall title={FACETS[sheetFacetName].title} isOpen={isSheetOpen} onClose={closeSheet}>
+        <FacetOptions
+          facetName={sheetFacetName}
+          crystals={crystals}
+          filters={filters}
+          onChange={onChange}
+          onDone={closeSheet}
+        />
+      </Sheet>
+    </>
+  );
+}
