@@ -10,12 +10,14 @@ import { AccountSetupScreen } from "@/views/auth/AccountSetupScreen";
 import { MagicCodeScreen } from "@/views/auth/MagicCodeScreen";
 import { SignInScreen } from "@/views/auth/SignInScreen";
 import { SignUpScreen } from "@/views/auth/SignUpScreen";
+import { GuideEntryScreen } from "@/views/guide/GuideEntryScreen";
 
 const Stack = createStackNavigator<RootStackParamList>();
 
 const publicScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Screen name="GuideEntry" component={GuideEntryScreen} />
   </>
 );
 

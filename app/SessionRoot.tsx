@@ -13,6 +13,7 @@ import { NAVIGATION_THEMES } from "./navigationThemes";
 import { persistOfflineQueries } from "@/api/offlineQuery";
 import { createQueryClient } from "@/api/queryClient";
 import { Toast } from "@/components/Toast";
+import { watchGuide } from "@/hooks/crystals";
 import { tamaguiConfig } from "@/tamagui.config";
 
 /**
@@ -24,6 +25,7 @@ export function SessionRoot(): ReactNode {
   const themeName = useColorScheme() === "dark" ? "dark" : "light";
 
   useEffect(() => persistOfflineQueries(queryClient), [queryClient]);
+  useEffect(() => watchGuide(queryClient), [queryClient]);
 
   // Sheets render inside TamaguiProvider, so it comes after the providers that they need.
   return (

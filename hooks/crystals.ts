@@ -1,4 +1,11 @@
-import { type QueryFunctionContext, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+  noop,
+  type QueryClient,
+  type QueryFunctionContext,
+  QueryObserver,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { z } from "zod";
 
 import { type Crystal, listCrystals } from "@/api/generated";
@@ -33,6 +40,14 @@ export const guideQuery = defineOfflineQuery<Guide>(
   z.object({ etag: z.string().nullable(), crystals: z.array(zCrystal) }),
   fetchGuide,
 );
+
+/**
+ * Loads the guide now, and again on reconnect and resume, so that it is available offline even if
+ * no screen has shown it. Returns the unsubscribe function.
+ */
+export function watchGuide(queryClient: QueryClient): () => void {
+  return new QueryObserver(queryClient, guideQuery).subscribe(noop);
+}
 
 /** The whole guide, from A to Z. */
 export function useCrystals(): UseQueryResult<Crystal[]> {
