@@ -529,6 +529,202 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /authors/{id}/block:
+    post:
+      operationId: blockAuthor
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this user.
+        required: true
+      tags:
+      - authors
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: unblockAuthor
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this user.
+        required: true
+      tags:
+      - authors
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /authors/{id}/suspension:
+    post:
+      operationId: suspendAuthor
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this user.
+        required: true
+      tags:
+      - authors
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: liftSuspension
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this user.
+        required: true
+      tags:
+      - authors
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /authors/blocked:
+    get:
+      operationId: listBlockedAuthors
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - authors
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAuthorList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /authors/suspended:
+    get:
+      operationId: listSuspendedAuthors
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - authors
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAuthorList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /categories:
     get:
       operationId: listCategories
@@ -1660,6 +1856,388 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /posts:
+    get:
+      operationId: listPosts
+      parameters:
+      - in: query
+        name: crystalId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: mine
+        schema:
+          type: boolean
+          default: false
+        description: Only the user's own posts, including hidden ones.
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPostList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: createPost
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PostRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /posts/{id}:
+    get:
+      operationId: getPost
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this post.
+        required: true
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: deletePost
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this post.
+        required: true
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /posts/{id}/hide:
+    post:
+      operationId: hidePost
+      description: Keeps the post in the moderation queue, out of the feed.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this post.
+        required: true
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /posts/{id}/like:
+    post:
+      operationId: likePost
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this post.
+        required: true
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: unlikePost
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this post.
+        required: true
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /posts/{id}/report:
+    post:
+      operationId: reportPost
+      description: Hides the post from the reporter, and from everyone once three
+        users have reported it.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this post.
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /posts/{id}/restore:
+    post:
+      operationId: restorePost
+      description: Makes the post visible and resolves its reports.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this post.
+        required: true
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /queued-posts:
+    get:
+      operationId: listQueuedPosts
+      description: 'The moderation queue: hidden posts, and visible ones with an open
+        report.'
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - queued-posts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedQueuedPostList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /queued-posts/count:
+    get:
+      operationId: countQueuedPosts
+      description: 'The moderation queue: hidden posts, and visible ones with an open
+        report.'
+      tags:
+      - queued-posts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QueuedPostCount'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
 components:
   schemas:
     Article:
@@ -1841,6 +2419,20 @@ components:
       - geode
       - botryoidal
       type: string
+    Author:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        displayName:
+          type: string
+          maxLength: 30
+          minLength: 3
+      required:
+      - displayName
+      - id
     CareRating:
       enum:
       - safe
@@ -2755,6 +3347,19 @@ components:
       required:
       - next
       - results
+    PaginatedAuthorList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Author'
+      required:
+      - next
+      - results
     PaginatedCollectionItemList:
       type: object
       properties:
@@ -2778,6 +3383,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Horoscope'
+      required:
+      - next
+      - results
+    PaginatedPostList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Post'
+      required:
+      - next
+      - results
+    PaginatedQueuedPostList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/QueuedPost'
       required:
       - next
       - results
@@ -3163,6 +3794,88 @@ components:
       - past_due
       - canceled
       type: string
+    Post:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        authorName:
+          type: string
+          readOnly: true
+        photoId:
+          type: string
+          format: uuid
+        photo:
+          allOf:
+          - $ref: '#/components/schemas/PublicPhoto'
+          readOnly: true
+        caption:
+          type: string
+          maxLength: 500
+        crystalId:
+          type: string
+          format: uuid
+          nullable: true
+        likeCount:
+          type: integer
+          readOnly: true
+        isLiked:
+          type: boolean
+          readOnly: true
+        reportCount:
+          type: integer
+          readOnly: true
+          description: Reports that no editor has resolved.
+        status:
+          allOf:
+          - $ref: '#/components/schemas/PostStatus'
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - authorName
+      - caption
+      - createdAt
+      - crystalId
+      - id
+      - isLiked
+      - likeCount
+      - photo
+      - photoId
+      - reportCount
+      - status
+      - userId
+    PostRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        photoId:
+          type: string
+          format: uuid
+        caption:
+          type: string
+          maxLength: 500
+        crystalId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - photoId
+    PostStatus:
+      enum:
+      - visible
+      - hidden
+      - deleted
+      type: string
     PublicPhoto:
       type: object
       description: A photo with stable URLs, which work while public content uses
@@ -3190,6 +3903,104 @@ components:
       - thumbnailUrl
       - url
       - width
+    QueuedPost:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        authorName:
+          type: string
+          readOnly: true
+        photoId:
+          type: string
+          format: uuid
+        photo:
+          allOf:
+          - $ref: '#/components/schemas/PublicPhoto'
+          readOnly: true
+        caption:
+          type: string
+          maxLength: 500
+        crystalId:
+          type: string
+          format: uuid
+          nullable: true
+        likeCount:
+          type: integer
+          readOnly: true
+        isLiked:
+          type: boolean
+          readOnly: true
+        reportCount:
+          type: integer
+          readOnly: true
+          description: Reports that no editor has resolved.
+        status:
+          allOf:
+          - $ref: '#/components/schemas/PostStatus'
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        isAuthorSuspended:
+          type: boolean
+          readOnly: true
+        reasonCounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReasonCount'
+          readOnly: true
+      required:
+      - authorName
+      - caption
+      - createdAt
+      - crystalId
+      - id
+      - isAuthorSuspended
+      - isLiked
+      - likeCount
+      - photo
+      - photoId
+      - reasonCounts
+      - reportCount
+      - status
+      - userId
+    QueuedPostCount:
+      type: object
+      properties:
+        count:
+          type: integer
+      required:
+      - count
+    ReasonCount:
+      type: object
+      properties:
+        reason:
+          $ref: '#/components/schemas/ReportReason'
+        count:
+          type: integer
+      required:
+      - count
+      - reason
+    ReportReason:
+      enum:
+      - spam
+      - offensive
+      - other
+      type: string
+    ReportRequest:
+      type: object
+      properties:
+        reason:
+          $ref: '#/components/schemas/ReportReason'
+      required:
+      - reason
     Role:
       enum:
       - collector
