@@ -1,6 +1,7 @@
 import { noop } from "@tanstack/react-query";
 
 import {
+  deleteAccount,
   type MagicCodeRequest,
   type MagicSession,
   signIn,
@@ -38,4 +39,9 @@ export function signOutOfDevice(): void {
   const token = getSessionToken() ?? undefined;
   endSession();
   signOut({ auth: token }).catch(noop);
+}
+
+export async function deleteAccountAndSignOut(): Promise<void> {
+  await deleteAccount();
+  endSession();
 }

@@ -1,4 +1,4 @@
-import { createStackNavigator } from "@react-navigation/stack";
+import { createStackNavigator, TransitionPresets } from "@react-navigation/stack";
 import type { ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
@@ -11,6 +11,8 @@ import { MagicCodeScreen } from "@/views/auth/MagicCodeScreen";
 import { SignInScreen } from "@/views/auth/SignInScreen";
 import { SignUpScreen } from "@/views/auth/SignUpScreen";
 import { GuideEntryScreen } from "@/views/guide/GuideEntryScreen";
+import { PaywallScreen } from "@/views/paywall/PaywallScreen";
+import { DeleteAccountScreen } from "@/views/profile/DeleteAccountScreen";
 
 const Stack = createStackNavigator<RootStackParamList>();
 
@@ -18,6 +20,11 @@ const publicScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
     <Stack.Screen name="GuideEntry" component={GuideEntryScreen} />
+    <Stack.Screen
+      name="Paywall"
+      component={PaywallScreen}
+      options={TransitionPresets.ModalSlideFromBottomIOS}
+    />
   </>
 );
 
@@ -29,7 +36,11 @@ const guestScreens = (
   </>
 );
 
-const collectorScreens = <></>;
+const collectorScreens = (
+  <>
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+  </>
+);
 
 export function RootNavigator(): ReactNode {
   const isSignedIn = useIsSignedIn();

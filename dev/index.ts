@@ -1,20 +1,25 @@
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
-import { Platform } from "react-native";
+import { Alert, Platform } from "react-native";
 
+import { FakeBilling } from "./FakeBilling";
 import { createBrowserServices } from "./browser/browserServices";
 import { buildDevApiUrl } from "./devApi";
 import { DEV_SUPPORT_EMAIL } from "./supportEmail";
 
 import { createApp } from "@/app/createApp";
+import type { Services } from "@/services/Services";
 import { createPhoneServices } from "@/services/phoneServices";
 
-const services =
-  Platform.OS === "web"
-    ? createBrowserServices()
-    : createPhoneServices({
-        apiUrl: buildDevApiUrl(`http://${Constants.expoConfig?.hostUri}`),
-        supportEmail: DEV_SUPPORT_EMAIL,
-      });
+function createDevPhoneServices(): Services {
+  const apiUrl = buildDevApiUrl(`http://${Constants.expoConfig?.hostUri}`);
+
+  return {
+    ...createPhoneServices({ apiUrl, supportEmail: DEV_SUPPORT_EMAIL }),
+    billing: new FakeBilling(Alert.alert),
+  };
+}
+
+const services = Platform.OS === "web" ? createBrowserServices() : createDevPhoneServices();
 
 registerRootComponent(createApp(services));

@@ -37,7 +37,11 @@ export function useAccountMutation<Input = void>(
 
   return useMutation({
     mutationFn: async (input) => (await sendRequest(input)).data,
-    onSuccess: (user) => queryClient.setQueryData(accountQuery.queryKey, user),
+    onSuccess: async (user) => {
+      // A refetch that started before the change, as on returning from the store, would undo it.
+      await queryClient.cancelQueries({ queryKey: accountQuery.queryKey });
+      queryClient.setQueryData(accountQuery.queryKey, user);
+    },
   });
 }
 

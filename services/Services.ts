@@ -1,6 +1,8 @@
 import { type ComponentType, createContext, use } from "react";
 import type { Alert } from "react-native";
 
+import type { Billing } from "./billing/Billing";
+
 export interface TokenStore {
   readToken: () => string | null;
   writeToken: (token: string) => Promise<void>;
@@ -24,6 +26,7 @@ export interface Settings {
 export interface Services extends Settings {
   fetch: typeof fetch;
   tokenStore: TokenStore;
+  billing: Billing;
   /** Returns a local file in a form that `fetch` can upload. */
   readFile: (uri: string) => Promise<Blob>;
   showAlert: typeof Alert.alert;

@@ -4,6 +4,7 @@ import { Alert } from "react-native";
 
 import { NativeDatePicker } from "./NativeDatePicker";
 import type { Services, Settings } from "./Services";
+import { unavailableBilling } from "./billing/unavailableBilling";
 import { secureTokenStore } from "./secureTokenStore";
 
 export function createPhoneServices(settings: Settings): Services {
@@ -11,6 +12,7 @@ export function createPhoneServices(settings: Settings): Services {
     ...settings,
     fetch,
     tokenStore: secureTokenStore,
+    billing: unavailableBilling,
     readFile: async (uri) => new File(uri),
     showAlert: Alert.alert,
     openSettings,

@@ -1,3 +1,4 @@
+import { FakeBilling } from "../FakeBilling";
 import { buildDevApiUrl } from "../devApi";
 import { DEV_SUPPORT_EMAIL } from "../supportEmail";
 
@@ -17,6 +18,7 @@ export function createBrowserServices(): Services {
       writeToken: async (token) => localStorage.setItem(TOKEN_STORAGE_KEY, token),
       deleteToken: async () => localStorage.removeItem(TOKEN_STORAGE_KEY),
     },
+    billing: new FakeBilling(showBrowserAlert),
     readFile: async (uri) => (await fetch(uri)).blob(),
     showAlert: showBrowserAlert,
     openSettings: async () => showBrowserAlert("Settings", "A phone opens Druzy's settings here."),

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { FakeBilling } from "../FakeBilling";
 import type { FakeApi } from "../api/FakeApi";
 import { DEV_SUPPORT_EMAIL } from "../supportEmail";
 
@@ -7,6 +8,7 @@ import type { Services } from "@/services/Services";
 
 export function createFakeServices(api: FakeApi, initialToken: string | null): Services {
   let storedToken = initialToken;
+  const showAlert = jest.fn();
 
   return {
     apiUrl: "https://api.example.com",
@@ -21,8 +23,9 @@ export function createFakeServices(api: FakeApi, initialToken: string | null): S
         storedToken = null;
       },
     },
+    billing: new FakeBilling(showAlert),
     readFile: async (uri) => new Blob([uri]),
-    showAlert: jest.fn(),
+    showAlert,
     openSettings: jest.fn(),
     // A test chooses a date with fireEvent(screen.getByTestId("date-picker"), "change", date).
     DatePicker: () => <View testID="date-picker" />,

@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+
+import { PlanForm } from "./PlanForm";
+
+import { Button } from "@/components/Button";
+import { InlineError } from "@/components/InlineError";
+import { Skeleton, SkeletonBlock } from "@/components/Skeleton";
+import { useBillingPlans } from "@/hooks/billing";
+
+/** The store's plans, else its error, else a skeleton. */
+export function PlanOffer({ onPaid }: { onPaid: () => void }): ReactNode {
+  const { data: plans, error, refetch } = useBillingPlans();
+
+  if (plans) return <PlanForm plans={plans} onPaid={onPaid} />;
+
+  if (error) {
+    return (
+      <>
+        <InlineError error={error} detail="Your plan hasn't changed, and your stones are safe." />
+        <Button label="Retry" icon="refresh" onPress={() => refetch()} />
+      </>
+    );
+  }
+
+  return (
+    <Skeleton>
+      <SkeletonBlock height={60} borderRadius="$card" backgroundColor="$warningBackground" />
+      <SkeletonBlock height={60} borderRadius="$card" backgroundColor="$warningBackground" />
+      <SkeletonBlock
+        height="$control"
+        borderRadius="$control"
+        backgroundColor="$warningBackground"
+      />
+    </Skeleton>
+  );
+}
