@@ -11,6 +11,7 @@ const UNTRANSPILED_PACKAGES = [
   "tamagui",
   "@tamagui",
   "@shopify/flash-list",
+  "marked",
 ];
 
 module.exports = {

@@ -19,3 +19,13 @@ export function formatDate(isoDate: string): string {
 export function formatDayAndMonth(isoDate: string): string {
   return dayjs(isoDate).format("D MMMM");
 }
+
+/** Formats "2027-02" as "February 2027". */
+export function formatMonth(month: string): string {
+  return dayjs(month).format("MMMM YYYY");
+}
+
+/** Formats "2027-02" as "February". */
+export function formatMonthName(month: string): string {
+  return dayjs(month).format("MMMM");
+}

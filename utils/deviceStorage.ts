@@ -16,3 +16,9 @@ export function writeStoredValue(key: string, value: unknown): void {
 export function clearStoredValues(): void {
   storage.clearAll();
 }
+
+/** Calls `onChange` after any stored value changes. Returns the unsubscribe function. */
+export function subscribeToStoredValues(onChange: () => void): () => void {
+  const listener = storage.addOnValueChangedListener(onChange);
+  return () => listener.remove();
+}

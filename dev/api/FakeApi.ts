@@ -1,9 +1,11 @@
 import { FakeServer } from "./FakeServer";
 import { FakeTable } from "./FakeTable";
 import { buildUser, createAccountRoutes } from "./accounts";
+import { buildArticle, createArticleRoutes } from "./articles";
 import { buildSubscription, createBillingRoutes } from "./billing";
 import { buildCategory, buildItem, createCategoryRoutes, createItemRoutes } from "./collection";
 import { buildCrystal, createCrystalRoutes } from "./crystals";
+import { buildHoroscope, createHoroscopeRoutes } from "./horoscopes";
 import { buildPhoto, createPhotoRoutes } from "./photos";
 
 /** The in-memory stand-in for the API. Tests arrange its tables and pass its `fetch` to the app. */
@@ -14,12 +16,16 @@ export class FakeApi extends FakeServer {
   readonly crystals = new FakeTable(buildCrystal);
   readonly categories = new FakeTable(buildCategory);
   readonly items = new FakeTable(buildItem);
+  readonly articles = new FakeTable(buildArticle);
+  readonly horoscopes = new FakeTable(buildHoroscope);
 
   protected readonly routes = [
     ...createAccountRoutes(this),
+    ...createArticleRoutes(this),
     ...createBillingRoutes(this),
     ...createCategoryRoutes(this),
     ...createCrystalRoutes(this),
+    ...createHoroscopeRoutes(this),
     ...createItemRoutes(this),
     ...createPhotoRoutes(this),
   ];
