@@ -1478,6 +1478,226 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /identification-statistics:
+    get:
+      operationId: getIdentificationStatistics
+      tags:
+      - identification-statistics
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IdentificationStatistics'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /identifications:
+    get:
+      operationId: listIdentifications
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - done
+          - failed
+          - pending
+      tags:
+      - identifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedIdentificationList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: createIdentification
+      tags:
+      - identifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewIdentificationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Identification'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /identifications/{id}:
+    get:
+      operationId: getIdentification
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this identification.
+        required: true
+      tags:
+      - identifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Identification'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /identifications/{id}/angles:
+    post:
+      operationId: addIdentificationAngle
+      description: Add another photo of the stone, at no credit.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this identification.
+        required: true
+      tags:
+      - identifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AngleRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Identification'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /identifications/{id}/answers:
+    put:
+      operationId: replaceIdentificationAnswers
+      description: Re-rank the result by the user's observations, at no credit.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this identification.
+        required: true
+      tags:
+      - identifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AnswerSetRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Identification'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /items:
     get:
       operationId: listItems
@@ -2238,8 +2458,161 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /reference-photos:
+    get:
+      operationId: listReferencePhotos
+      parameters:
+      - in: query
+        name: crystalId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - reference-photos
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ReferencePhoto'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: createReferencePhoto
+      tags:
+      - reference-photos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReferencePhotoRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReferencePhoto'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /reference-photos/{id}:
+    delete:
+      operationId: deleteReferencePhoto
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this reference photo.
+        required: true
+      tags:
+      - reference-photos
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
 components:
   schemas:
+    Angle:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/JobStatus'
+          readOnly: true
+        photo:
+          allOf:
+          - $ref: '#/components/schemas/Photo'
+          readOnly: true
+          nullable: true
+      required:
+      - id
+      - photo
+      - status
+    AngleRequest:
+      type: object
+      properties:
+        photoId:
+          type: string
+          format: uuid
+          writeOnly: true
+      required:
+      - photoId
+    Answer:
+      type: object
+      properties:
+        test:
+          $ref: '#/components/schemas/PhysicalTest'
+        observation:
+          $ref: '#/components/schemas/Observation'
+      required:
+      - observation
+      - test
+    AnswerRequest:
+      type: object
+      properties:
+        test:
+          $ref: '#/components/schemas/PhysicalTest'
+        observation:
+          $ref: '#/components/schemas/Observation'
+      required:
+      - observation
+      - test
+    AnswerSetRequest:
+      type: object
+      properties:
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnswerRequest'
+      required:
+      - answers
     Article:
       type: object
       properties:
@@ -2433,6 +2806,23 @@ components:
       required:
       - displayName
       - id
+    Candidate:
+      type: object
+      properties:
+        crystalId:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+          maxLength: 100
+        confidence:
+          type: number
+          format: double
+      required:
+      - confidence
+      - crystalId
+      - name
     CareRating:
       enum:
       - safe
@@ -2681,6 +3071,22 @@ components:
       - silver
       - multicolour
       type: string
+    CorrectedCrystal:
+      type: object
+      properties:
+        crystalId:
+          type: string
+          format: uuid
+        choiceCount:
+          type: integer
+          description: Saved results that listed it first.
+        correctionCount:
+          type: integer
+          description: Of those, the ones saved otherwise.
+      required:
+      - choiceCount
+      - correctionCount
+      - crystalId
     Crystal:
       type: object
       properties:
@@ -3267,6 +3673,92 @@ components:
       - month
       - sign
       - text
+    Identification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        photoId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null once the photo has been deleted with a collection item.
+        photo:
+          allOf:
+          - $ref: '#/components/schemas/Photo'
+          nullable: true
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        candidates:
+          type: array
+          items:
+            $ref: '#/components/schemas/Candidate'
+        tip:
+          type: string
+        chosenCrystalId:
+          type: string
+          format: uuid
+          nullable: true
+        angles:
+          type: array
+          items:
+            $ref: '#/components/schemas/Angle'
+        remainingAngleCount:
+          type: integer
+          description: How many more photos of the stone can be added now.
+          readOnly: true
+        questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Question'
+          description: In the order to ask them.
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Answer'
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - angles
+      - answers
+      - candidates
+      - chosenCrystalId
+      - createdAt
+      - id
+      - photo
+      - photoId
+      - questions
+      - remainingAngleCount
+      - status
+      - tip
+      - userId
+    IdentificationStatistics:
+      type: object
+      properties:
+        choiceCount:
+          type: integer
+          description: Results with a candidate that were saved.
+        firstCandidateRate:
+          type: number
+          format: double
+          nullable: true
+          description: The fraction saved as the first candidate.
+        mostCorrectedCrystals:
+          type: array
+          items:
+            $ref: '#/components/schemas/CorrectedCrystal'
+      required:
+      - choiceCount
+      - firstCandidateRate
+      - mostCorrectedCrystals
     Intention:
       enum:
       - calm
@@ -3283,6 +3775,12 @@ components:
       - communication
       - change
       - joy
+      type: string
+    JobStatus:
+      enum:
+      - pending
+      - done
+      - failed
       type: string
     Lustre:
       enum:
@@ -3334,6 +3832,42 @@ components:
       - weak
       - strong
       type: string
+    NewIdentificationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        photoId:
+          type: string
+          format: uuid
+      required:
+      - photoId
+    Observation:
+      enum:
+      - transparent
+      - translucent
+      - opaque
+      - glassy
+      - metallic
+      - pearly
+      - waxy
+      - dull
+      - light
+      - average_weight
+      - heavy
+      - magnetic
+      - not_magnetic
+      - scratched_by_fingernail
+      - scratched_by_steel
+      - harder_than_steel
+      - white_streak
+      - dark_streak
+      - red_streak
+      - yellow_streak
+      - green_or_blue_streak
+      - not_sure
+      type: string
     PaginatedArticleList:
       type: object
       properties:
@@ -3383,6 +3917,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Horoscope'
+      required:
+      - next
+      - results
+    PaginatedIdentificationList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Identification'
       required:
       - next
       - results
@@ -3781,6 +4328,15 @@ components:
           writeOnly: true
       required:
       - file
+    PhysicalTest:
+      enum:
+      - transparency
+      - lustre
+      - heft
+      - magnet
+      - scratch
+      - streak
+      type: string
     Plan:
       enum:
       - free
@@ -3903,6 +4459,21 @@ components:
       - thumbnailUrl
       - url
       - width
+    Question:
+      type: object
+      properties:
+        test:
+          $ref: '#/components/schemas/PhysicalTest'
+        observations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Observation'
+        canMarkStone:
+          type: boolean
+      required:
+      - canMarkStone
+      - observations
+      - test
     QueuedPost:
       type: object
       properties:
@@ -3988,6 +4559,48 @@ components:
       required:
       - count
       - reason
+    ReferencePhoto:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        crystalId:
+          type: string
+          format: uuid
+        photo:
+          allOf:
+          - $ref: '#/components/schemas/Photo'
+          readOnly: true
+        isEmbedded:
+          type: boolean
+          description: False until a worker has processed the photo with the current
+            model.
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - crystalId
+      - id
+      - isEmbedded
+      - photo
+    ReferencePhotoRequest:
+      type: object
+      properties:
+        crystalId:
+          type: string
+          format: uuid
+        photoId:
+          type: string
+          format: uuid
+          writeOnly: true
+      required:
+      - crystalId
+      - photoId
     ReportReason:
       enum:
       - spam

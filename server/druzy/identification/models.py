@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import timedelta
 from typing import Self, TypeVar
 
 from django.contrib.postgres.fields import ArrayField
@@ -10,6 +10,7 @@ from druzy.accounts.models import User
 from druzy.core.models import UUIDModel
 from druzy.guide.models import Crystal
 from druzy.identification.choices import JobStatus, PhysicalTest
+from druzy.identification.questions import QUESTIONS_BY_TEST, Question
 from druzy.photos.models import Photo
 
 # Under the app's 30 s timeout, so that nothing is charged after the app has reported a failure.
@@ -27,6 +28,11 @@ class PhotoJobQuerySet(models.QuerySet[JobT]):
     def fail_expired(self) -> None:
         expired_jobs = self.filter_pending().filter(created_at__lt=timezone.now() - JOB_TIMEOUT)
         expired_jobs.update(status=JobStatus.FAILED)
+
+    def finish_pending(self, status: JobStatus) -> bool:
+        """Set `status` on jobs that are pending and unexpired. Return whether there were any."""
+        self.fail_expired()
+        return self.filter_pending().update(status=status) > 0
 
 
 class PhotoJob(UUIDModel):
@@ -69,13 +75,14 @@ class Identification(PhotoJob):
         return str(self.id)
 
     @property
-    def accepts_angles_until(self) -> datetime:
-        return self.created_at + ANGLE_PERIOD
+    def questions(self) -> list[Question]:
+        """Empty unless the photos show a stone."""
+        return [QUESTIONS_BY_TEST[test] for test in self.question_order] if self.is_stone else []
 
     @property
     def remaining_angle_count(self) -> int:
         """How many more photos of the stone can be added now."""
-        if self.status != JobStatus.DONE or timezone.now() > self.accepts_angles_until:
+        if self.status != JobStatus.DONE or timezone.now() > self.created_at + ANGLE_PERIOD:
             return 0
         used_count = sum(angle.status != JobStatus.FAILED for angle in self.angles.all())
         return MAX_ANGLE_COUNT - used_count
@@ -88,6 +95,13 @@ class Angle(PhotoJob):
 
     class Meta:
         ordering = ["created_at"]
+        indexes = [
+            models.Index(
+                name="angle_pending",
+                fields=["identification"],
+                condition=Q(status=JobStatus.PENDING),
+            ),
+        ]
 
     def __str__(self) -> str:
         return str(self.id)

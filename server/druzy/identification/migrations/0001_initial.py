@@ -83,6 +83,10 @@ class Migration(migrations.Migration):
             model_name='identification',
             index=models.Index(condition=models.Q(('status', 'pending')), fields=['user'], name='identification_pending'),
         ),
+        migrations.AddIndex(
+            model_name='angle',
+            index=models.Index(condition=models.Q(('status', 'pending')), fields=['identification'], name='angle_pending'),
+        ),
         migrations.AddConstraint(
             model_name='candidate',
             constraint=models.UniqueConstraint(fields=('identification', 'position'), name='candidate_position_is_unique'),

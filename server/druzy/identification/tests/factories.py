@@ -1,28 +1,43 @@
 import factory
+from django.utils import timezone
 
 from druzy.accounts.tests.factories import UserFactory
 from druzy.guide.tests.factories import CrystalFactory
 from druzy.identification.choices import JobStatus
-from druzy.identification.models import Angle, Candidate, Identification, ReferencePhoto
+from druzy.identification.models import (
+    JOB_TIMEOUT,
+    Angle,
+    Candidate,
+    Identification,
+    ReferencePhoto,
+)
 from druzy.photos.tests.factories import PhotoFactory
 
 
-class IdentificationFactory(factory.django.DjangoModelFactory):
+class PhotoJobFactory(factory.django.DjangoModelFactory):
+    class Params:
+        is_expired = factory.Trait(
+            status=JobStatus.PENDING,
+            created_at=factory.LazyFunction(lambda: timezone.now() - JOB_TIMEOUT),
+        )
+
+    status = JobStatus.DONE
+
+
+class IdentificationFactory(PhotoJobFactory):
     class Meta:
         model = Identification
 
     user = factory.SubFactory(UserFactory)
     photo = factory.SubFactory(PhotoFactory, owner=factory.SelfAttribute("..user"))
-    status = JobStatus.DONE
 
 
-class AngleFactory(factory.django.DjangoModelFactory):
+class AngleFactory(PhotoJobFactory):
     class Meta:
         model = Angle
 
     identification = factory.SubFactory(IdentificationFactory)
     photo = factory.SubFactory(PhotoFactory, owner=factory.SelfAttribute("..identification.user"))
-    status = JobStatus.DONE
 
 
 class CandidateFactory(factory.django.DjangoModelFactory):

@@ -1,0 +1,67 @@
+from functools import partial
+
+import pytest
+from kombu import Connection
+
+from druzy.accounts.models import User
+from druzy.accounts.services import delete_account
+from druzy.identification import jobs
+from druzy.identification.models import Identification
+from druzy.identification.tasks import run_identification
+from druzy.identification.tests.factories import IdentificationFactory
+
+
+def test_unreadable_photo_fails_without_charge(identify_photo, amethyst_photo):
+    amethyst_photo.image.storage.delete(amethyst_photo.image.name)
+
+    result = identify_photo(amethyst_photo)
+
+    assert (result["status"], User.objects.get().credits_used) == ("failed", 0)
+
+
+def test_job_of_dead_worker_is_failed_when_read(collector, collector_client):
+    identification = IdentificationFactory(user=collector, is_expired=True)
+
+    response = collector_client.get(f"/identifications/{identification.id}")
+
+    assert response.json()["status"] == "failed"
+
+
+def test_job_completed_after_timeout_fails_without_charge(collector, amethyst_photo):
+    identification = IdentificationFactory(user=collector, photo=amethyst_photo, is_expired=True)
+
+    jobs.process_identification(identification.id)
+
+    assert (Identification.objects.get().status, User.objects.get().credits_used) == ("failed", 0)
+
+
+def test_account_deleted_during_job_leaves_no_rows(collector, amethyst_photo, monkeypatch):
+    identification = IdentificationFactory(user=collector, photo=amethyst_photo, status="pending")
+    predict_stone = jobs.predict_stone
+
+    def predict_then_delete_account(photos):
+        prediction = predict_stone(photos)
+        delete_account(collector.id)
+        return prediction
+
+    monkeypatch.setattr(jobs, "predict_stone", predict_then_delete_account)
+
+    jobs.process_identification(identification.id)
+
+    assert not Identification.objects.exists()
+
+
+@pytest.fixture
+def _unreachable_broker(settings, monkeypatch, closed_port):
+    settings.CELERY_TASK_ALWAYS_EAGER = False
+    with Connection(f"redis://127.0.0.1:{closed_port}") as connection:
+        send_task = partial(run_identification.apply_async, connection=connection)
+        monkeypatch.setattr(run_identification, "apply_async", send_task)
+        yield
+
+
+@pytest.mark.usefixtures("_unreachable_broker")
+def test_broker_outage_fails_without_charge(identify_photo, amethyst_photo):
+    result = identify_photo(amethyst_photo)
+
+    assert (result["status"], User.objects.get().credits_used) == ("failed", 0)
