@@ -1,5 +1,10 @@
 import { randomUUID } from "expo-crypto";
-import { type ActionCrop, ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import {
+  type ActionCrop,
+  ImageManipulator,
+  type ImageResult,
+  SaveFormat,
+} from "expo-image-manipulator";
 
 const MAX_PHOTO_EDGE_PX = 1024;
 /** At this quality even 1024 × 1024 pixels of noise stay under the server's 1.5 MB. */
@@ -26,17 +31,26 @@ export function isLocalPhoto(photo: AnyPhoto): photo is LocalPhoto {
 }
 
 /** Crops, shrinks and always re-encodes as JPEG, because pickers can label HEIC bytes as JPEG. */
-export async function preparePhoto(uri: string, crop?: CropRectangle): Promise<LocalPhoto> {
+export async function renderJpeg(
+  uri: string,
+  maxEdgePx: number,
+  crop?: CropRectangle,
+): Promise<ImageResult> {
   const context = ImageManipulator.manipulate(uri);
   if (crop) context.crop(crop);
 
   // Rendering applies the EXIF orientation, so these are the upright dimensions.
   const { width, height } = await context.renderAsync();
-  if (Math.max(width, height) > MAX_PHOTO_EDGE_PX) {
-    context.resize(width > height ? { width: MAX_PHOTO_EDGE_PX } : { height: MAX_PHOTO_EDGE_PX });
+  if (Math.max(width, height) > maxEdgePx) {
+    context.resize(width > height ? { width: maxEdgePx } : { height: maxEdgePx });
   }
 
   const image = await context.renderAsync();
-  const file = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  return image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+}
+
+/** Makes a photo that the server accepts. */
+export async function preparePhoto(uri: string, crop?: CropRectangle): Promise<LocalPhoto> {
+  const file = await renderJpeg(uri, MAX_PHOTO_EDGE_PX, crop);
   return { id: randomUUID(), uri: file.uri };
 }

@@ -1,4 +1,8 @@
-export const saveImage = jest.fn(async () => ({ uri: "file:///cache/stone.jpg" }));
+export const saveImage = jest.fn(async () => ({
+  uri: "file:///cache/stone.jpg",
+  width: 1024,
+  height: 768,
+}));
 
 export const imageContext = {
   crop: jest.fn(),
