@@ -11,8 +11,14 @@ import { MagicCodeScreen } from "@/views/auth/MagicCodeScreen";
 import { SignInScreen } from "@/views/auth/SignInScreen";
 import { SignUpScreen } from "@/views/auth/SignUpScreen";
 import { GuideEntryScreen } from "@/views/guide/GuideEntryScreen";
+import { AcknowledgementsScreen } from "@/views/legal/AcknowledgementsScreen";
+import { PrivacyScreen } from "@/views/legal/PrivacyScreen";
+import { TermsScreen } from "@/views/legal/TermsScreen";
 import { PaywallScreen } from "@/views/paywall/PaywallScreen";
 import { DeleteAccountScreen } from "@/views/profile/DeleteAccountScreen";
+import { EditDisplayNameScreen } from "@/views/profile/EditDisplayNameScreen";
+import { EditPasswordScreen } from "@/views/profile/EditPasswordScreen";
+import { ProfileScreen } from "@/views/profile/ProfileScreen";
 
 const Stack = createStackNavigator<RootStackParamList>();
 
@@ -25,6 +31,9 @@ const publicScreens = (
       component={PaywallScreen}
       options={TransitionPresets.ModalSlideFromBottomIOS}
     />
+    <Stack.Screen name="Terms" component={TermsScreen} />
+    <Stack.Screen name="Privacy" component={PrivacyScreen} />
+    <Stack.Screen name="Acknowledgements" component={AcknowledgementsScreen} />
   </>
 );
 
@@ -39,6 +48,9 @@ const guestScreens = (
 const collectorScreens = (
   <>
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <Stack.Screen name="Profile" component={ProfileScreen} />
+    <Stack.Screen name="EditDisplayName" component={EditDisplayNameScreen} />
+    <Stack.Screen name="EditPassword" component={EditPasswordScreen} />
   </>
 );
 

@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 
 import { AuthLayout } from "./AuthLayout";
+import { ConsentNotice } from "./ConsentNotice";
 
 import { signInWithMagicCode } from "@/api/auth";
 import { sendMagicCode } from "@/api/generated";
@@ -63,6 +64,7 @@ export function MagicCodeScreen({ route }: ScreenProps<"MagicCode">): ReactNode 
         isLoading={codeRequest.isPending}
         onPress={() => codeRequest.mutate()}
       />
+      <ConsentNotice />
     </AuthLayout>
   );
 }

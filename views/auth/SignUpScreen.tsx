@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { AuthLayout } from "./AuthLayout";
+import { ConsentNotice } from "./ConsentNotice";
 import { EmailField } from "./EmailField";
 
 import { signUpWithPassword } from "@/api/auth";
@@ -52,6 +53,7 @@ export function SignUpScreen(): ReactNode {
         isLoading={form.isSubmitting}
         onPress={form.submit}
       />
+      <ConsentNotice />
     </AuthLayout>
   );
 }

@@ -1,4 +1,3 @@
-import * as Haptics from "expo-haptics";
 import type { ReactNode } from "react";
 
 import { PaywallLayout } from "./PaywallLayout";
@@ -6,29 +5,27 @@ import { PendingActivation } from "./PendingActivation";
 import { PlanOffer } from "./PlanOffer";
 import { describePaywallReason } from "./describePaywallReason";
 
-import type { User } from "@/api/generated";
 import { Button } from "@/components/Button";
 import type { ScreenProps } from "@/constants/routes";
 import { useAccount } from "@/hooks/account";
 import { useEntitlement, useRefreshPlan } from "@/hooks/billing";
-import { showToast } from "@/stores/toast";
+import { useFinishScreen } from "@/hooks/useFinishScreen";
 import { hasUnlimitedPlan } from "@/utils/hasUnlimitedPlan";
 
 export function PaywallScreen({ navigation, route }: ScreenProps<"Paywall">): ReactNode {
   const { data: user } = useAccount();
   const { data: entitlement } = useEntitlement();
   const planRefresh = useRefreshPlan();
-
-  function finishActivation(refreshedUser: User): void {
-    if (!hasUnlimitedPlan(refreshedUser)) return;
-    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-    showToast(`Thank you. Your ${refreshedUser.plan} plan is active.`);
-    // Once this screen has lost focus, going back would close another one.
-    if (navigation.isFocused()) navigation.goBack();
-  }
+  const finishScreen = useFinishScreen();
 
   function activatePlan(): void {
-    planRefresh.mutate(undefined, { onSuccess: finishActivation });
+    planRefresh.mutate(undefined, {
+      onSuccess: (refreshedUser) => {
+        if (hasUnlimitedPlan(refreshedUser)) {
+          finishScreen(`Thank you. Your ${refreshedUser.plan} plan is active.`);
+        }
+      },
+    });
   }
 
   if (user && hasUnlimitedPlan(user)) {

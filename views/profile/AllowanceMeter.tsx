@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { XStack, YStack } from "tamagui";
+
+import type { Allowance } from "./summariseAllowances";
+
+import { ProgressBar } from "@/components/ProgressBar";
+import { Text } from "@/components/Text";
+
+export function AllowanceMeter({
+  label,
+  value,
+  fraction,
+  note,
+}: Allowance & { label: string }): ReactNode {
+  return (
+    <YStack gap={5}>
+      <XStack flexWrap="wrap" justifyContent="space-between" columnGap={8}>
+        <Text>{label}</Text>
+        <Text bold color="$confidenceText">
+          {value}
+        </Text>
+      </XStack>
+      {fraction !== undefined && <ProgressBar fraction={fraction} />}
+      {note ? (
+        <Text variant="small" secondary>
+          {note}
+        </Text>
+      ) : null}
+    </YStack>
+  );
+}

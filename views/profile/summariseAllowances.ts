@@ -1,0 +1,32 @@
+import type { User } from "@/api/generated";
+import { FREE_MONTHLY_CREDIT_COUNT } from "@/constants/plans";
+import { formatDayAndMonth } from "@/utils/dates";
+
+export interface Allowance {
+  value: string;
+  /** How much of the bar is filled, from 0 to 1. An unlimited allowance has no bar. */
+  fraction?: number;
+  note?: string;
+}
+
+const UNLIMITED: Allowance = { value: "Unlimited" };
+
+export function summariseCredits({ creditsRemaining, creditsResetOn }: User): Allowance {
+  if (creditsRemaining === null) return UNLIMITED;
+
+  return {
+    value: `${creditsRemaining} of ${FREE_MONTHLY_CREDIT_COUNT} left`,
+    fraction: creditsRemaining / FREE_MONTHLY_CREDIT_COUNT,
+    note: `Resets on ${formatDayAndMonth(creditsResetOn)}`,
+  };
+}
+
+export function summariseItemCount(itemCount: number, itemLimit: number | null): Allowance {
+  if (itemLimit === null) return UNLIMITED;
+
+  return {
+    value: `${itemCount} of ${itemLimit}`,
+    fraction: Math.min(itemCount / itemLimit, 1),
+    note: itemCount >= itemLimit ? "You can edit them all, but not add more" : undefined,
+  };
+}
