@@ -1,0 +1,106 @@
+"""Reads CSV as spreadsheets save it: any common delimiter, with title rows and blank rows."""
+
+import csv
+import io
+import re
+from collections.abc import Collection, Iterator, Mapping
+from dataclasses import dataclass
+from itertools import islice
+
+DELIMITERS = ",;\t"
+HEADER_SEARCH_ROW_COUNT = 10
+
+# The headers that name each field, apart from the field's own name.
+HeaderAliases = Mapping[str, Collection[str]]
+
+
+class CsvError(ValueError):
+    """The message is written for the person who saved the file."""
+
+
+@dataclass(frozen=True)
+class CsvTable:
+    headers: list[str]
+    # Numbered as a spreadsheet shows them. Blank rows are left out.
+    rows_by_number: dict[int, list[str]]
+
+    def read_record(self, row_number: int, column_indexes: Mapping[str, int]) -> dict[str, str]:
+        """Return the row's non-empty cells by field."""
+        cells = self.rows_by_number[row_number]
+        # One empty cell is a trailing delimiter. Anything more has shifted the row's columns.
+        if cells[len(self.headers) :] not in ([], [""]):
+            raise CsvError("This row has more cells than the header. Put quotes around commas.")
+        return {
+            field: cells[index]
+            for field, index in column_indexes.items()
+            if index < len(cells) and cells[index]
+        }
+
+
+def read_csv_table(content: bytes, aliases: HeaderAliases) -> CsvTable:
+    text = decode_text(content)
+    try:
+        delimiter, header_number = locate_header(text, aliases)
+        rows = dict(split_rows(text, delimiter, is_strict=True))
+    except csv.Error as error:
+        raise CsvError("This file has a stray or unclosed quotation mark.") from error
+    data_rows = {number: cells for number, cells in rows.items() if number > header_number}
+    return CsvTable(rows[header_number], data_rows)
+
+
+def match_columns(headers: list[str], aliases: HeaderAliases) -> dict[str, int]:
+    """Map each field to the index of its column. A field's own name outranks its aliases."""
+    normalised_headers = [normalise_header(header) for header in headers]
+    column_indexes: dict[str, int] = {}
+    for field, field_aliases in aliases.items():
+        for name in map(normalise_header, [field, *field_aliases]):
+            if name in normalised_headers:
+                column_indexes.setdefault(field, normalised_headers.index(name))
+    return column_indexes
+
+
+def normalise_decimal(text: str) -> str:
+    """Read a comma as the decimal mark, never as a thousands separator."""
+    return text.replace(",", ".").replace("\N{MINUS SIGN}", "-")
+
+
+def normalise_header(header: str) -> str:
+    return re.sub(r"[\W_]", "", header.casefold())
+
+
+def decode_text(content: bytes) -> str:
+    message = 'This file isn\'t UTF-8 text. Save it as "CSV UTF-8" and try again.'
+    # UTF-16 without a byte order mark is valid UTF-8, full of null characters.
+    if b"\0" in content:
+        raise CsvError(message)
+    try:
+        return content.decode("utf-8-sig")
+    except UnicodeDecodeError as error:
+        raise CsvError(message) from error
+
+
+def locate_header(text: str, aliases: HeaderAliases) -> tuple[str, int]:
+    """Return the delimiter and first row that give the most known headers, then the most cells."""
+    scores = {
+        (delimiter, number): (len(match_columns(cells, aliases)), sum(map(bool, cells)), -number)
+        for delimiter in DELIMITERS
+        for number, cells in islice(split_rows(text, delimiter), HEADER_SEARCH_ROW_COUNT)
+    }
+    if not scores:
+        raise CsvError("This file is empty.")
+    return max(scores, key=lambda candidate: scores[candidate])
+
+
+def split_rows(
+    text: str, delimiter: str, *, is_strict: bool = False
+) -> Iterator[tuple[int, list[str]]]:
+    reader = csv.reader(
+        io.StringIO(text, newline=None),
+        delimiter=delimiter,
+        skipinitialspace=True,
+        strict=is_strict,
+    )
+    for number, row in enumerate(reader, start=1):
+        cells = [cell.strip() for cell in row]
+        if any(cells):
+            yield number, cells
