@@ -924,6 +924,44 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /cities:
+    get:
+      operationId: listCities
+      parameters:
+      - in: query
+        name: q
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 100
+        description: A name or its start. A region or country may follow a comma.
+        required: true
+      tags:
+      - cities
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/City'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /crystals:
     get:
       operationId: listCrystals
@@ -1906,6 +1944,272 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /listings:
+    get:
+      operationId: listListings
+      description: Active listings within `radiusKm` of `lat` and `lng`, nearest first.
+        Editors may omit the coordinates to get every listing, newest first.
+      parameters:
+      - in: query
+        name: active
+        schema:
+          type: boolean
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: radiusKm
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 25
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      - in: query
+        name: type
+        schema:
+          type: string
+          enum:
+          - healer
+          - other
+          - reader
+          - shop
+      tags:
+      - listings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDirectoryListingList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: createListing
+      tags:
+      - listings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DirectoryListingRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DirectoryListing'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /listings/{id}:
+    get:
+      operationId: getListing
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this directory listing.
+        required: true
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      tags:
+      - listings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DirectoryListing'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    put:
+      operationId: replaceListing
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this directory listing.
+        required: true
+      tags:
+      - listings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DirectoryListingRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DirectoryListing'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: updateListing
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this directory listing.
+        required: true
+      tags:
+      - listings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDirectoryListingRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DirectoryListing'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: deleteListing
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this directory listing.
+        required: true
+      tags:
+      - listings
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /photos:
     post:
       operationId: createPhoto
@@ -2553,6 +2857,244 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /vendors:
+    get:
+      operationId: listVendors
+      parameters:
+      - in: query
+        name: crystalId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: ethicalSourcing
+        schema:
+          type: boolean
+      - in: query
+        name: isReviewDue
+        schema:
+          type: boolean
+        description: Whether any claim has gone a year without review.
+      - name: pageSize
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+        description: Words from the name, summary, description or a linked crystal's
+          name.
+      - in: query
+        name: sustainability
+        schema:
+          type: boolean
+      - in: query
+        name: transparency
+        schema:
+          type: boolean
+      tags:
+      - vendors
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedVendorList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: createVendor
+      tags:
+      - vendors
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VendorRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vendor'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /vendors/{id}:
+    get:
+      operationId: getVendor
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this vendor.
+        required: true
+      tags:
+      - vendors
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vendor'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    put:
+      operationId: replaceVendor
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this vendor.
+        required: true
+      tags:
+      - vendors
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VendorRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vendor'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: updateVendor
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this vendor.
+        required: true
+      tags:
+      - vendors
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedVendorRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vendor'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: deleteVendor
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this vendor.
+        required: true
+      tags:
+      - vendors
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
 components:
   schemas:
     Angle:
@@ -2869,6 +3411,31 @@ components:
       - third_eye
       - crown
       type: string
+    City:
+      type: object
+      properties:
+        id:
+          type: integer
+          description: The GeoNames ID.
+        name:
+          type: string
+        region:
+          type: string
+        country:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+      required:
+      - country
+      - id
+      - lat
+      - lng
+      - name
+      - region
     CollectionItem:
       type: object
       properties:
@@ -3540,6 +4107,122 @@ components:
           nullable: true
       required:
       - tip
+    DirectoryListing:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+          description: An update must send back the value that it was based on.
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        distanceKm:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+          description: Null unless the request gave `lat` and `lng`.
+        name:
+          type: string
+          maxLength: 120
+        type:
+          $ref: '#/components/schemas/ListingType'
+        description:
+          type: string
+          maxLength: 1000
+        addressText:
+          type: string
+          maxLength: 200
+        hours:
+          type: string
+          maxLength: 300
+        websiteUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 500
+          - type: string
+            maxLength: 0
+        active:
+          type: boolean
+        attribution:
+          type: string
+          readOnly: true
+          description: The credit that an imported listing's licence requires.
+      required:
+      - active
+      - addressText
+      - attribution
+      - description
+      - distanceKm
+      - hours
+      - id
+      - lat
+      - lng
+      - name
+      - type
+      - updatedAt
+      - websiteUrl
+    DirectoryListingRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+          description: An update must send back the value that it was based on.
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        type:
+          $ref: '#/components/schemas/ListingType'
+        description:
+          type: string
+          maxLength: 1000
+        addressText:
+          type: string
+          maxLength: 200
+        hours:
+          type: string
+          maxLength: 300
+        websiteUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 500
+          - type: string
+            maxLength: 0
+        active:
+          type: boolean
+      required:
+      - lat
+      - lng
+      - name
+      - type
     EmailRequest:
       type: object
       properties:
@@ -3782,6 +4465,13 @@ components:
       - done
       - failed
       type: string
+    ListingType:
+      enum:
+      - shop
+      - reader
+      - healer
+      - other
+      type: string
     Lustre:
       enum:
       - vitreous
@@ -3907,6 +4597,19 @@ components:
       required:
       - next
       - results
+    PaginatedDirectoryListingList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DirectoryListing'
+      required:
+      - next
+      - results
     PaginatedHoroscopeList:
       type: object
       properties:
@@ -3956,6 +4659,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/QueuedPost'
+      required:
+      - next
+      - results
+    PaginatedVendorList:
+      type: object
+      properties:
+        next:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Vendor'
       required:
       - next
       - results
@@ -4225,6 +4941,50 @@ components:
             type: string
             minLength: 1
             maxLength: 200
+    PatchedDirectoryListingRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+          description: An update must send back the value that it was based on.
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        type:
+          $ref: '#/components/schemas/ListingType'
+        description:
+          type: string
+          maxLength: 1000
+        addressText:
+          type: string
+          maxLength: 200
+        hours:
+          type: string
+          maxLength: 300
+        websiteUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 500
+          - type: string
+            maxLength: 0
+        active:
+          type: boolean
     PatchedHoroscopeRequest:
       type: object
       properties:
@@ -4259,6 +5019,43 @@ components:
           maxLength: 30
         hasAcceptedGuidelines:
           type: boolean
+    PatchedVendorRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        kind:
+          $ref: '#/components/schemas/VendorKind'
+        summary:
+          type: string
+          maxLength: 60
+        description:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        websiteUrl:
+          type: string
+          format: uri
+          minLength: 1
+          maxLength: 500
+        claims:
+          type: array
+          items:
+            $ref: '#/components/schemas/VendorClaimRequest'
+        crystalIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+          description: An update must send back the value that it was based on.
     Photo:
       type: object
       description: A photo with signed URLs, which work for a day for whoever holds
@@ -4431,6 +5228,12 @@ components:
       - visible
       - hidden
       - deleted
+      type: string
+    Practice:
+      enum:
+      - ethical_sourcing
+      - sustainability
+      - transparency
       type: string
     PublicPhoto:
       type: object
@@ -4814,6 +5617,169 @@ components:
       - planRenewsAt
       - planStatus
       - role
+    Vendor:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 80
+        kind:
+          $ref: '#/components/schemas/VendorKind'
+        summary:
+          type: string
+          maxLength: 60
+        description:
+          type: string
+          maxLength: 1000
+        websiteUrl:
+          type: string
+          format: uri
+          maxLength: 500
+        ethicalSourcing:
+          type: boolean
+          readOnly: true
+        sustainability:
+          type: boolean
+          readOnly: true
+        transparency:
+          type: boolean
+          readOnly: true
+        claims:
+          type: array
+          items:
+            $ref: '#/components/schemas/VendorClaim'
+        crystalIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+          description: An update must send back the value that it was based on.
+      required:
+      - claims
+      - crystalIds
+      - description
+      - ethicalSourcing
+      - id
+      - kind
+      - name
+      - summary
+      - sustainability
+      - transparency
+      - updatedAt
+      - websiteUrl
+    VendorClaim:
+      type: object
+      properties:
+        practice:
+          $ref: '#/components/schemas/Practice'
+        statement:
+          type: string
+          description: The seller's claim, in our words.
+          maxLength: 500
+        sourceUrl:
+          type: string
+          format: uri
+          maxLength: 500
+        verification:
+          $ref: '#/components/schemas/Verification'
+        reviewedOn:
+          type: string
+          format: date
+        isReviewDue:
+          type: boolean
+          readOnly: true
+      required:
+      - isReviewDue
+      - practice
+      - reviewedOn
+      - sourceUrl
+      - statement
+      - verification
+    VendorClaimRequest:
+      type: object
+      properties:
+        practice:
+          $ref: '#/components/schemas/Practice'
+        statement:
+          type: string
+          minLength: 1
+          description: The seller's claim, in our words.
+          maxLength: 500
+        sourceUrl:
+          type: string
+          format: uri
+          minLength: 1
+          maxLength: 500
+        verification:
+          $ref: '#/components/schemas/Verification'
+        reviewedOn:
+          type: string
+          format: date
+      required:
+      - practice
+      - reviewedOn
+      - sourceUrl
+      - statement
+      - verification
+    VendorKind:
+      enum:
+      - shop
+      - mine
+      - creator
+      type: string
+    VendorRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        kind:
+          $ref: '#/components/schemas/VendorKind'
+        summary:
+          type: string
+          maxLength: 60
+        description:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        websiteUrl:
+          type: string
+          format: uri
+          minLength: 1
+          maxLength: 500
+        claims:
+          type: array
+          items:
+            $ref: '#/components/schemas/VendorClaimRequest'
+        crystalIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+          description: An update must send back the value that it was based on.
+      required:
+      - description
+      - kind
+      - name
+      - websiteUrl
+    Verification:
+      enum:
+      - self_declared
+      - independently_checked
+      type: string
     ZodiacSign:
       enum:
       - aries

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from druzy.core.routers import Router
+from druzy.directory.views import DirectoryListingViewSet, ListCitiesView
+
+router = Router()
+router.register("listings", DirectoryListingViewSet)
+
+urlpatterns = [path("cities", ListCitiesView.as_view()), *router.urls]

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from druzy.core.routers import Router
+from druzy.vendors.views import VendorViewSet
 
-urlpatterns: list[URLPattern] = []
+router = Router()
+router.register("vendors", VendorViewSet)
+
+urlpatterns = router.urls

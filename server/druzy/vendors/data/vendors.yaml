@@ -1,6 +1,7 @@
 - slug: anza-gems
   name: ANZA Gems
   kind: shop
+  summary: Gems bought in Tanzania and Kenya
   description: >-
     A Seattle gem dealer that buys rough stones in Tanzania and Kenya and has them cut for the
     jewellery trade. It is a founding partner of Moyo Gems, a programme for women miners. The
@@ -26,6 +27,7 @@
 - slug: avant-mining
   name: Avant Mining
   kind: mine
+  summary: Dig your own Arkansas quartz
   description: >-
     An Arkansas quartz miner. Its Fisher Mountain site near Mount Ida is open to the public for
     a fee, so you can see the ground a crystal comes from and dig one yourself. We have no
@@ -37,6 +39,7 @@
 - slug: beyond-bohemian
   name: Beyond Bohemian
   kind: shop
+  summary: Publishes its supplier criteria
   description: >-
     An online crystal shop that points out that nobody regulates the phrase "ethically sourced",
     and publishes its own definition and supplier criteria.
@@ -68,6 +71,7 @@
 - slug: columbia-gem-house
   name: Columbia Gem House
   kind: shop
+  summary: Cuts and supplies coloured gems
   description: >-
     A supplier and cutter of coloured gems, including garnets gathered by hand from anthills on
     Navajo land. Its Fair Trade Gems label is the company's own graded programme, not an outside
@@ -100,6 +104,7 @@
 - slug: conscious-creations
   name: Conscious Creations
   kind: shop
+  summary: Labels what meets its standard
   description: >-
     A crystal shop that says plainly that only part of its stock meets its sourcing standard.
     Check the title of each listing to see whether a piece is included.
@@ -131,6 +136,7 @@
 - slug: crystal-voyager
   name: Crystal Voyager
   kind: shop
+  summary: Sets out how it buys
   description: >-
     An online shop for crystals and home pieces. Its owner describes three ways of buying: from
     family mines, from wholesalers who know the mines, and from people who collect by hand.
@@ -155,6 +161,7 @@
 - slug: faded-wildflowers
   name: Faded Wildflowers
   kind: shop
+  summary: Writes about its family suppliers
   description: >-
     A crystal seller that publishes a page about its sourcing, which centres on small,
     family-run suppliers.
@@ -172,6 +179,7 @@
 - slug: moonrise-crystals
   name: Moonrise Crystals
   kind: shop
+  summary: Writes about questioning suppliers
   description: >-
     An online crystal shop, opened in 2013 and based in Hawaii. Its owner writes at length about
     questioning suppliers at gem shows, including the times when no good answer came.
@@ -196,6 +204,7 @@
 - slug: nineteen48
   name: Nineteen48
   kind: shop
+  summary: Cut gems, and a Moyo Gems partner
   description: >-
     A British supplier of cut gemstones to jewellers, and a founding partner of Moyo Gems, which
     brings stones from women miners in Tanzania and Kenya to market.
@@ -220,6 +229,7 @@
 - slug: pine-leaf-crystals
   name: Pine Leaf Crystals Co.
   kind: shop
+  summary: Spells out its sourcing terms
   description: >-
     A crystal shop that calls its stock "consciously sourced", notes that the term is
     unregulated, and spells out what it means by it.
@@ -244,6 +254,7 @@
 - slug: ron-coleman-mine
   name: Ron Coleman Mine
   kind: mine
+  summary: Arkansas quartz, open to visitors
   description: >-
     A working quartz mine at Jessieville, Arkansas. Visitors pay to search the red clay brought
     up from the pit and keep what they find. We have no sourcing statement from it on record.
@@ -254,6 +265,7 @@
 - slug: the-quirky-pagan
   name: The Quirky Pagan
   kind: shop
+  summary: Buys through a few wholesalers
   description: >-
     A British crystal shop that buys through a few long-established wholesalers, and argues that
     crystals should be covered by fair-trade rules.
@@ -277,6 +289,7 @@
 - slug: wegner-quartz-crystal-mines
   name: Wegner Quartz Crystal Mines
   kind: mine
+  summary: Clear and phantom quartz
   description: >-
     Quartz mines near Mount Ida, Arkansas, known for clear points and phantom crystals, where
     the public can dig. The shop also sells stones from other countries, which the claims here

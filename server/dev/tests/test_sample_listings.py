@@ -1,0 +1,15 @@
+import pytest
+
+from dev.sample_data import directory
+
+
+def test_large_city_has_each_type_at_each_distance(api_client):
+    directory.load_sample_data()
+
+    response = api_client.get("/listings", {"lat": -31.952, "lng": 115.861, "radiusKm": 100})
+
+    assert [(row["type"], row["distanceKm"]) for row in response.json()["results"]] == [
+        (listing_type, pytest.approx(distance_km, abs=1))
+        for distance_km in (3, 15, 40)
+        for listing_type in ("shop", "reader", "healer", "other")
+    ]

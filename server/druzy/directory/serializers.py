@@ -1,0 +1,65 @@
+import math
+from typing import Any
+
+from rest_framework import serializers
+
+from druzy.core.serializers import EditorContentSerializer
+from druzy.directory.models import DirectoryListing
+
+DEFAULT_RADIUS_KM = 25
+MAX_RADIUS_KM = 100
+
+
+class DegreesField(serializers.FloatField):
+    def __init__(self, *, limit: int, **kwargs: Any) -> None:
+        super().__init__(min_value=-limit, max_value=limit, **kwargs)
+
+    def to_internal_value(self, data: Any) -> float:
+        degrees = super().to_internal_value(data)
+        # NaN passes both range validators.
+        if math.isnan(degrees):
+            self.fail("invalid")
+        return degrees
+
+
+class DirectoryListingSerializer(EditorContentSerializer[DirectoryListing]):
+    lat = DegreesField(limit=90)
+    lng = DegreesField(limit=180)
+    distance_km = serializers.FloatField(
+        read_only=True, allow_null=True, help_text="Null unless the request gave `lat` and `lng`."
+    )
+
+    class Meta:
+        model = DirectoryListing
+        exclude = ["created_at"]
+
+
+class OriginQuerySerializer(serializers.Serializer[None]):
+    lat = DegreesField(limit=90, required=False)
+    lng = DegreesField(limit=180, required=False)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if ("lat" in attrs) != ("lng" in attrs):
+            raise serializers.ValidationError("Give both a latitude and a longitude.")
+        return attrs
+
+
+class RadiusQuerySerializer(serializers.Serializer[None]):
+    radius_km = serializers.IntegerField(
+        min_value=1, max_value=MAX_RADIUS_KM, default=DEFAULT_RADIUS_KM
+    )
+
+
+class CityQuerySerializer(serializers.Serializer[None]):
+    q = serializers.CharField(
+        max_length=100, help_text="A name or its start. A region or country may follow a comma."
+    )
+
+
+class CitySerializer(serializers.Serializer[Any]):
+    id = serializers.IntegerField(help_text="The GeoNames ID.")
+    name = serializers.CharField()
+    region = serializers.CharField(source="area.region", allow_blank=True)
+    country = serializers.CharField(source="area.country")
+    lat = serializers.FloatField()
+    lng = serializers.FloatField()

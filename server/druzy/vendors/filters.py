@@ -1,0 +1,43 @@
+from django.db.models import Exists, OuterRef, Q, QuerySet
+from django_filters.rest_framework import FilterSet, filters
+
+from druzy.guide.names import normalise_name
+from druzy.vendors.models import Vendor, VendorClaim, get_review_cutoff
+
+Vendors = QuerySet[Vendor]
+
+
+class VendorFilterSet(FilterSet):
+    search = filters.CharFilter(
+        method="filter_by_search",
+        max_length=100,
+        help_text="Words from the name, summary, description or a linked crystal's name.",
+    )
+    crystal_id = filters.UUIDFilter(field_name="crystals__id")
+    ethical_sourcing = filters.BooleanFilter(method="filter_by_practice")
+    sustainability = filters.BooleanFilter(method="filter_by_practice")
+    transparency = filters.BooleanFilter(method="filter_by_practice")
+    is_review_due = filters.BooleanFilter(
+        method="filter_by_review", help_text="Whether any claim has gone a year without review."
+    )
+
+    def filter_by_search(self, vendors: Vendors, name: str, text: str) -> Vendors:
+        for word in normalise_name(text).split():
+            vendors = vendors.filter(
+                Q(name__icontains=word)
+                | Q(summary__icontains=word)
+                | Q(description__icontains=word)
+                | Q(id__in=Vendor.objects.filter(crystals__name__icontains=word))
+            )
+        return vendors
+
+    def filter_by_practice(self, vendors: Vendors, practice: str, has_badge: bool) -> Vendors:
+        return filter_by_claim(vendors, Q(practice=practice), is_present=has_badge)
+
+    def filter_by_review(self, vendors: Vendors, name: str, is_due: bool) -> Vendors:
+        return filter_by_claim(vendors, Q(reviewed_on__lte=get_review_cutoff()), is_present=is_due)
+
+
+def filter_by_claim(vendors: Vendors, condition: Q, *, is_present: bool) -> Vendors:
+    has_claim = Exists(VendorClaim.objects.filter(condition, vendor=OuterRef("pk")))
+    return vendors.filter(has_claim if is_present else ~has_claim)
