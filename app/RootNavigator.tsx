@@ -10,6 +10,11 @@ import { AccountSetupScreen } from "@/views/auth/AccountSetupScreen";
 import { MagicCodeScreen } from "@/views/auth/MagicCodeScreen";
 import { SignInScreen } from "@/views/auth/SignInScreen";
 import { SignUpScreen } from "@/views/auth/SignUpScreen";
+import { BlockedUsersScreen } from "@/views/community/BlockedUsersScreen";
+import { CommunityGuidelinesScreen } from "@/views/community/CommunityGuidelinesScreen";
+import { ComposePostScreen } from "@/views/community/ComposePostScreen";
+import { ModerationQueueScreen } from "@/views/community/ModerationQueueScreen";
+import { PostDetailScreen } from "@/views/community/PostDetailScreen";
 import { GuideEntryScreen } from "@/views/guide/GuideEntryScreen";
 import { AcknowledgementsScreen } from "@/views/legal/AcknowledgementsScreen";
 import { PrivacyScreen } from "@/views/legal/PrivacyScreen";
@@ -31,6 +36,8 @@ const publicScreens = (
       component={PaywallScreen}
       options={TransitionPresets.ModalSlideFromBottomIOS}
     />
+    <Stack.Screen name="PostDetail" component={PostDetailScreen} />
+    <Stack.Screen name="CommunityGuidelines" component={CommunityGuidelinesScreen} />
     <Stack.Screen name="Terms" component={TermsScreen} />
     <Stack.Screen name="Privacy" component={PrivacyScreen} />
     <Stack.Screen name="Acknowledgements" component={AcknowledgementsScreen} />
@@ -47,6 +54,13 @@ const guestScreens = (
 
 const collectorScreens = (
   <>
+    <Stack.Screen
+      name="ComposePost"
+      component={ComposePostScreen}
+      options={TransitionPresets.ModalSlideFromBottomIOS}
+    />
+    <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+    <Stack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     <Stack.Screen name="Profile" component={ProfileScreen} />
     <Stack.Screen name="EditDisplayName" component={EditDisplayNameScreen} />

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/Icon";
 import type { TabParamList } from "@/constants/routes";
 import { useThemeColour } from "@/hooks/useThemeColour";
+import { CommunityScreen } from "@/views/community/CommunityScreen";
 import { GuideScreen } from "@/views/guide/GuideScreen";
 import { HomeScreen } from "@/views/home/HomeScreen";
 
@@ -50,6 +51,7 @@ export function TabNavigator(): ReactNode {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Guide" component={GuideScreen} />
+      <Tab.Screen name="Community" component={CommunityScreen} />
     </Tab.Navigator>
   );
 }

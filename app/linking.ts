@@ -50,6 +50,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       ListingDetail: "listings/:listingId",
       Article: "articles/:articleId",
       EditorHome: "editor",
+      ModerationQueue: "editor/moderation",
     },
   },
 };

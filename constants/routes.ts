@@ -9,7 +9,7 @@ export type TabParamList = {
   Identify: undefined;
   Collection: undefined;
   Guide: undefined;
-  Community: { crystalId?: string } | undefined;
+  Community: { crystalId?: string; mine?: boolean } | undefined;
   Explore: { section?: ExploreSection } | undefined;
 };
 
@@ -52,7 +52,7 @@ export type RootStackParamList = {
   Acknowledgements: undefined;
 
   PostDetail: { postId: string };
-  ComposePost: { itemId?: string } | undefined;
+  ComposePost: { itemId?: string; crystalId?: string } | undefined;
   CommunityGuidelines: undefined;
   BlockedUsers: undefined;
   ModerationQueue: undefined;

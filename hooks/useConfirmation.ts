@@ -1,6 +1,6 @@
 import { useServices } from "@/services/Services";
 
-interface Confirmation {
+export interface Confirmation {
   title: string;
   /** What will happen. */
   message: string;

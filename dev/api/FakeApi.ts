@@ -4,6 +4,7 @@ import { buildUser, createAccountRoutes } from "./accounts";
 import { buildArticle, createArticleRoutes } from "./articles";
 import { buildSubscription, createBillingRoutes } from "./billing";
 import { buildCategory, buildItem, createCategoryRoutes, createItemRoutes } from "./collection";
+import { buildAuthor, buildPost, createCommunityRoutes } from "./community";
 import { buildCrystal, createCrystalRoutes } from "./crystals";
 import { buildHoroscope, createHoroscopeRoutes } from "./horoscopes";
 import { buildPhoto, createPhotoRoutes } from "./photos";
@@ -16,6 +17,9 @@ export class FakeApi extends FakeServer {
   readonly crystals = new FakeTable(buildCrystal);
   readonly categories = new FakeTable(buildCategory);
   readonly items = new FakeTable(buildItem);
+  readonly posts = new FakeTable(buildPost);
+  readonly blockedAuthors = new FakeTable(buildAuthor);
+  readonly suspendedAuthors = new FakeTable(buildAuthor);
   readonly articles = new FakeTable(buildArticle);
   readonly horoscopes = new FakeTable(buildHoroscope);
 
@@ -24,6 +28,7 @@ export class FakeApi extends FakeServer {
     ...createArticleRoutes(this),
     ...createBillingRoutes(this),
     ...createCategoryRoutes(this),
+    ...createCommunityRoutes(this),
     ...createCrystalRoutes(this),
     ...createHoroscopeRoutes(this),
     ...createItemRoutes(this),

@@ -11,6 +11,7 @@ import { TraditionSection } from "./TraditionSection";
 
 import type { Crystal } from "@/api/generated";
 import { LookAlikeList } from "@/components/crystals/LookAlikeList";
+import { RecentPosts } from "@/components/posts/RecentPosts";
 
 export function EntrySections({ crystal }: { crystal: Crystal }): ReactNode {
   return (
@@ -23,6 +24,7 @@ export function EntrySections({ crystal }: { crystal: Crystal }): ReactNode {
       <SourcingSection crystal={crystal} />
       <HardnessSection crystal={crystal} />
       <MineralFactsSection crystal={crystal} />
+      <RecentPosts crystalId={crystal.id} />
       <AuthorshipNote crystal={crystal} />
     </>
   );

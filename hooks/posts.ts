@@ -1,0 +1,117 @@
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+
+import { toApiError } from "@/api/ApiError";
+import {
+  createPost,
+  deletePost,
+  getPost,
+  likePost,
+  listPosts,
+  type Post,
+  type PostRequest,
+  reportPost,
+  type ReportReason,
+  unlikePost,
+} from "@/api/generated";
+import { CURSOR_PAGINATION, flattenPages } from "@/api/pagination";
+import {
+  findCachedPost,
+  POST_DETAIL_KEY,
+  POST_LIST_KEY,
+  refreshModeration,
+  removeCachedPosts,
+  replaceCachedPost,
+} from "@/api/postCache";
+import { showToast } from "@/stores/toast";
+
+export interface PostFilter {
+  crystalId?: string;
+  mine?: boolean;
+}
+
+interface PostLike extends Pick<Post, "isLiked" | "likeCount"> {
+  toggleLike: () => void;
+}
+
+export function usePosts(filter: PostFilter): UseInfiniteQueryResult<Post[]> {
+  return useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: [...POST_LIST_KEY, filter],
+    queryFn: async ({ pageParam }) =>
+      (await listPosts({ query: { ...filter, cursor: pageParam } })).data,
+    select: flattenPages,
+  });
+}
+
+/** Starts from a list's copy, and always asks the server whether the post is still available. */
+export function usePost(postId: string): UseQueryResult<Post> {
+  const queryClient = useQueryClient();
+
+  return useQuery({
+    queryKey: [...POST_DETAIL_KEY, postId],
+    queryFn: async () => (await getPost({ path: { id: postId } })).data,
+    initialData: () => findCachedPost(queryClient, postId),
+    staleTime: 0,
+    gcTime: 0,
+  });
+}
+
+/** Shows a pending like at once. Only the server's answer is cached, so a failure rolls back. */
+export function usePostLike(post: Post): PostLike {
+  const queryClient = useQueryClient();
+  const { mutate, isPending, variables } = useMutation({
+    // The key resets the mutation when a list recycles the cell for another post.
+    mutationKey: ["like", post.id],
+    // The scope sends rapid taps in order.
+    scope: { id: post.id },
+    mutationFn: async (shouldLike: boolean) => {
+      const sendRequest = shouldLike ? likePost : unlikePost;
+      return (await sendRequest({ path: { id: post.id } })).data;
+    },
+    onSuccess: (savedPost) => replaceCachedPost(queryClient, savedPost),
+    onError: (error) => showToast(toApiError(error).message),
+  });
+  const isLiked = isPending ? variables : post.isLiked;
+
+  return {
+    isLiked,
+    likeCount: post.likeCount - Number(post.isLiked) + Number(isLiked),
+    toggleLike: () => mutate(!isLiked),
+  };
+}
+
+export function useCreatePost(): (body: PostRequest) => Promise<void> {
+  const queryClient = useQueryClient();
+
+  return async (body) => {
+    await createPost({ body });
+    // A reset also returns each list to its top, where the new post is.
+    void queryClient.resetQueries({ queryKey: POST_LIST_KEY });
+  };
+}
+
+export function useDeletePost(): (postId: string) => Promise<void> {
+  const queryClient = useQueryClient();
+
+  return async (id) => {
+    await deletePost({ path: { id } });
+    removeCachedPosts(queryClient, (post) => post.id === id);
+    await refreshModeration(queryClient);
+  };
+}
+
+export function useReportPost(): (postId: string, reason: ReportReason) => Promise<void> {
+  const queryClient = useQueryClient();
+
+  return async (id, reason) => {
+    await reportPost({ path: { id }, body: { reason } });
+    removeCachedPosts(queryClient, (post) => post.id === id);
+  };
+}

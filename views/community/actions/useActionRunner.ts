@@ -1,0 +1,40 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { type Confirmation, useConfirmation } from "@/hooks/useConfirmation";
+import { showToast } from "@/stores/toast";
+
+export interface Action {
+  confirmation?: Omit<Confirmation, "onConfirm">;
+  sendRequest: () => Promise<void>;
+  successMessage: string;
+}
+
+interface ActionRunner {
+  runAction: (action: Action) => void;
+  isPending: boolean;
+  error: Error | null;
+  clearError: () => void;
+}
+
+/** Confirms, sends and announces the actions on one post or author, whose ID is `subjectId`. */
+export function useActionRunner(subjectId: string, onSuccess?: () => void): ActionRunner {
+  const requestConfirmation = useConfirmation();
+  const { mutate, reset, isPending, error } = useMutation({
+    // The key resets the mutation when a list recycles the cell for another subject.
+    mutationKey: ["action", subjectId],
+    mutationFn: (action: Action) => action.sendRequest(),
+    onSuccess: (_result, action) => showToast(action.successMessage),
+  });
+
+  function runAction(action: Action): void {
+    const onConfirm = (): void => mutate(action, { onSuccess });
+    if (action.confirmation) requestConfirmation({ ...action.confirmation, onConfirm });
+    else onConfirm();
+  }
+
+  function clearError(): void {
+    if (error) reset();
+  }
+
+  return { runAction, isPending, error, clearError };
+}

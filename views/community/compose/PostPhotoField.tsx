@@ -1,0 +1,84 @@
+import { type ReactNode, useState } from "react";
+import { useController } from "react-hook-form";
+import { View, XStack } from "tamagui";
+
+import { CollectionPhotoSheet } from "./CollectionPhotoSheet";
+import { PhotoSourceButton } from "./PhotoSourceButton";
+import type { PostFormValues } from "./postFormSchema";
+
+import type { CollectionItem } from "@/api/generated";
+import { IconButton } from "@/components/IconButton";
+import { PhotoImage } from "@/components/PhotoImage";
+import { type ControlledFieldProps, Field } from "@/components/form/Field";
+import { usePhotoPicker } from "@/hooks/usePhotoPicker";
+import type { AnyPhoto, LocalPhoto } from "@/utils/photos";
+
+interface PostPhotoFieldProps extends ControlledFieldProps<PostFormValues, AnyPhoto | null> {
+  /** Called when the photo comes from the collection. */
+  onPickItem: (item: CollectionItem) => void;
+}
+
+/** The three sources of a photo, and then a removable preview of the chosen one. */
+export function PostPhotoField({
+  control,
+  name,
+  label,
+  onPickItem,
+}: PostPhotoFieldProps): ReactNode {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const { takePhoto, pickPhotos } = usePhotoPicker();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function setPickedPhoto([photo]: LocalPhoto[]): void {
+    if (photo) onChange(photo);
+  }
+
+  return (
+    <Field ref={ref} label={label} errorMessage={fieldState.error?.message}>
+      {value ? (
+        <View aspectRatio={6 / 5} borderRadius="$card" overflow="hidden">
+          <PhotoImage photo={value} size="full" label="The photo to share" />
+          <IconButton
+            icon="close"
+            label="Remove photo"
+            variant="overlay"
+            circleSize={32}
+            onPress={() => onChange(null)}
+            position="absolute"
+            top={4}
+            right={4}
+          />
+        </View>
+      ) : (
+        <XStack gap="$grid">
+          <PhotoSourceButton
+            icon="file-tray-full-outline"
+            label="Collection"
+            onPress={() => setIsSheetOpen(true)}
+          />
+          <PhotoSourceButton
+            icon="camera-outline"
+            label="Camera"
+            onPress={async () => setPickedPhoto(await takePhoto())}
+          />
+          <PhotoSourceButton
+            icon="images-outline"
+            label="Gallery"
+            onPress={async () => setPickedPhoto(await pickPhotos(1))}
+          />
+        </XStack>
+      )}
+      <CollectionPhotoSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        onPick={({ photo, item }) => {
+          onChange(photo);
+          onPickItem(item);
+        }}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from "react";
+import { View, XStack, YStack } from "tamagui";
+
+import { LikeButton } from "./LikeButton";
+import { getFrameAspectRatio } from "./getFrameAspectRatio";
+
+import type { Post } from "@/api/generated";
+import { Avatar } from "@/components/Avatar";
+import { Card } from "@/components/Card";
+import { Notice } from "@/components/Notice";
+import { OfflineBanner } from "@/components/OfflineBanner";
+import { PhotoGallery } from "@/components/PhotoGallery";
+import { RowGroup } from "@/components/RowGroup";
+import { ScreenBody } from "@/components/ScreenBody";
+import { Section } from "@/components/Section";
+import { Text } from "@/components/Text";
+import { CrystalRow } from "@/components/crystals/CrystalRow";
+import { useCrystalsById } from "@/hooks/crystals";
+import { formatDate } from "@/utils/dates";
+
+export function PostDetail({ post }: { post: Post }): ReactNode {
+  const crystal = useCrystalsById().get(post.crystalId);
+
+  return (
+    <ScreenBody>
+      <OfflineBanner detail="This post may be out of date." />
+      {post.status === "hidden" && (
+        <Notice
+          icon="eye-off"
+          fill="$warningBackground"
+          message="Under review. Other collectors can't see this post until an editor restores it."
+        />
+      )}
+      <Card gap={0} padding={0} overflow="hidden">
+        <View aspectRatio={getFrameAspectRatio(post.photo)}>
+          <PhotoGallery photos={[post.photo]} subject={`Post by ${post.authorName}`} />
+        </View>
+        <YStack gap={8} padding={14} paddingTop={10}>
+          <XStack alignItems="center" gap={10}>
+            <Avatar name={post.authorName} />
+            <YStack flex={1}>
+              <Text bold>{post.authorName}</Text>
+              <Text variant="small" secondary>
+                {formatDate(post.createdAt)}
+              </Text>
+            </YStack>
+            <LikeButton post={post} />
+          </XStack>
+          {post.caption ? <Text userSelect="text">{post.caption}</Text> : null}
+        </YStack>
+      </Card>
+      {crystal && (
+        <Section title="In the guide">
+          <RowGroup>
+            <CrystalRow crystal={crystal} />
+          </RowGroup>
+        </Section>
+      )}
+    </ScreenBody>
+  );
+}
