@@ -15,6 +15,8 @@ import { CommunityGuidelinesScreen } from "@/views/community/CommunityGuidelines
 import { ComposePostScreen } from "@/views/community/ComposePostScreen";
 import { ModerationQueueScreen } from "@/views/community/ModerationQueueScreen";
 import { PostDetailScreen } from "@/views/community/PostDetailScreen";
+import { ArticleScreen } from "@/views/explore/articles/ArticleScreen";
+import { ArticlesScreen } from "@/views/explore/articles/ArticlesScreen";
 import { GuideEntryScreen } from "@/views/guide/GuideEntryScreen";
 import { AcknowledgementsScreen } from "@/views/legal/AcknowledgementsScreen";
 import { PrivacyScreen } from "@/views/legal/PrivacyScreen";
@@ -41,6 +43,12 @@ const publicScreens = (
     <Stack.Screen name="Terms" component={TermsScreen} />
     <Stack.Screen name="Privacy" component={PrivacyScreen} />
     <Stack.Screen name="Acknowledgements" component={AcknowledgementsScreen} />
+    <Stack.Screen name="Articles" component={ArticlesScreen} />
+    <Stack.Screen
+      name="Article"
+      component={ArticleScreen}
+      getId={({ params }) => params.articleId}
+    />
   </>
 );
 

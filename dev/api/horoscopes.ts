@@ -33,8 +33,9 @@ export function createHoroscopeRoutes({ horoscopes }: FakeApi): FakeRoute[] {
   }
 
   return [
-    defineRoute<Api.ListHoroscopesData, Api.PaginatedHoroscopeList>("GET /horoscopes", ({ query }) =>
-      getMonthPage(query.month),
+    defineRoute<Api.ListHoroscopesData, Api.PaginatedHoroscopeList>(
+      "GET /horoscopes",
+      ({ query }) => getMonthPage(query.month),
     ),
     defineRoute<Api.ListLatestHoroscopesData, Api.Horoscope[]>(
       "GET /horoscopes/latest",
