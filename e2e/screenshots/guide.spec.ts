@@ -1,0 +1,134 @@
+import { randomUUID } from "node:crypto";
+
+import { findCrystal } from "../support/api";
+import {
+  disconnectApi,
+  failRequests,
+  fillField,
+  findControl,
+  findText,
+  openApp,
+  pressControl,
+  stallRequests,
+  test,
+} from "../support/app";
+import { captureScreen } from "../support/screenshots";
+import { API_URL } from "../support/urls";
+
+const SEARCH_LABEL = "Name, or what the shop called it";
+
+async function openGuide(page) {
+  await openApp(page, "/guide");
+  await findText(page, "Acanthite").waitFor();
+}
+
+async function openEntry(page, slug) {
+  const crystal = await findCrystal(slug);
+  await openApp(page, `/crystals/${crystal.id}`);
+  await findControl(page, "Add to collection").waitFor();
+  return crystal;
+}
+
+function scrollToSection(page, title) {
+  return findControl(page, title, "heading").evaluate((heading) => {
+    heading.style.scrollMarginTop = "120px";
+    heading.scrollIntoView();
+  });
+}
+
+function removeGuidePhotos(page) {
+  return page.route(`${API_URL}/crystals`, async (route) => {
+    const response = await route.fetch({ headers: { Origin: route.request().headers().origin } });
+    const json = (await response.json()).map((crystal) => ({ ...crystal, photos: [] }));
+    await route.fulfill({ response, json });
+  });
+}
+
+test("guide list", async ({ page }) => {
+  await openGuide(page);
+  await captureScreen(page, "guide/list");
+
+  await findControl(page, "Jump to letter", "slider").getByText("M").hover();
+  await page.mouse.down();
+  await captureScreen(page, "guide/list-letter-index");
+  await page.mouse.up();
+
+  await fillField(page, SEARCH_LABEL, "gold");
+  await captureScreen(page, "guide/search");
+
+  await fillField(page, SEARCH_LABEL, "teapot");
+  await captureScreen(page, "guide/search-no-matches");
+
+  await disconnectApi(page);
+  await openGuide(page);
+  await captureScreen(page, "guide/list-offline");
+});
+
+test("guide filters", async ({ page }) => {
+  await openGuide(page);
+  await pressControl(page, "Hardness");
+  await pressControl(page, /^Very hard/, "option");
+  await captureScreen(page, "guide/filter-hardness");
+  await pressControl(page, /^Show \d+ crystals/);
+
+  await pressControl(page, "Colour");
+  await pressControl(page, /^Green/, "option");
+  await captureScreen(page, "guide/filter-colour");
+  await pressControl(page, /^Show \d+ crystals/);
+  await captureScreen(page, "guide/list-filtered");
+
+  await fillField(page, SEARCH_LABEL, "calcite");
+  await captureScreen(page, "guide/filter-no-matches");
+});
+
+test("guide before its first load", async ({ page }) => {
+  await stallRequests(page, "/crystals");
+  await openApp(page, "/guide");
+  await captureScreen(page, "guide/list-loading");
+  await openApp(page, `/crystals/${randomUUID()}`);
+  await captureScreen(page, "guide/entry-loading");
+
+  await failRequests(page, "/crystals");
+  await openApp(page, "/guide");
+  await findControl(page, "Retry").waitFor();
+  await captureScreen(page, "guide/list-error");
+});
+
+test("guide entry", async ({ page }) => {
+  await openEntry(page, "malachite");
+  await captureScreen(page, "guide/entry");
+  await scrollToSection(page, "Care and safety");
+  await captureScreen(page, "guide/entry-care");
+  await scrollToSection(page, "Treatments and fakes");
+  await captureScreen(page, "guide/entry-sourcing");
+  await scrollToSection(page, "Hardness");
+  await captureScreen(page, "guide/entry-hardness");
+  await scrollToSection(page, "Mineral facts");
+  await captureScreen(page, "guide/entry-facts");
+
+  await openEntry(page, "andara-glass");
+  await captureScreen(page, "guide/entry-man-made");
+  await scrollToSection(page, "Often mistaken for");
+  await captureScreen(page, "guide/entry-buying-advice");
+
+  await openApp(page, `/crystals/${randomUUID()}`);
+  await findControl(page, "Browse the guide").waitFor();
+  await captureScreen(page, "guide/entry-not-found");
+});
+
+test("guide photo viewer", async ({ page }) => {
+  const { photos } = await openEntry(page, "amethyst");
+  test.skip(photos.length === 0, "GUIDE_PHOTO_DIRECTORY is not set");
+
+  await pressControl(page, /^Enlarge photo 1/);
+  await captureScreen(page, "guide/photo-viewer");
+});
+
+test("guide without photos", async ({ page }) => {
+  await removeGuidePhotos(page);
+  await openGuide(page);
+  await captureScreen(page, "guide/list-artwork");
+
+  await openEntry(page, "amethyst");
+  await captureScreen(page, "guide/entry-artwork");
+});
