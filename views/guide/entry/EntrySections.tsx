@@ -3,13 +3,13 @@ import type { ReactNode } from "react";
 import { AuthorshipNote } from "./AuthorshipNote";
 import { CareSection } from "./CareSection";
 import { EntrySummary } from "./EntrySummary";
-import { FakesSection } from "./FakesSection";
 import { HardnessSection } from "./HardnessSection";
 import { MineralFactsSection } from "./MineralFactsSection";
 import { SourcingSection } from "./SourcingSection";
 import { TraditionSection } from "./TraditionSection";
 
 import type { Crystal } from "@/api/generated";
+import { FakesSection } from "@/components/crystals/FakesSection";
 import { LookAlikeList } from "@/components/crystals/LookAlikeList";
 import { RecentPosts } from "@/components/posts/RecentPosts";
 

@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 import { YStack } from "tamagui";
 
-import { BulletList } from "./BulletList";
-
 import type { Crystal } from "@/api/generated";
+import { BulletList } from "@/components/BulletList";
 import { Card } from "@/components/Card";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { XStack, YStack } from "tamagui";
 
-import { Text } from "@/components/Text";
+import { Text } from "./Text";
 
 interface BulletListProps {
   title: string;
