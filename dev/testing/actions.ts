@@ -5,7 +5,8 @@ import type { Services } from "@/services/Services";
 /** Waits for an enabled control, then presses it. */
 export async function pressControl(name: string | RegExp, role = "button"): Promise<void> {
   const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  // fireEvent returns the handler's promise. If act awaited it, nothing would render until it settled.
+  await act(async () => void fireEvent.press(control));
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

@@ -56,3 +56,14 @@ it("sends one request for a double tap", async () => {
 
   expect(api.getRequests("POST /auth/signup")).toHaveLength(1);
 });
+
+it.each([
+  ["Terms", "Free use and plans"],
+  ["Privacy", "What we keep"],
+])("lets a guest read the %s before agreeing", async (linkName, expectedHeading) => {
+  await openFilledForm();
+
+  await pressControl(linkName, "link");
+
+  expect(await screen.findByRole("heading", { name: expectedHeading })).toBeOnTheScreen();
+});
