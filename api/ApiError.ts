@@ -2,6 +2,7 @@
 const CLIENT_ERROR_MESSAGES = {
   offline: "You're offline",
   timeout: "That took too long. Please try again.",
+  identification_failed: "Identification failed, try again",
   session_changed: "You've switched accounts. Please try again.",
   unexpected_error: "Something went wrong. Please try again.",
 };

@@ -18,6 +18,11 @@ import { PostDetailScreen } from "@/views/community/PostDetailScreen";
 import { ArticleScreen } from "@/views/explore/articles/ArticleScreen";
 import { ArticlesScreen } from "@/views/explore/articles/ArticlesScreen";
 import { GuideEntryScreen } from "@/views/guide/GuideEntryScreen";
+import { AddAngleScreen } from "@/views/identify/AddAngleScreen";
+import { HistoryScreen } from "@/views/identify/HistoryScreen";
+import { IdentifyItemScreen } from "@/views/identify/IdentifyItemScreen";
+import { NarrowDownScreen } from "@/views/identify/NarrowDownScreen";
+import { ResultScreen } from "@/views/identify/ResultScreen";
 import { AcknowledgementsScreen } from "@/views/legal/AcknowledgementsScreen";
 import { PrivacyScreen } from "@/views/legal/PrivacyScreen";
 import { TermsScreen } from "@/views/legal/TermsScreen";
@@ -62,6 +67,11 @@ const guestScreens = (
 
 const collectorScreens = (
   <>
+    <Stack.Screen name="IdentifyItem" component={IdentifyItemScreen} />
+    <Stack.Screen name="Result" component={ResultScreen} />
+    <Stack.Screen name="AddAngle" component={AddAngleScreen} />
+    <Stack.Screen name="NarrowDown" component={NarrowDownScreen} />
+    <Stack.Screen name="IdentificationHistory" component={HistoryScreen} />
     <Stack.Screen
       name="ComposePost"
       component={ComposePostScreen}

@@ -8,6 +8,7 @@ import { useThemeColour } from "@/hooks/useThemeColour";
 import { CommunityScreen } from "@/views/community/CommunityScreen";
 import { GuideScreen } from "@/views/guide/GuideScreen";
 import { HomeScreen } from "@/views/home/HomeScreen";
+import { IdentifyScreen } from "@/views/identify/IdentifyScreen";
 
 const TAB_BAR_HEIGHT = 54;
 const TAB_ICONS = {
@@ -50,6 +51,7 @@ export function TabNavigator(): ReactNode {
       })}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Identify" component={IdentifyScreen} />
       <Tab.Screen name="Guide" component={GuideScreen} />
       <Tab.Screen name="Community" component={CommunityScreen} />
     </Tab.Navigator>

@@ -7,6 +7,7 @@ import { buildCategory, buildItem, createCategoryRoutes, createItemRoutes } from
 import { buildAuthor, buildPost, createCommunityRoutes } from "./community";
 import { buildCrystal, createCrystalRoutes } from "./crystals";
 import { buildHoroscope, createHoroscopeRoutes } from "./horoscopes";
+import { buildIdentification, createIdentificationRoutes } from "./identifications";
 import { buildPhoto, createPhotoRoutes } from "./photos";
 
 /** The in-memory stand-in for the API. Tests arrange its tables and pass its `fetch` to the app. */
@@ -15,6 +16,7 @@ export class FakeApi extends FakeServer {
   readonly subscriptions = new FakeTable(buildSubscription);
   readonly photos = new FakeTable(buildPhoto);
   readonly crystals = new FakeTable(buildCrystal);
+  readonly identifications = new FakeTable(buildIdentification);
   readonly categories = new FakeTable(buildCategory);
   readonly items = new FakeTable(buildItem);
   readonly posts = new FakeTable(buildPost);
@@ -31,6 +33,7 @@ export class FakeApi extends FakeServer {
     ...createCommunityRoutes(this),
     ...createCrystalRoutes(this),
     ...createHoroscopeRoutes(this),
+    ...createIdentificationRoutes(this),
     ...createItemRoutes(this),
     ...createPhotoRoutes(this),
   ];

@@ -4,12 +4,15 @@ import { onlineManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import "react-native-gesture-handler/jestSetup";
 
+import { FakeWebSocket } from "./FakeWebSocket";
+
 import { hideToast } from "@/stores/toast";
 import { clearStoredValues } from "@/utils/deviceStorage";
 
 jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
+jest.mock("expo-camera", () => require("./fakeCamera"));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-font", () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 jest.mock("expo-haptics");
@@ -31,6 +34,8 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+
+globalThis.WebSocket = FakeWebSocket;
 
 // @react-navigation/stack reads InteractionManager on import, which React Native warns about.
 const printWarning = console.warn;

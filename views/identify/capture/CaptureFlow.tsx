@@ -1,0 +1,83 @@
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { BackHandler } from "react-native";
+import { Theme, YStack } from "tamagui";
+
+import { CropStep } from "./CropStep";
+import { JobStep } from "./JobStep";
+import { PhotoTipsSheet } from "./PhotoTipsSheet";
+import { SourceStep } from "./SourceStep";
+import { type CaptureOptions, useCaptureFlow } from "./useCaptureFlow";
+
+import type { StoredPhoto } from "@/utils/photos";
+
+interface CaptureFlowProps extends CaptureOptions {
+  leadingButton: ReactNode;
+  instruction?: string;
+  /** A photo of the stone that is already uploaded, offered beside the camera. */
+  savedPhoto?: StoredPhoto;
+}
+
+/** Takes or crops a photo, runs `job` on it, and keeps the photo until the job succeeds. */
+export function CaptureFlow({ job, onDone, ...sourceProps }: CaptureFlowProps): ReactNode {
+  const isFocused = useIsFocused();
+  const flow = useCaptureFlow({ job, onDone, usesCredit: sourceProps.usesCredit });
+  const [areTipsOpen, setAreTipsOpen] = useState(false);
+  const canDiscardPhoto = isFocused && !flow.isBusy && (flow.imageToCrop !== null || job.isError);
+
+  const onBackPress = useEffectEvent(() => {
+    flow.discardPhoto();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!canDiscardPhoto) return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", onBackPress);
+    return () => subscription.remove();
+  }, [canDiscardPhoto]);
+
+  function renderStep(): ReactNode {
+    if (!job.isIdle) {
+      return (
+        <JobStep
+          photo={job.variables.photo}
+          error={job.error}
+          onRetry={() => flow.retryJob(job.variables)}
+          onDiscard={flow.discardPhoto}
+        />
+      );
+    }
+    if (flow.imageToCrop) {
+      return (
+        <CropStep
+          image={flow.imageToCrop}
+          isBusy={flow.isBusy}
+          onSubmit={flow.submitPhoto}
+          onCancel={flow.discardPhoto}
+        />
+      );
+    }
+    return (
+      <SourceStep
+        {...sourceProps}
+        isBusy={flow.isBusy}
+        onSubmit={flow.submitPhoto}
+        onPickImage={flow.pickImage}
+        onOpenTips={() => setAreTipsOpen(true)}
+      />
+    );
+  }
+
+  return (
+    <>
+      {isFocused && <StatusBar style="light" />}
+      <Theme name="dark">
+        <YStack flex={1} backgroundColor="$mediaBackground">
+          {renderStep()}
+        </YStack>
+      </Theme>
+      <PhotoTipsSheet isOpen={areTipsOpen} onClose={() => setAreTipsOpen(false)} />
+    </>
+  );
+}

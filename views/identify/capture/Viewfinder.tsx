@@ -1,0 +1,96 @@
+import type { CameraView } from "expo-camera";
+import * as Haptics from "expo-haptics";
+import { type ReactNode, useState } from "react";
+import { useWindowDimensions } from "react-native";
+import { View, XStack } from "tamagui";
+
+import { CameraPreview } from "./CameraPreview";
+import { CaptureHeader, type CaptureHeaderProps } from "./CaptureHeader";
+import { ControlBar } from "./ControlBar";
+import { FrameOverlay, type FrameOverlayProps } from "./FrameOverlay";
+import { ShutterButton } from "./ShutterButton";
+import { calculateFrameCrop, calculateFrameSize, type Size } from "./frameGeometry";
+import type { SubmitPhoto } from "./useCaptureFlow";
+
+import { IconButton } from "@/components/IconButton";
+import { type LocalPhoto, preparePhoto } from "@/utils/photos";
+
+const SIDE_BUTTON_SIZE = { width: 50, height: 50, circleSize: 50 };
+
+export interface ViewfinderActions {
+  isBusy: boolean;
+  onSubmit: SubmitPhoto;
+  onPickImage: () => void;
+  onOpenTips: () => void;
+}
+
+interface ViewfinderProps extends ViewfinderActions {
+  isActive: boolean;
+  header: CaptureHeaderProps;
+  caption: FrameOverlayProps;
+  onCameraError: () => void;
+  /** Shown under the shutter. */
+  children: ReactNode;
+}
+
+export function Viewfinder({
+  isActive,
+  isBusy,
+  header,
+  caption,
+  onSubmit,
+  onPickImage,
+  onOpenTips,
+  onCameraError,
+  children,
+}: ViewfinderProps): ReactNode {
+  const windowSize = useWindowDimensions();
+  const [previewSize, setPreviewSize] = useState<Size>(windowSize);
+  const [isFlashOn, setIsFlashOn] = useState(false);
+  const [camera, setCamera] = useState<CameraView | null>(null);
+
+  async function capturePhoto(source: CameraView): Promise<LocalPhoto> {
+    void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+    const picture = await source.takePictureAsync();
+    const crop = calculateFrameCrop(picture, previewSize, calculateFrameSize(windowSize));
+    return preparePhoto(picture.uri, crop);
+  }
+
+  return (
+    <>
+      <View flex={1} onLayout={({ nativeEvent }) => setPreviewSize(nativeEvent.layout)}>
+        {isActive && (
+          <CameraPreview isFlashOn={isFlashOn} onCameraChange={setCamera} onError={onCameraError} />
+        )}
+        <FrameOverlay {...caption} />
+        <CaptureHeader {...header}>
+          <IconButton
+            role="switch"
+            aria-checked={isFlashOn}
+            icon={isFlashOn ? "flash" : "flash-off-outline"}
+            label="Flash"
+            variant="overlay"
+            onPress={() => setIsFlashOn(!isFlashOn)}
+          />
+        </CaptureHeader>
+      </View>
+      <ControlBar>
+        <XStack alignItems="center" justifyContent="space-evenly">
+          <IconButton
+            {...SIDE_BUTTON_SIZE}
+            icon="images"
+            label="Choose from gallery"
+            onPress={onPickImage}
+          />
+          <ShutterButton
+            isBusy={isBusy}
+            disabled={!camera}
+            onPress={() => camera && onSubmit(() => capturePhoto(camera))}
+          />
+          <IconButton {...SIDE_BUTTON_SIZE} icon="help" label="Photo tips" onPress={onOpenTips} />
+        </XStack>
+        {children}
+      </ControlBar>
+    </>
+  );
+}

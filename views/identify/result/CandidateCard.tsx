@@ -1,0 +1,85 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { View, XStack, YStack } from "tamagui";
+
+import { formatConfidence } from "../resultWording";
+
+import type { Candidate, Crystal } from "@/api/generated";
+import { CrystalImage } from "@/components/CrystalImage";
+import { Icon } from "@/components/Icon";
+import { ProgressBar } from "@/components/ProgressBar";
+import { RadioCard } from "@/components/RadioCard";
+import { Text } from "@/components/Text";
+import { TextLink } from "@/components/TextLink";
+import { formatHardness } from "@/utils/crystalFacts";
+
+interface CandidateCardProps {
+  candidate: Candidate;
+  crystal?: Crystal;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+export function CandidateCard({
+  candidate,
+  crystal,
+  isSelected,
+  onSelect,
+}: CandidateCardProps): ReactNode {
+  const navigation = useNavigation();
+  const { name, confidence, crystalId } = candidate;
+
+  return (
+    <View>
+      <RadioCard
+        aria-label={`${name}, ${formatConfidence(confidence)}`}
+        isSelected={isSelected}
+        onPress={onSelect}
+      >
+        <View
+          width={58}
+          height={58}
+          alignItems="center"
+          justifyContent="center"
+          borderRadius="$photo"
+          overflow="hidden"
+          backgroundColor="$inputBackground"
+        >
+          {crystal ? (
+            <CrystalImage crystal={crystal} />
+          ) : (
+            <Icon name="diamond-outline" size={24} colour="$textSecondary" />
+          )}
+        </View>
+        <YStack flex={1} gap={5}>
+          <XStack justifyContent="space-between" gap={8}>
+            <Text bold flexShrink={1}>
+              {name}
+            </Text>
+            <Text bold color="$confidenceText">
+              {formatConfidence(confidence)}
+            </Text>
+          </XStack>
+          <ProgressBar fraction={confidence} />
+          <Text variant="small" secondary maxWidth="68%" minHeight={18}>
+            {crystal && `Hardness ${formatHardness(crystal)}`}
+            {crystalId === null && "Not in the guide"}
+          </Text>
+        </YStack>
+      </RadioCard>
+      {/* A sibling of the radio, because screen readers cannot reach a nested control. */}
+      {crystalId !== null && (
+        <TextLink
+          label="Guide"
+          icon="chevron-forward"
+          aria-label={`${name} in the guide`}
+          position="absolute"
+          right={0}
+          bottom={0}
+          paddingHorizontal={11}
+          onPress={() => navigation.navigate("GuideEntry", { crystalId })}
+        />
+      )}
+    </View>
+  );
+}

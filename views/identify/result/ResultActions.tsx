@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { XStack } from "tamagui";
+
+import type { Candidate } from "@/api/generated";
+import { Button } from "@/components/Button";
+import { useAddItem } from "@/hooks/useAddItem";
+
+interface ResultActionsProps {
+  identificationId: string;
+  /** The collection item that the result names. Without it, saving adds an item. */
+  itemId?: string;
+  /** The selected candidate. There is none when the stone was not recognised. */
+  candidate?: Candidate;
+  onRetake: () => void;
+}
+
+export function ResultActions({
+  identificationId,
+  itemId,
+  candidate,
+  onRetake,
+}: ResultActionsProps): ReactNode {
+  const addItem = useAddItem();
+
+  function saveUnidentified(): void {
+    addItem({ itemId, identificationId });
+  }
+
+  function saveCandidate({ crystalId, name }: Candidate): void {
+    addItem({ itemId, identificationId, ...(crystalId ? { crystalId } : { customName: name }) });
+  }
+
+  if (!candidate) {
+    return (
+      <>
+        <Button label="Retake" icon="camera" onPress={onRetake} />
+        <Button label="Save as unidentified" variant="neutral" onPress={saveUnidentified} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <Button
+        label={itemId ? "Use this name" : "Add to collection"}
+        icon={itemId ? "checkmark" : "add"}
+        onPress={() => saveCandidate(candidate)}
+      />
+      <XStack gap={8}>
+        <Button label="None of these" variant="neutral" flex={1} onPress={saveUnidentified} />
+        <Button label="Retake" variant="neutral" flex={1} onPress={onRetake} />
+      </XStack>
+    </>
+  );
+}
