@@ -14,11 +14,11 @@ ENTRY_TYPE = np.dtype(
 HIGHEST_BYTE = b"\xff"
 IGNORED_CHARACTERS = re.compile(r"[\W_]")
 # Unicode does not decompose these into a letter and an accent.
-LETTER_REPLACEMENTS = str.maketrans("øłđ\N{LATIN SMALL LETTER DOTLESS I}", "oldi")
+LETTER_REPLACEMENTS = {"ø": "o", "ł": "l", "đ": "d", "\N{LATIN SMALL LETTER DOTLESS I}": "i"}
 
 
 class NameIndex:
-    """Keeps the names in a sorted array, at a third of the memory of Python strings."""
+    """Keeps the names in a sorted array, which is far smaller than a list of Python strings."""
 
     def __init__(self, names_by_record: Iterable[list[str]]) -> None:
         """Each record gives its main name, then its alternate names."""
@@ -50,5 +50,7 @@ class NameIndex:
 
 
 def normalise_text(text: str) -> str:
-    folded_text = unicodedata.normalize("NFKD", text).casefold().translate(LETTER_REPLACEMENTS)
+    folded_text = unicodedata.normalize("NFKD", text).casefold()
+    for letter, replacement in LETTER_REPLACEMENTS.items():
+        folded_text = folded_text.replace(letter, replacement)
     return IGNORED_CHARACTERS.sub("", folded_text)
