@@ -17,6 +17,8 @@ import { ModerationQueueScreen } from "@/views/community/ModerationQueueScreen";
 import { PostDetailScreen } from "@/views/community/PostDetailScreen";
 import { ArticleScreen } from "@/views/explore/articles/ArticleScreen";
 import { ArticlesScreen } from "@/views/explore/articles/ArticlesScreen";
+import { ListingDetailScreen } from "@/views/explore/directory/ListingDetailScreen";
+import { VendorDetailScreen } from "@/views/explore/vendors/VendorDetailScreen";
 import { GuideEntryScreen } from "@/views/guide/GuideEntryScreen";
 import { AddAngleScreen } from "@/views/identify/AddAngleScreen";
 import { HistoryScreen } from "@/views/identify/HistoryScreen";
@@ -48,6 +50,8 @@ const publicScreens = (
     <Stack.Screen name="Terms" component={TermsScreen} />
     <Stack.Screen name="Privacy" component={PrivacyScreen} />
     <Stack.Screen name="Acknowledgements" component={AcknowledgementsScreen} />
+    <Stack.Screen name="VendorDetail" component={VendorDetailScreen} />
+    <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />
     <Stack.Screen name="Articles" component={ArticlesScreen} />
     <Stack.Screen
       name="Article"

@@ -6,6 +6,7 @@ import { Icon } from "@/components/Icon";
 import type { TabParamList } from "@/constants/routes";
 import { useThemeColour } from "@/hooks/useThemeColour";
 import { CommunityScreen } from "@/views/community/CommunityScreen";
+import { ExploreScreen } from "@/views/explore/ExploreScreen";
 import { GuideScreen } from "@/views/guide/GuideScreen";
 import { HomeScreen } from "@/views/home/HomeScreen";
 import { IdentifyScreen } from "@/views/identify/IdentifyScreen";
@@ -54,6 +55,7 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen name="Identify" component={IdentifyScreen} />
       <Tab.Screen name="Guide" component={GuideScreen} />
       <Tab.Screen name="Community" component={CommunityScreen} />
+      <Tab.Screen name="Explore" component={ExploreScreen} />
     </Tab.Navigator>
   );
 }

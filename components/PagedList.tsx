@@ -68,6 +68,8 @@ export function PagedList<Row extends { id: string }>({
           data={rows}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <View paddingBottom={gap}>{renderRow(item)}</View>}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
           onEndReached={fetchNextPage}
           onEndReachedThreshold={2}
           // New first rows come into view at the top, and do not move a list that is scrolled.

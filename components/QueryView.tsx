@@ -4,9 +4,13 @@ import { ErrorState } from "./ErrorState";
 import { ListSkeleton } from "./ListSkeleton";
 import { ScreenBody } from "./ScreenBody";
 
+import { hasErrorCode } from "@/api/ApiError";
+
 interface QueryViewProps<Data> {
   query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
   skeleton?: ReactNode;
+  /** Shown when the record no longer exists, even if it is still cached. */
+  notFoundState?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
@@ -17,8 +21,12 @@ interface QueryViewProps<Data> {
 export function QueryView<Data>({
   query,
   skeleton = <ListSkeleton />,
+  notFoundState,
   children,
 }: QueryViewProps<Data>): ReactNode {
+  if (notFoundState && hasErrorCode(query.error, "not_found")) {
+    return <ScreenBody>{notFoundState}</ScreenBody>;
+  }
   if (query.data !== undefined) return children(query.data);
 
   return (

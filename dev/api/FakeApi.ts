@@ -6,9 +6,11 @@ import { buildSubscription, createBillingRoutes } from "./billing";
 import { buildCategory, buildItem, createCategoryRoutes, createItemRoutes } from "./collection";
 import { buildAuthor, buildPost, createCommunityRoutes } from "./community";
 import { buildCrystal, createCrystalRoutes } from "./crystals";
+import { buildListing, createDirectoryRoutes } from "./directory";
 import { buildHoroscope, createHoroscopeRoutes } from "./horoscopes";
 import { buildIdentification, createIdentificationRoutes } from "./identifications";
 import { buildPhoto, createPhotoRoutes } from "./photos";
+import { buildVendor, createVendorRoutes } from "./vendors";
 
 /** The in-memory stand-in for the API. Tests arrange its tables and pass its `fetch` to the app. */
 export class FakeApi extends FakeServer {
@@ -22,6 +24,8 @@ export class FakeApi extends FakeServer {
   readonly posts = new FakeTable(buildPost);
   readonly blockedAuthors = new FakeTable(buildAuthor);
   readonly suspendedAuthors = new FakeTable(buildAuthor);
+  readonly listings = new FakeTable(buildListing);
+  readonly vendors = new FakeTable(buildVendor);
   readonly articles = new FakeTable(buildArticle);
   readonly horoscopes = new FakeTable(buildHoroscope);
 
@@ -32,9 +36,11 @@ export class FakeApi extends FakeServer {
     ...createCategoryRoutes(this),
     ...createCommunityRoutes(this),
     ...createCrystalRoutes(this),
+    ...createDirectoryRoutes(this),
     ...createHoroscopeRoutes(this),
     ...createIdentificationRoutes(this),
     ...createItemRoutes(this),
     ...createPhotoRoutes(this),
+    ...createVendorRoutes(this),
   ];
 }

@@ -12,6 +12,7 @@ import type { Crystal } from "@/api/generated";
 import { FakesSection } from "@/components/crystals/FakesSection";
 import { LookAlikeList } from "@/components/crystals/LookAlikeList";
 import { RecentPosts } from "@/components/posts/RecentPosts";
+import { RelatedVendors } from "@/components/vendors/RelatedVendors";
 
 export function EntrySections({ crystal }: { crystal: Crystal }): ReactNode {
   return (
@@ -22,6 +23,7 @@ export function EntrySections({ crystal }: { crystal: Crystal }): ReactNode {
       <LookAlikeList crystal={crystal} />
       <FakesSection crystal={crystal} />
       <SourcingSection crystal={crystal} />
+      <RelatedVendors crystalId={crystal.id} />
       <HardnessSection crystal={crystal} />
       <MineralFactsSection crystal={crystal} />
       <RecentPosts crystalId={crystal.id} />

@@ -1,0 +1,44 @@
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+
+import { type DirectoryListing, getListing, type ListingType, listListings } from "@/api/generated";
+import { CURSOR_PAGINATION, flattenPages } from "@/api/pagination";
+import { type Coordinates, roundCoordinates } from "@/utils/coordinates";
+
+/** About 100 metres: enough to order a street of shops, and too coarse to name a house. */
+const ORIGIN_DECIMAL_COUNT = 3;
+
+export interface ListingFilters {
+  radiusKm: number;
+  type?: ListingType;
+}
+
+/** Nearest first. */
+export function useNearbyListings(
+  origin: Coordinates,
+  filters: ListingFilters,
+): UseInfiniteQueryResult<DirectoryListing[]> {
+  const query = { ...roundCoordinates(origin, ORIGIN_DECIMAL_COUNT), ...filters };
+
+  return useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: ["listings", "list", query],
+    queryFn: async ({ pageParam: cursor, signal }) =>
+      (await listListings({ query: { ...query, cursor }, signal })).data,
+    select: flattenPages,
+  });
+}
+
+/** Without an origin, the listing's `distanceKm` is null. */
+export function useListing(id: string, origin?: Coordinates): UseQueryResult<DirectoryListing> {
+  const query = origin && roundCoordinates(origin, ORIGIN_DECIMAL_COUNT);
+
+  return useQuery({
+    queryKey: ["listings", "detail", id, query],
+    queryFn: async ({ signal }) => (await getListing({ path: { id }, query, signal })).data,
+  });
+}

@@ -1,0 +1,8 @@
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export function roundCoordinates({ lat, lng }: Coordinates, decimalCount: number): Coordinates {
+  return { lat: Number(lat.toFixed(decimalCount)), lng: Number(lng.toFixed(decimalCount)) };
+}

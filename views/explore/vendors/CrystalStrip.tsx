@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { View, XStack } from "tamagui";
+
+import type { Crystal } from "@/api/generated";
+import { CrystalImage } from "@/components/CrystalImage";
+import { Text } from "@/components/Text";
+import { formatCount } from "@/utils/formatCount";
+
+const THUMBNAIL_SIZE = 44;
+const MAX_THUMBNAIL_COUNT = 5;
+
+export function CrystalStrip({ crystals }: { crystals: Crystal[] }): ReactNode {
+  return (
+    <XStack alignItems="center" gap={8}>
+      {/* Thumbnails that do not fit wrap onto a second line, which is clipped. */}
+      <XStack flex={1} flexWrap="wrap" gap={4} height={THUMBNAIL_SIZE} overflow="hidden">
+        {crystals.slice(0, MAX_THUMBNAIL_COUNT).map((crystal) => (
+          <View
+            key={crystal.id}
+            width={THUMBNAIL_SIZE}
+            height={THUMBNAIL_SIZE}
+            borderRadius="$photo"
+            overflow="hidden"
+          >
+            <CrystalImage crystal={crystal} />
+          </View>
+        ))}
+      </XStack>
+      <Text variant="small" secondary>
+        {formatCount(crystals.length, "crystal")}
+      </Text>
+    </XStack>
+  );
+}
