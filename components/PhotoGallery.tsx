@@ -4,9 +4,10 @@ import { View } from "tamagui";
 
 import { PhotoImage } from "./PhotoImage";
 import { Touchable } from "./Touchable";
-import { GalleryCaption } from "./gallery/GalleryCaption";
+import { PageDots } from "./gallery/PageDots";
+import { PhotoCreditPill } from "./gallery/PhotoCreditPill";
 import { PhotoViewer } from "./gallery/PhotoViewer";
-import type { GalleryPhoto } from "./gallery/galleryPhoto";
+import { type GalleryPhoto, hasCredit } from "./gallery/galleryPhoto";
 
 interface PhotoGalleryProps {
   photos: GalleryPhoto[];
@@ -30,10 +31,10 @@ export function PhotoGallery({
   const [scrolledIndex, setScrolledIndex] = useState(0);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
 
+  if (photos.length === 0) return fallback;
+
   // An edit can remove the photo that was showing, and a bounce scrolls past either end.
   const pageIndex = Math.max(0, Math.min(scrolledIndex, photos.length - 1));
-  const currentPhoto = photos[pageIndex];
-  if (!currentPhoto) return fallback;
 
   function closeViewer(lastIndex: number): void {
     scrollViewRef.current?.scrollTo({ x: lastIndex * pageSize.width, animated: false });
@@ -44,7 +45,6 @@ export function PhotoGallery({
     <View width="100%" height="100%">
       <ScrollView
         ref={scrollViewRef}
-        testID="photo-pages"
         horizontal
         pagingEnabled
         scrollEnabled={photos.length > 1}
@@ -63,16 +63,22 @@ export function PhotoGallery({
             height={pageSize.height}
             onPress={() => setViewerIndex(index)}
           >
-            <PhotoImage photo={photo} size="full" fallback={fallback} />
+            <PhotoImage
+              photo={photo}
+              size="full"
+              fallback={fallback}
+              overlay={hasCredit(photo) && <PhotoCreditPill photo={photo} bottom={bottomInset} />}
+            />
           </Touchable>
         ))}
       </ScrollView>
-      <GalleryCaption photos={photos} currentPhoto={currentPhoto} bottomInset={bottomInset} />
+      {photos.length > 1 && (
+        <PageDots pageCount={photos.length} pageIndex={pageIndex} bottom={bottomInset} />
+      )}
       {viewerIndex !== null && (
         <PhotoViewer
           photos={photos}
           subject={subject}
-          fallback={fallback}
           initialIndex={viewerIndex}
           onClose={closeViewer}
         />

@@ -17,11 +17,13 @@ interface PhotoImageProps {
   label?: string;
   /** Shown when the photo cannot be loaded. */
   fallback?: ReactNode;
+  /** Positioned content, such as a credit, that is shown with the photo but not the fallback. */
+  overlay?: ReactNode;
 }
 
 /** Fills its parent. A full-size photo that cannot be loaded gives way to its cached thumbnail. */
 export function PhotoImage(props: PhotoImageProps): ReactNode {
-  const { photo, size = "thumbnail", contentFit = "cover", label = "", fallback } = props;
+  const { photo, size = "thumbnail", contentFit = "cover", label = "", fallback, overlay } = props;
   const loadingColour = useThemeColour("$inputBackground");
   // A recycled list cell, or a connection that returns, makes a new attempt.
   const attemptKey = `${photo.id}:${useIsOffline()}`;
@@ -33,20 +35,23 @@ export function PhotoImage(props: PhotoImageProps): ReactNode {
   }
 
   return (
-    <Image
-      source={buildPhotoSource(photo, size)}
-      recyclingKey={photo.id}
-      cachePolicy="memory-disk"
-      contentFit={contentFit}
-      accessible={label !== ""}
-      accessibilityLabel={label}
-      onError={() => setFailedAttemptKey(attemptKey)}
-      style={{
-        width: "100%",
-        height: "100%",
-        backgroundColor: contentFit === "cover" ? loadingColour : undefined,
-      }}
-    />
+    <>
+      <Image
+        source={buildPhotoSource(photo, size)}
+        recyclingKey={photo.id}
+        cachePolicy="memory-disk"
+        contentFit={contentFit}
+        accessible={label !== ""}
+        accessibilityLabel={label}
+        onError={() => setFailedAttemptKey(attemptKey)}
+        style={{
+          width: "100%",
+          height: "100%",
+          backgroundColor: contentFit === "cover" ? loadingColour : undefined,
+        }}
+      />
+      {overlay}
+    </>
   );
 }
 

@@ -21,7 +21,8 @@ type CrystalRowProps = TouchableProps & {
 
 function describeCrystal(crystal: Crystal): string {
   const colours = formatLabels(crystal.colours.slice(0, MAX_COLOUR_COUNT), COLOUR_LABELS);
-  return `${colours} · Hardness ${formatHardness(crystal)}`;
+  // A no-break space and a word joiner keep "Hardness 6–6.5" whole when the line wraps.
+  return `${colours} · Hardness\u00A0${formatHardness(crystal).replace("–", "–\u2060")}`;
 }
 
 /** Opens the crystal's guide entry, unless it is given another `onPress`. */

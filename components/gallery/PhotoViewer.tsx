@@ -27,7 +27,6 @@ const Toolbar = styled(View, {
 interface PhotoViewerProps {
   photos: GalleryPhoto[];
   subject: string;
-  fallback?: ReactNode;
   initialIndex: number;
   /** Receives the index of the photo that was showing. */
   onClose: (index: number) => void;
@@ -37,7 +36,6 @@ interface PhotoViewerProps {
 export function PhotoViewer({
   photos,
   subject,
-  fallback,
   initialIndex,
   onClose,
 }: PhotoViewerProps): ReactNode {
@@ -77,7 +75,7 @@ export function PhotoViewer({
                   size="full"
                   contentFit="contain"
                   label={subject}
-                  fallback={fallback}
+                  fallback={<LoadFailure />}
                 />
               </View>
             )}
@@ -108,5 +106,13 @@ export function PhotoViewer({
         )}
       </GestureHandlerRootView>
     </Modal>
+  );
+}
+
+function LoadFailure(): ReactNode {
+  return (
+    <Text color="$mediaText" margin="auto">
+      We couldn&apos;t load this photo.
+    </Text>
   );
 }

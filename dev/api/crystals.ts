@@ -1,6 +1,7 @@
 import { randomUUID } from "expo-crypto";
 
 import type { FakeApi } from "./FakeApi";
+import { buildPhoto } from "./photos";
 import { defineRoute, type FakeRoute } from "./route";
 
 import type * as Api from "@/api/generated";
@@ -46,6 +47,18 @@ export function buildCrystal(fields?: Partial<Api.Crystal>): Api.Crystal {
     photos: [],
     imageUrls: [],
     updatedAt: "2027-01-01T12:00:00Z",
+    ...fields,
+  };
+}
+
+export function buildCrystalPhoto(fields?: Partial<Api.CrystalPhoto>): Api.CrystalPhoto {
+  return {
+    ...buildPhoto(),
+    author: "Sample Photographer",
+    licence: "CC BY 4.0",
+    licenceUrl: "https://example.com/licence",
+    sourceUrl: "https://example.com/source",
+    commonsFileName: "",
     ...fields,
   };
 }

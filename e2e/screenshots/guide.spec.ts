@@ -48,7 +48,7 @@ test("guide list", async ({ page }) => {
   await openGuide(page);
   await captureScreen(page, "guide/list");
 
-  await findControl(page, "Jump to letter", "slider").getByText("M").hover();
+  await findControl(page, "Jump to letter", "slider").getByText("A").hover();
   await page.mouse.down();
   await captureScreen(page, "guide/list-letter-index");
   await page.mouse.up();

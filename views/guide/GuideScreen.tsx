@@ -15,10 +15,12 @@ import { TabHeader } from "@/components/TabHeader";
 import { Text } from "@/components/Text";
 import { TextLink } from "@/components/TextLink";
 import { useCrystals } from "@/hooks/crystals";
+import { useIsOffline } from "@/hooks/useIsOffline";
 import { formatCount } from "@/utils/formatCount";
 
 export function GuideScreen(): ReactNode {
   const crystalsQuery = useCrystals();
+  const isOffline = useIsOffline();
   const [typedText, setTypedText] = useState("");
   const [filters, setFilters] = useState(NO_FILTERS);
   // The field shows each keystroke at once, and the list follows when React has time to render it.
@@ -43,11 +45,12 @@ export function GuideScreen(): ReactNode {
         )}
         {crystalsQuery.data && (
           <Text variant="small" secondary aria-live="polite">
+            {isOffline && "Offline · "}
             {formatCount(matches.length, "crystal")}
           </Text>
         )}
       </TabHeader>
-      <YStack gap={4} paddingHorizontal="$screen" paddingBottom={2}>
+      <YStack gap={4} paddingHorizontal="$screen" paddingBottom={6}>
         <SearchField
           value={typedText}
           placeholder="Name, or what the shop called it"

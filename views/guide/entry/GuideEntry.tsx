@@ -3,12 +3,12 @@ import { ScrollView, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { View, YStack } from "tamagui";
 
+import { EntryArtwork } from "./EntryArtwork";
 import { EntryHeader } from "./EntryHeader";
 import { EntrySections } from "./EntrySections";
 
 import type { Crystal } from "@/api/generated";
 import { Button } from "@/components/Button";
-import { CrystalArtwork } from "@/components/CrystalArtwork";
 import { PhotoGallery } from "@/components/PhotoGallery";
 import { Screen } from "@/components/Screen";
 import { ScreenFooter } from "@/components/ScreenFooter";
@@ -40,7 +40,7 @@ export function GuideEntry({ crystal }: { crystal: Crystal }): ReactNode {
           <PhotoGallery
             photos={crystal.photos}
             subject={crystal.name}
-            fallback={<CrystalArtwork name={crystal.name} artwork={crystal.artwork} />}
+            fallback={<EntryArtwork crystal={crystal} />}
             bottomInset={GALLERY_OVERLAP}
           />
         </View>

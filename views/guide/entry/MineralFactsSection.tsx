@@ -33,6 +33,7 @@ export function MineralFactsSection({ crystal }: { crystal: Crystal }): ReactNod
           { label: "Specific gravity", value: specificGravity },
           { label: "Crystal system", value: CRYSTAL_SYSTEM_LABELS[crystal.crystalSystem] },
           { label: "Magnetism", value: MAGNETISM_LABELS[crystal.magnetism] },
+          { label: "Photo identification", value: crystal.identifiable ? "Available" : "Not yet" },
         ]}
       />
     </Section>

@@ -8,7 +8,6 @@ import { findMatchingAlias } from "./guideSearch";
 import { buildListContent, type GuideListItem } from "./guideSections";
 
 import type { Crystal } from "@/api/generated";
-import { OfflineBanner } from "@/components/OfflineBanner";
 import { Text } from "@/components/Text";
 import { CrystalRow } from "@/components/crystals/CrystalRow";
 import { SCREEN_MARGIN } from "@/constants/layout";
@@ -33,10 +32,6 @@ export function GuideList({ crystals, searchText, filters, onRefresh }: GuideLis
     [crystals, searchText],
   );
   const hasLetterIndex = sections.length > 1 && crystals.length >= MIN_INDEXED_CRYSTAL_COUNT;
-  const rowPadding = {
-    paddingLeft: SCREEN_MARGIN,
-    paddingRight: hasLetterIndex ? LETTER_INDEX_WIDTH : SCREEN_MARGIN,
-  };
 
   // New criteria start at the top. A refreshed guide keeps the reader's position.
   useEffect(() => {
@@ -48,7 +43,12 @@ export function GuideList({ crystals, searchText, filters, onRefresh }: GuideLis
 
     const alias = findMatchingAlias(item, searchText);
     return (
-      <CrystalRow crystal={item} description={alias && `Also called ${alias}`} {...rowPadding} />
+      <CrystalRow
+        crystal={item}
+        description={alias && `Also called ${alias}`}
+        paddingLeft={SCREEN_MARGIN}
+        paddingRight={hasLetterIndex ? LETTER_INDEX_WIDTH : SCREEN_MARGIN}
+      />
     );
   }
 
@@ -67,8 +67,6 @@ export function GuideList({ crystals, searchText, filters, onRefresh }: GuideLis
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: SCREEN_MARGIN }}
-        ListHeaderComponent={<OfflineBanner detail="The guide is saved on this phone." />}
-        ListHeaderComponentStyle={rowPadding}
       />
       {hasLetterIndex && (
         <LetterIndex

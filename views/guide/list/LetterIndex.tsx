@@ -123,7 +123,7 @@ function LetterPreview({ letter }: { letter: string }): ReactNode {
 const styles = StyleSheet.create({
   container: {
     position: "absolute",
-    top: 6,
+    top: 0,
     right: 0,
     bottom: 6,
     justifyContent: "center",
