@@ -10,8 +10,8 @@ import { formatArticleFacts } from "./articleLabels";
 import type { Article } from "@/api/generated";
 import { useOpenArticle } from "@/hooks/articles";
 
-export const ARTICLE_CARD_WIDTH = 212;
-export const ARTICLE_CARD_COVER_HEIGHT = 120;
+export const ARTICLE_CARD_WIDTH = 232;
+export const ARTICLE_CARD_COVER_HEIGHT = 124;
 
 export function ArticleCard({ article }: { article: Article }): ReactNode {
   const openArticle = useOpenArticle();

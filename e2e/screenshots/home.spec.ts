@@ -12,9 +12,13 @@ import {
 import { captureScreen } from "../support/screenshots";
 import { API_URL } from "../support/urls";
 
+function waitForCovers(page) {
+  return findControl(page, / min$/).locator("img").waitFor();
+}
+
 test("guest", async ({ page }) => {
   await openApp(page);
-  await page.getByRole("button", { name: / min$/ }).locator("img").first().waitFor();
+  await waitForCovers(page);
   await captureScreen(page, "home/guest");
 
   await pressControl(page, "Choose your sign");
@@ -24,10 +28,12 @@ test("guest", async ({ page }) => {
 
 test("collector", async ({ page }) => {
   await openApp(page, "/", await signUpCollector());
-  await pressControl(page, "Choose your sign");
-  await pressControl(page, /^Leo/, "option");
-  await findText(page, "What did you bring home?").scrollIntoViewIfNeeded();
+  await waitForCovers(page);
   await captureScreen(page, "home/collector");
+
+  await pressControl(page, "Choose your sign");
+  await pressControl(page, /^Pisces/, "option");
+  await captureScreen(page, "home/your-sign");
 
   await disconnectApi(page);
   await page.reload();

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { YStack } from "tamagui";
 
 import { DailyTip } from "./DailyTip";
 import { HomeSkeleton } from "./HomeSkeleton";
@@ -37,10 +38,12 @@ export function HomeFeed({ content }: { content: HomeContent }): ReactNode {
 
   return (
     <>
-      {!error && <OfflineBanner detail="You can still read what's here." />}
-      {tip && <DailyTip tip={tip} />}
-      <LatestArticles articles={articles} />
-      <HoroscopeTeaser horoscopes={horoscopes} />
+      {!error && <OfflineBanner detail="These pages are saved." />}
+      <YStack gap={2}>
+        {tip && <DailyTip tip={tip} />}
+        <LatestArticles articles={articles} />
+        <HoroscopeTeaser horoscopes={horoscopes} />
+      </YStack>
       {error && <ErrorState error={error} onRetry={refetch} />}
     </>
   );

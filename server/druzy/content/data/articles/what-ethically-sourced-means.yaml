@@ -1,4 +1,4 @@
-title: What "ethically sourced" does and doesn't tell you
+title: What “ethically sourced” does and doesn't tell you
 kind: industry
 source_org: Gemological Institute of America
 source_url: https://www.gia.edu/gems-gemology/summer-2016-color-responsibility-ethical-issues-solutions-colored-gemstones
