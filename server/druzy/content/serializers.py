@@ -17,13 +17,6 @@ MISSING_SOURCE_MESSAGES = {
 }
 
 
-def get_resulting_value(
-    serializer: serializers.Serializer[Any], attrs: dict[str, Any], field_name: str
-) -> Any:
-    """Return the value that `field_name` will have once saved. A PATCH may leave it out."""
-    return attrs.get(field_name, getattr(serializer.instance, field_name, None))
-
-
 class ScheduleQuerySerializer(serializers.Serializer[None]):
     include_scheduled = serializers.BooleanField(
         default=False, help_text="Adds content that is not due yet. Ignored except for editors."
@@ -80,9 +73,9 @@ class ArticleSerializer(EditorContentSerializer[Article]):
         errors = {
             field_name: message
             for field_name, message in MISSING_SOURCE_MESSAGES.items()
-            if not get_resulting_value(self, attrs, field_name)
+            if not self.get_resulting_value(attrs, field_name)
         }
-        if errors and get_resulting_value(self, attrs, "kind") == Article.Kind.INDUSTRY:
+        if errors and self.get_resulting_value(attrs, "kind") == Article.Kind.INDUSTRY:
             raise serializers.ValidationError(errors)
         return attrs
 
@@ -103,10 +96,10 @@ class HoroscopeSerializer(EditorContentSerializer[Horoscope]):
         validators: list[Any] = []
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        month = get_resulting_value(self, attrs, "month")
-        sign = get_resulting_value(self, attrs, "sign")
+        month = self.get_resulting_value(attrs, "month")
+        sign = self.get_resulting_value(attrs, "sign")
         acquire_transaction_lock(f"horoscope:{month}:{sign}")
-        other_horoscopes = Horoscope.objects.exclude(id=get_resulting_value(self, attrs, "id"))
+        other_horoscopes = Horoscope.objects.exclude(id=self.get_resulting_value(attrs, "id"))
         if other_horoscopes.filter(month=month, sign=sign).exists():
             raise serializers.ValidationError("This sign already has a horoscope for that month.")
         return attrs

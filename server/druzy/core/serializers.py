@@ -41,6 +41,10 @@ class ClientIdModelSerializer(serializers.ModelSerializer[ModelT]):
             raise serializers.ValidationError("This can't be changed.")
         return value
 
+    def get_resulting_value(self, attrs: dict[str, Any], field_name: str) -> Any:
+        """Return the value that `field_name` will have once saved. A PATCH may leave it out."""
+        return attrs.get(field_name, getattr(self.instance, field_name, None))
+
 
 class EditorContentSerializer(ClientIdModelSerializer[ModelT]):
     """The serializer base for an `EditorContentViewSet`."""

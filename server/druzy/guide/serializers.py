@@ -1,3 +1,4 @@
+from functools import partial
 from typing import Any
 
 from rest_framework import serializers
@@ -85,9 +86,7 @@ class CrystalSerializer(EditorContentSerializer[Crystal]):
         return photos
 
     def validate(self, attrs: Fields) -> Fields:
-        def get_value(field_name: str) -> Any:
-            return attrs.get(field_name, getattr(self.instance, field_name, None))
-
+        get_value = partial(self.get_resulting_value, attrs)
         errors = {}
         for quantity in ("hardness", "specific_gravity"):
             # Negated, so that NaN fails too.
