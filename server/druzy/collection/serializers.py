@@ -77,6 +77,10 @@ class CollectionItemSerializer(ClientIdModelSerializer[CollectionItem]):
             "created_at",
             "updated_at",
         ]
+        extra_kwargs = {"source": {"allow_null": True}}
+
+    def validate_source(self, source: str | None) -> str:
+        return source or ""
 
     def validate_photo_ids(self, photos: list[Photo]) -> list[Photo]:
         if len(set(photos)) < len(photos):
