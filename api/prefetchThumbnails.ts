@@ -1,14 +1,11 @@
-import { noop, onlineManager } from "@tanstack/react-query";
+import { noop } from "@tanstack/react-query";
 import { Image } from "expo-image";
 
-import { getSessionToken } from "@/stores/session";
 import { buildPhotoSource } from "@/utils/photoSource";
 import type { StoredPhoto } from "@/utils/photos";
 
 /** Android opens five connections to a host. The rest stay free for the images on screen. */
 export const MAX_CONCURRENT_DOWNLOAD_COUNT = 3;
-
-let latestQueue: StoredPhoto[] = [];
 
 async function cacheThumbnail(photo: StoredPhoto): Promise<void> {
   const source = buildPhotoSource(photo, "thumbnail");
@@ -19,22 +16,19 @@ async function cacheThumbnail(photo: StoredPhoto): Promise<void> {
   image.release();
 }
 
-/**
- * Stores the thumbnails on disk, in order, where PhotoImage finds them offline. It stops on a
- * later call, on sign-out and when the connection is lost. The next call retries what is missing.
- */
-export async function prefetchThumbnails(photos: readonly StoredPhoto[]): Promise<void> {
-  const token = getSessionToken();
-  const queue = [...photos];
-  latestQueue = queue;
+/** Stores thumbnails on disk, in order, where PhotoImage finds them offline. It skips failures. */
+export async function prefetchThumbnails(
+  photos: readonly StoredPhoto[],
+  signal: AbortSignal,
+): Promise<void> {
+  const sharedIterator = photos.values();
 
-  async function drainQueue(): Promise<void> {
-    while (queue === latestQueue && token === getSessionToken() && onlineManager.isOnline()) {
-      const photo = queue.shift();
-      if (!photo) return;
+  async function runWorker(): Promise<void> {
+    for (const photo of sharedIterator) {
+      if (signal.aborted) return;
       await cacheThumbnail(photo).catch(noop);
     }
   }
 
-  await Promise.all(Array.from({ length: MAX_CONCURRENT_DOWNLOAD_COUNT }, drainQueue));
+  await Promise.all(Array.from({ length: MAX_CONCURRENT_DOWNLOAD_COUNT }, runWorker));
 }

@@ -10,6 +10,9 @@ import { AccountSetupScreen } from "@/views/auth/AccountSetupScreen";
 import { MagicCodeScreen } from "@/views/auth/MagicCodeScreen";
 import { SignInScreen } from "@/views/auth/SignInScreen";
 import { SignUpScreen } from "@/views/auth/SignUpScreen";
+import { CategoriesScreen } from "@/views/collection/categories/CategoriesScreen";
+import { ItemDetailScreen } from "@/views/collection/detail/ItemDetailScreen";
+import { ItemEditScreen } from "@/views/collection/edit/ItemEditScreen";
 import { BlockedUsersScreen } from "@/views/community/BlockedUsersScreen";
 import { CommunityGuidelinesScreen } from "@/views/community/CommunityGuidelinesScreen";
 import { ComposePostScreen } from "@/views/community/ComposePostScreen";
@@ -40,6 +43,7 @@ const publicScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
     <Stack.Screen name="GuideEntry" component={GuideEntryScreen} />
+    <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
     <Stack.Screen
       name="Paywall"
       component={PaywallScreen}
@@ -71,6 +75,8 @@ const guestScreens = (
 
 const collectorScreens = (
   <>
+    <Stack.Screen name="ItemEdit" component={ItemEditScreen} />
+    <Stack.Screen name="Categories" component={CategoriesScreen} />
     <Stack.Screen name="IdentifyItem" component={IdentifyItemScreen} />
     <Stack.Screen name="Result" component={ResultScreen} />
     <Stack.Screen name="AddAngle" component={AddAngleScreen} />

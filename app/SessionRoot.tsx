@@ -6,6 +6,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { useColorScheme } from "react-native";
 import { TamaguiProvider } from "tamagui";
 
+import { CollectionSync } from "./CollectionSync";
 import { RootNavigator } from "./RootNavigator";
 import { linking } from "./linking";
 import { NAVIGATION_THEMES } from "./navigationThemes";
@@ -30,6 +31,7 @@ export function SessionRoot(): ReactNode {
   // Sheets render inside TamaguiProvider, so it comes after the providers that they need.
   return (
     <QueryClientProvider client={queryClient}>
+      <CollectionSync />
       <NavigationContainer
         linking={linking}
         theme={NAVIGATION_THEMES[themeName]}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/Icon";
 import type { TabParamList } from "@/constants/routes";
 import { useThemeColour } from "@/hooks/useThemeColour";
+import { CollectionScreen } from "@/views/collection/CollectionScreen";
 import { CommunityScreen } from "@/views/community/CommunityScreen";
 import { ExploreScreen } from "@/views/explore/ExploreScreen";
 import { GuideScreen } from "@/views/guide/GuideScreen";
@@ -53,6 +54,7 @@ export function TabNavigator(): ReactNode {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Identify" component={IdentifyScreen} />
+      <Tab.Screen name="Collection" component={CollectionScreen} />
       <Tab.Screen name="Guide" component={GuideScreen} />
       <Tab.Screen name="Community" component={CommunityScreen} />
       <Tab.Screen name="Explore" component={ExploreScreen} />

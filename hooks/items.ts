@@ -7,6 +7,9 @@ import {
 } from "@tanstack/react-query";
 import { z } from "zod";
 
+import { accountQuery } from "./account";
+
+import { hasErrorCode } from "@/api/ApiError";
 import {
   type CollectionItem,
   type CollectionItemRequest,
@@ -17,7 +20,6 @@ import {
 } from "@/api/generated";
 import { zCollectionItem } from "@/api/generated/zod.gen";
 import { defineOfflineQuery } from "@/api/offlineQuery";
-import { prefetchThumbnails } from "@/api/prefetchThumbnails";
 import { updateCachedRows, upsertRow } from "@/api/updateCachedRows";
 import { useIsSignedIn } from "@/stores/session";
 
@@ -27,7 +29,7 @@ const PAGE_SIZE = 200;
 export type ItemInput = CollectionItemRequest & { id: string };
 type ItemMutation = UseMutationResult<CollectionItem, Error, ItemInput>;
 
-async function syncItems(): Promise<CollectionItem[]> {
+async function fetchAllItems(): Promise<CollectionItem[]> {
   const items: CollectionItem[] = [];
   let cursor: string | undefined;
   do {
@@ -35,17 +37,13 @@ async function syncItems(): Promise<CollectionItem[]> {
     items.push(...page.results);
     cursor = page.next ?? undefined;
   } while (cursor);
-
-  const covers = items.flatMap(({ photos }) => photos.slice(0, 1));
-  const otherPhotos = items.flatMap(({ photos }) => photos.slice(1));
-  void prefetchThumbnails([...covers, ...otherPhotos]);
   return items;
 }
 
 export const itemsQuery = defineOfflineQuery<CollectionItem[]>(
   "items",
   z.array(zCollectionItem),
-  syncItems,
+  fetchAllItems,
 );
 
 /** The whole collection, newest first. For a guest, `data` stays undefined. */
@@ -62,6 +60,12 @@ function useItemMutation(
     mutationFn: async (input) => (await sendRequest(input)).data,
     onSuccess: (item) =>
       updateCachedRows(queryClient, itemsQuery.queryKey, (items) => upsertRow(items, item)),
+    onError: (error) => {
+      // useAddItem expected this save to fit, so the cached plan or count is out of date.
+      if (!hasErrorCode(error, "collection_limit_exceeded")) return;
+      void queryClient.invalidateQueries({ queryKey: accountQuery.queryKey });
+      void queryClient.invalidateQueries({ queryKey: itemsQuery.queryKey });
+    },
   });
 }
 

@@ -1,0 +1,205 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { FakeApi } from "@/dev/api/FakeApi";
+import { fillField, pressAlertButton, pressControl } from "@/dev/testing/actions";
+import { renderApp } from "@/dev/testing/renderApp";
+
+const MISSING_NAME_MESSAGE = "Add a photo, a crystal or a name.";
+
+async function openNewItemForm(api = new FakeApi()) {
+  const app = await renderApp({ api, path: "collection" });
+  await pressControl("Add a stone");
+  return app;
+}
+
+async function openNamedItemForm(api = new FakeApi()) {
+  const app = await openNewItemForm(api);
+  await fillField("Name", "Beach find");
+  return app;
+}
+
+async function saveNewItem() {
+  await pressControl("Save");
+  await screen.findByText("Added to your collection");
+}
+
+async function enterCustomCrystal(name: string) {
+  await pressControl(/^Crystal:/);
+  await fillField("Search crystals", name);
+  await pressControl(`Use “${name}”`);
+}
+
+describe("a new item", () => {
+  it("acceptance check 5: shows in the grid, under its new category and in Detail", async () => {
+    await openNamedItemForm();
+    await fillField("Notes", "From the spring show");
+    await fillField("Intention", "calm");
+    await fillField("Storage location", "bedroom shelf");
+    await pressControl(/^Category:/);
+    await fillField("Find or create a category", "Quartz");
+    await pressControl("Create “Quartz”");
+
+    await saveNewItem();
+    await pressControl("Quartz", "checkbox");
+
+    expect(screen.getAllByTestId("item-tile")).toHaveLength(1);
+    await pressControl("Beach find");
+    expect(await screen.findByText("From the spring show")).toBeOnTheScreen();
+    expect(screen.getByText("calm")).toBeOnTheScreen();
+    expect(screen.getByText("bedroom shelf")).toBeOnTheScreen();
+    expect(screen.getByText("Quartz")).toBeOnTheScreen();
+  });
+
+  it("is saved without downloading the collection again", async () => {
+    const { api } = await openNamedItemForm();
+
+    await saveNewItem();
+
+    expect(api.getRequests("GET /items")).toHaveLength(1);
+  });
+
+  it("needs a photo, a crystal or a name", async () => {
+    await openNewItemForm();
+
+    await pressControl("Save");
+
+    expect(await screen.findByText(MISSING_NAME_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it("stops asking for a name once it has a crystal", async () => {
+    await openNewItemForm();
+    await pressControl("Save");
+    await screen.findByText(MISSING_NAME_MESSAGE);
+
+    await enterCustomCrystal("Beach flint");
+
+    expect(screen.queryByText(MISSING_NAME_MESSAGE, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it("takes a crystal as free text", async () => {
+    const { api } = await openNewItemForm();
+
+    await enterCustomCrystal("Beach flint");
+    await saveNewItem();
+
+    expect(api.items.rows).toMatchObject([{ crystalId: null, customCrystalName: "Beach flint" }]);
+  });
+
+  it("is unidentified when it has only a photo", async () => {
+    await openNewItemForm();
+
+    await pressControl("Add a photo");
+    await pressControl(/gallery/i);
+    await saveNewItem();
+
+    expect(await screen.findByText("Unidentified stone")).toBeOnTheScreen();
+  });
+
+  it("takes a suggested storage location", async () => {
+    const api = new FakeApi();
+    api.items.add({ customName: "Citrine", storageLocation: "Bedroom shelf" });
+    await openNewItemForm(api);
+
+    await pressControl("Bedroom shelf");
+
+    expect(screen.getByLabelText("Storage location")).toHaveDisplayValue("Bedroom shelf");
+  });
+
+  it.each([0, 23])("takes the local day of a date picked at hour %i", async (hour) => {
+    const { api } = await openNamedItemForm();
+    await pressControl(/^Acquired on:/);
+
+    const date = new Date(2026, 2, 1, hour, 30);
+    await act(async () => fireEvent(screen.getByTestId("date-picker"), "change", date));
+    await saveNewItem();
+
+    expect(api.items.rows).toMatchObject([{ acquiredOn: "2026-03-01" }]);
+  });
+
+  it("asks before discarding what was typed", async () => {
+    const { services } = await openNamedItemForm();
+
+    await pressControl("Close");
+    await pressAlertButton(services, "Keep editing");
+
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Beach find");
+  });
+});
+
+describe("a failed save", () => {
+  it("keeps the draft under the Paywall when the server enforces the limit", async () => {
+    const { api } = await openNamedItemForm();
+    api.refuseRoute("POST /items", { status: 402, code: "collection_limit_exceeded" });
+
+    await pressControl("Save");
+    await screen.findByText("Room for every stone");
+    await pressControl("Close");
+
+    expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Beach find");
+  });
+
+  it("keeps a photo that could not be uploaded", async () => {
+    const { api } = await openNewItemForm();
+    api.refuseRoute("POST /photos");
+    await pressControl("Add a photo");
+    await pressControl(/gallery/i);
+
+    await pressControl("Save");
+    await screen.findByText("Your changes are still here.");
+
+    expect(screen.getByRole("button", { name: "Remove photo 1" })).toBeOnTheScreen();
+  });
+
+  it("is repeated with the same ID", async () => {
+    const { api } = await openNamedItemForm();
+    api.refuseRoute("POST /items");
+    await pressControl("Save");
+    await screen.findByText("Your changes are still here.");
+    api.restoreRoute("POST /items");
+
+    await saveNewItem();
+
+    const [firstRequest, secondRequest] = api.getRequests("POST /items");
+    expect(secondRequest?.body).toEqual(firstRequest?.body);
+  });
+});
+
+describe("an existing item", () => {
+  async function openExistingItemForm() {
+    const api = new FakeApi();
+    const photos = [api.photos.add(), api.photos.add()] as const;
+    const item = api.items.add({ customName: "Lake pebble", photos: [...photos] });
+    const app = await renderApp({ api, path: `items/${item.id}` });
+    await pressControl("Edit");
+    return { ...app, photos };
+  }
+
+  it("shows its change in Detail", async () => {
+    await openExistingItemForm();
+
+    await fillField("Name", "Loch pebble");
+    await pressControl("Save");
+
+    expect(await screen.findByRole("heading", { name: "Loch pebble" })).toBeOnTheScreen();
+  });
+
+  it("takes another photo as its cover", async () => {
+    const { api, photos } = await openExistingItemForm();
+
+    await pressControl("Use photo 2 as the cover");
+    await pressControl("Save");
+    await screen.findByText("Saved");
+
+    expect(api.items.rows).toMatchObject([{ photoIds: [photos[1].id, photos[0].id] }]);
+  });
+
+  it("leaves the grid after a confirmed deletion, even with unsaved changes", async () => {
+    const { services } = await openExistingItemForm();
+    await fillField("Name", "Loch pebble");
+
+    await pressControl("Delete stone");
+    await pressAlertButton(services, "Delete");
+
+    expect(await screen.findByText("No crystals yet. Identify or add one.")).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,119 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import * as Haptics from "expo-haptics";
+import { type ReactNode, useState } from "react";
+
+import { ItemFields } from "./ItemFields";
+import { buildDefaultValues, type Prefill } from "./buildDefaultValues";
+import { type ItemFormOutput, itemFormSchema } from "./itemFormSchema";
+import { useSaveItem } from "./useSaveItem";
+
+import { hasErrorCode } from "@/api/ApiError";
+import type { CollectionItem } from "@/api/generated";
+import { Button } from "@/components/Button";
+import { InlineError } from "@/components/InlineError";
+import { OfflineBanner } from "@/components/OfflineBanner";
+import { ScreenBody } from "@/components/ScreenBody";
+import { useDeleteItem } from "@/hooks/items";
+import { useApiForm } from "@/hooks/useApiForm";
+import { useConfirmation } from "@/hooks/useConfirmation";
+import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
+import { showToast } from "@/stores/toast";
+
+interface ItemFormProps {
+  /** Undefined for a new item. */
+  initialItem: CollectionItem | undefined;
+  prefill: Prefill;
+}
+
+export function ItemForm({ initialItem, prefill }: ItemFormProps): ReactNode {
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  // A deletion or a sync can take the item out of the cache while its form is still on screen.
+  const [item] = useState(initialItem);
+  const saveItem = useSaveItem(item?.id);
+  const deletion = useDeleteItem();
+  const form = useApiForm({
+    schema: itemFormSchema,
+    defaultValues: buildDefaultValues(item, prefill),
+    onSubmit: submitItem,
+  });
+  const isDeleting = deletion.isPending || deletion.isSuccess;
+  useDiscardPrompt({
+    isDirty: form.formState.isDirty,
+    isSubmitting: form.isSubmitting || isDeleting,
+  });
+
+  function showCollection(): void {
+    navigation.dispatch(StackActions.popTo("Tabs", { screen: "Collection" }));
+  }
+
+  async function submitItem(output: ItemFormOutput): Promise<void> {
+    try {
+      await saveItem(output);
+    } catch (error) {
+      if (hasErrorCode(error, "collection_limit_exceeded")) {
+        navigation.navigate("Paywall", { reason: "collection" });
+      }
+      throw error;
+    }
+    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+    showToast(item ? "Saved" : "Added to your collection");
+    // The user can leave during a slow save, and must then stay where they are.
+    if (navigation.isFocused()) leaveAfterSave();
+  }
+
+  function leaveAfterSave(): void {
+    if (item) {
+      navigation.dispatch(StackActions.popTo("ItemDetail", { itemId: item.id }));
+    } else if (prefill.identificationId) {
+      // Back on the Result, "Add to collection" would invite a duplicate.
+      showCollection();
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  function confirmDeletion(itemId: string): void {
+    requestConfirmation({
+      title: "Delete this stone?",
+      message:
+        "Its notes and photos are deleted too. A photo that you've posted stays on its post.",
+      confirmLabel: "Delete",
+      onConfirm: () => deletion.mutate(itemId, { onSuccess: showCollection }),
+    });
+  }
+
+  const errorDetail = form.submitError?.fields.photoIds
+    ? "A photo is no longer stored. Remove it and save again."
+    : "Your changes are still here.";
+  const footer = (
+    <>
+      <InlineError error={form.submitError} detail={errorDetail} />
+      <InlineError error={deletion.error} detail="The stone wasn't deleted." />
+      <Button
+        label="Save"
+        isLoading={form.isSubmitting}
+        disabled={isDeleting}
+        onPress={form.submit}
+      />
+    </>
+  );
+
+  return (
+    <ScreenBody footer={footer}>
+      <OfflineBanner detail="Connect before you save." />
+      <ItemFields form={form} />
+      {item && (
+        <Button
+          label="Delete stone"
+          icon="trash-outline"
+          variant="danger"
+          marginTop={6}
+          isLoading={isDeleting}
+          disabled={form.isSubmitting}
+          onPress={() => confirmDeletion(item.id)}
+        />
+      )}
+    </ScreenBody>
+  );
+}

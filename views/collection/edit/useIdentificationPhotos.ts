@@ -1,0 +1,20 @@
+import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
+
+import { getIdentification, type Photo } from "@/api/generated";
+
+async function fetchIdentificationPhotos(id: string): Promise<Photo[]> {
+  const { data: identification } = await getIdentification({ path: { id } });
+  const doneAngles = identification.angles.filter(({ status }) => status === "done");
+  return [identification, ...doneAngles].flatMap(({ photo }) => photo ?? []);
+}
+
+/** The photos of an identification, or none when `identificationId` is undefined. */
+export function useIdentificationPhotos(identificationId?: string): UseQueryResult<Photo[]> {
+  return useQuery({
+    queryKey: ["identificationPhotos", identificationId],
+    queryFn: identificationId ? () => fetchIdentificationPhotos(identificationId) : skipToken,
+    initialData: identificationId ? undefined : [],
+    // Never cached: deleting an item deletes the photos that it shared with the identification.
+    gcTime: 0,
+  });
+}

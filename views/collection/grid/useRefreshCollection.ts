@@ -1,0 +1,11 @@
+import { useCategories } from "@/hooks/categories";
+import { useItems } from "@/hooks/items";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+
+/** Pull-to-refresh props that download the items and the categories again. */
+export function useRefreshCollection(): ReturnType<typeof usePullToRefresh> {
+  const { refetch: refetchItems } = useItems();
+  const { refetch: refetchCategories } = useCategories();
+
+  return usePullToRefresh(() => Promise.all([refetchItems(), refetchCategories()]));
+}
