@@ -15,6 +15,11 @@ export function formatDate(isoDate: string): string {
   return dayjs(isoDate).format("D MMMM YYYY");
 }
 
+/** Formats a calendar date or a timestamp as "1 Feb 2027". */
+export function formatShortDate(isoDate: string): string {
+  return dayjs(isoDate).format("D MMM YYYY");
+}
+
 /** Formats a calendar date or a timestamp as "1 February". */
 export function formatDayAndMonth(isoDate: string): string {
   return dayjs(isoDate).format("D MMMM");

@@ -33,6 +33,8 @@ test("collector", async ({ page }) => {
 
   await pressControl(page, "Choose your sign");
   await pressControl(page, /^Pisces/, "option");
+  await page.getByRole("dialog").waitFor({ state: "detached" });
+  await findControl(page, /^Pisces/).evaluate((element) => element.scrollIntoView());
   await captureScreen(page, "home/your-sign");
 
   await disconnectApi(page);

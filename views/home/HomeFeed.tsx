@@ -38,8 +38,8 @@ export function HomeFeed({ content }: { content: HomeContent }): ReactNode {
 
   return (
     <>
-      {!error && <OfflineBanner detail="These pages are saved." />}
-      <YStack gap={2}>
+      {!error && <OfflineBanner detail="Here's what we saved." />}
+      <YStack gap={4}>
         {tip && <DailyTip tip={tip} />}
         <LatestArticles articles={articles} />
         <HoroscopeTeaser horoscopes={horoscopes} />

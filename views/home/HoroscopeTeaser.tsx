@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
 import { TeaserCard } from "./TeaserCard";
-import { getFirstSentence } from "./firstSentence";
 
 import type { Horoscope } from "@/api/generated";
 import { Button } from "@/components/Button";
@@ -10,6 +9,7 @@ import { CrystalImage } from "@/components/CrystalImage";
 import { Section } from "@/components/Section";
 import { SignIcon } from "@/components/horoscopes/SignIcon";
 import { SignSheet } from "@/components/horoscopes/SignSheet";
+import { splitHeadline } from "@/components/horoscopes/splitHeadline";
 import { ZODIAC_SIGN_LABELS } from "@/constants/crystalLabels";
 import { useCrystalsById } from "@/hooks/crystals";
 import { useUserSign } from "@/stores/userSign";
@@ -42,7 +42,7 @@ export function HoroscopeTeaser({ horoscopes }: { horoscopes: Horoscope[] }): Re
       <TeaserCard
         icon={<SignIcon sign={sign} />}
         title={ZODIAC_SIGN_LABELS[sign]}
-        text={horoscope ? getFirstSentence(horoscope.text) : "This horoscope isn't out yet."}
+        text={horoscope ? splitHeadline(horoscope.text).headline : "This horoscope isn't out yet."}
         thumbnail={crystal && <CrystalImage crystal={crystal} />}
         onPress={openHoroscopes}
       />

@@ -5,15 +5,15 @@ import type { Article } from "@/api/generated";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { ArticleCover } from "@/components/articles/ArticleCover";
-import { formatArticleFacts } from "@/components/articles/articleLabels";
+import { ARTICLE_KIND_LABELS } from "@/components/articles/articleLabels";
 import { getExcerpt } from "@/components/articles/markdownTokens";
 import { useOpenArticle } from "@/hooks/articles";
+import { formatShortDate } from "@/utils/dates";
 
 const THUMBNAIL_SIZE = 84;
 
 export function ArticleRow({ article }: { article: Article }): ReactNode {
   const openArticle = useOpenArticle();
-  const facts = formatArticleFacts(article);
   const description =
     article.kind === "industry" ? `Source: ${article.sourceOrg}` : getExcerpt(article.body);
 
@@ -27,7 +27,9 @@ export function ArticleRow({ article }: { article: Article }): ReactNode {
       backgroundColor="$surface"
     >
       <YStack flex={1} gap={3}>
-        <Text variant="sectionLabel">{facts}</Text>
+        <Text variant="small" secondary>
+          {ARTICLE_KIND_LABELS[article.kind]} · {formatShortDate(article.publishedAt)}
+        </Text>
         <Text bold>{article.title}</Text>
         <Text variant="small" secondary numberOfLines={2}>
           {description}

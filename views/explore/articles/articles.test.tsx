@@ -3,6 +3,7 @@ import { openBrowserAsync } from "expo-web-browser";
 
 import type { Article } from "@/api/generated";
 import { FakeApi } from "@/dev/api/FakeApi";
+import { buildCrystalPhoto } from "@/dev/api/crystals";
 import { buildPhoto } from "@/dev/api/photos";
 import { fillField, pressControl } from "@/dev/testing/actions";
 import { renderApp } from "@/dev/testing/renderApp";
@@ -13,13 +14,7 @@ const INDUSTRY_FIELDS = {
   sourceOrg: "Example Institute",
   sourceUrl: "https://example.com/report",
 } as const;
-const GUIDE_PHOTO = {
-  ...buildPhoto(),
-  author: "A. Photographer",
-  licence: "CC BY 4.0",
-  licenceUrl: "",
-  sourceUrl: "",
-};
+const GUIDE_PHOTO = buildCrystalPhoto({ author: "A. Photographer" });
 
 let api: FakeApi;
 

@@ -6,6 +6,7 @@ import { Card } from "@/components/Card";
 import { Text } from "@/components/Text";
 import { CrystalRow } from "@/components/crystals/CrystalRow";
 import { SignIcon } from "@/components/horoscopes/SignIcon";
+import { splitHeadline } from "@/components/horoscopes/splitHeadline";
 import { ZODIAC_SIGN_LABELS } from "@/constants/crystalLabels";
 import { formatMonthName } from "@/utils/dates";
 import { formatSignDates } from "@/utils/zodiac";
@@ -22,6 +23,7 @@ export function HoroscopeCard({
   isHighlighted,
 }: HoroscopeCardProps): ReactNode {
   const { sign, month, text } = horoscope;
+  const { headline, remainder } = splitHeadline(text);
 
   return (
     <Card gap={12} backgroundColor={isHighlighted ? "$confidenceBackground" : "$surface"}>
@@ -36,7 +38,10 @@ export function HoroscopeCard({
           </Text>
         </YStack>
       </XStack>
-      <Text lineHeight={23}>{text}</Text>
+      <YStack gap={4}>
+        <Text bold>{headline}</Text>
+        {remainder !== "" && <Text lineHeight={23}>{remainder}</Text>}
+      </YStack>
       {crystal && (
         <CrystalRow
           crystal={crystal}

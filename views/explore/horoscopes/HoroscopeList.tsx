@@ -67,10 +67,7 @@ export function HoroscopeList({ horoscopes }: { horoscopes: Horoscope[] }): Reac
           />
         </RowGroup>
       )}
-      <Notice
-        icon="sparkles-outline"
-        message="Horoscopes are just for fun. Keep whatever suits you."
-      />
+      <Notice icon="sparkles-outline" message="Horoscopes are just for fun." />
       {otherHoroscopes.length > 0 && (
         <Section title={userSign ? "Other signs" : "All signs"}>
           {otherHoroscopes.map(renderCard)}
