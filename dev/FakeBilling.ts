@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { ApiError, hasErrorCode } from "@/api/ApiError";
+import { checkHealth } from "@/api/generated";
 import { client } from "@/api/generated/client.gen";
 import { zPlan, zPlanStatus } from "@/api/generated/zod.gen";
 import { PLAN_LABELS } from "@/constants/plans";
@@ -32,6 +33,8 @@ export class FakeBilling implements Billing {
   constructor(private readonly showAlert: Services["showAlert"]) {}
 
   async getPlans(): Promise<BillingPlans> {
+    // A real store needs a connection to list its prices.
+    await checkHealth();
     return [PLANS.yearly, PLANS.monthly];
   }
 

@@ -1,5 +1,13 @@
 import { signInSampleUser, signUpCollector } from "../support/api";
-import { disconnectApi, failRequests, findText, openApp, pressControl, test } from "../support/app";
+import {
+  disconnectApi,
+  failRequests,
+  findText,
+  openApp,
+  pressControl,
+  stallRequests,
+  test,
+} from "../support/app";
 import { captureScreen } from "../support/screenshots";
 
 import { SAMPLE_EMAILS } from "@/dev/sampleLogins";
@@ -36,9 +44,21 @@ test("full collection", async ({ page }) => {
   await captureScreen(page, "paywall/nothing-to-restore");
 
   await disconnectApi(page);
-  await page.reload();
+  await pressControl(page, "Restore purchase");
   await findText(page, /Connect to subscribe/).waitFor();
   await captureScreen(page, "paywall/offline");
+});
+
+test("plans loading and unavailable", async ({ page }) => {
+  await stallRequests(page, "/health");
+  await openApp(page, "/plans", await signUpCollector());
+  await findText(page, "Room for every stone").waitFor();
+  await captureScreen(page, "paywall/loading");
+
+  await failRequests(page, "/health");
+  await page.reload();
+  await findText(page, "server_error").waitFor();
+  await captureScreen(page, "paywall/unavailable");
 });
 
 test("guest", async ({ page }) => {

@@ -17,7 +17,7 @@ const TERMS: LegalDocumentProps = {
       heading: "Your account",
       paragraphs: [
         "By using Druzy you agree to these terms. Anyone can browse. To identify, save, post or subscribe you need an account, and you must be old enough to agree to these terms where you live.",
-        "Keep your password and email safe, because either can open your account. You can delete it at any time from your profile.",
+        "Keep your password and email safe, because either can open your account. You can delete your account at any time from your profile.",
       ],
     },
     {

@@ -6,6 +6,8 @@ import { PlanOffer } from "./PlanOffer";
 import { describePaywallReason } from "./describePaywallReason";
 
 import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { FeatureRow } from "@/components/FeatureRow";
 import type { ScreenProps } from "@/constants/routes";
 import { useAccount } from "@/hooks/account";
 import { useEntitlement, useRefreshPlan } from "@/hooks/billing";
@@ -30,7 +32,15 @@ export function PaywallScreen({ navigation, route }: ScreenProps<"Paywall">): Re
 
   if (user && hasUnlimitedPlan(user)) {
     return (
-      <PaywallLayout message={`You're on the ${user.plan} plan, so all of this is already yours.`}>
+      <PaywallLayout message="All of this is already yours. Thank you.">
+        <Card>
+          <FeatureRow
+            icon="checkmark"
+            fill="$selectedBackground"
+            label={`You're on the ${user.plan} plan`}
+            description="Change or cancel it from your profile."
+          />
+        </Card>
         <Button label="Done" onPress={navigation.goBack} />
       </PaywallLayout>
     );

@@ -4,6 +4,7 @@ import { PlanForm } from "./PlanForm";
 
 import { Button } from "@/components/Button";
 import { InlineError } from "@/components/InlineError";
+import { LegalLinks } from "@/components/LegalLinks";
 import { Skeleton, SkeletonBlock } from "@/components/Skeleton";
 import { useBillingPlans } from "@/hooks/billing";
 
@@ -16,8 +17,9 @@ export function PlanOffer({ onPaid }: { onPaid: () => void }): ReactNode {
   if (error) {
     return (
       <>
-        <InlineError error={error} detail="Your plan hasn't changed, and your stones are safe." />
+        <InlineError error={error} detail="Your plan hasn't changed." />
         <Button label="Retry" icon="refresh" onPress={() => refetch()} />
+        <LegalLinks />
       </>
     );
   }

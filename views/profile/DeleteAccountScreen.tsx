@@ -12,6 +12,7 @@ import { MenuRow } from "@/components/MenuRow";
 import { RowGroup } from "@/components/RowGroup";
 import { Screen } from "@/components/Screen";
 import { ScreenBody } from "@/components/ScreenBody";
+import { Section } from "@/components/Section";
 import { StackHeader } from "@/components/StackHeader";
 import { Text } from "@/components/Text";
 import type { ScreenProps } from "@/constants/routes";
@@ -57,10 +58,12 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">
           <Text role="heading" variant="pageTitle">
             This can&apos;t be undone
           </Text>
-          <Text secondary>We delete all of this at once, and sign you out on every device.</Text>
+          <Text secondary>Deletion is immediate, and signs you out on every device.</Text>
         </YStack>
         <SubscriptionWarning />
-        <DeletedDataList itemCount={itemCount} />
+        <Section title="What we delete">
+          <DeletedDataList itemCount={itemCount} />
+        </Section>
         {itemCount > 0 && (
           <RowGroup>
             <MenuRow

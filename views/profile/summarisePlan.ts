@@ -22,7 +22,7 @@ export function summarisePlan(user: User): PlanSummary {
     return {
       title,
       status: { label: "Payment due", icon: "alert-circle", colour: "$dangerText" },
-      description: `Your last payment failed. Update it in ${APP_STORE.name} to keep your plan.`,
+      description: `Your last payment failed. Update your details in ${APP_STORE.name} to keep your plan.`,
     };
   }
   return {
