@@ -18,7 +18,7 @@ export function AcknowledgementsScreen(): ReactNode {
     <Screen>
       <StackHeader title="Acknowledgements" />
       <ScreenBody>
-        <Text variant="cardTitle">Druzy is built on work that other people shared. Thank you.</Text>
+        <Text variant="cardTitle">Thank you to everyone who shared their work</Text>
         {CREDIT_GROUPS.map(({ title, note, credits }) => (
           <Section key={title} title={title}>
             <RowGroup>

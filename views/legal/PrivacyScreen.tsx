@@ -43,7 +43,7 @@ const PRIVACY_NOTICE: LegalDocumentProps = {
     {
       heading: "Your location",
       paragraphs: [
-        "If you allow it, the directory uses your position while it is open. The app rounds it before sending, and we don't save it in our database. You can search by city instead.",
+        "If you allow it, the directory uses your position while it is open. The app rounds it to about 100 metres before sending, and we don't save it in our database. You can search by city instead.",
       ],
     },
     {

@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native";
 import { openBrowserAsync } from "expo-web-browser";
 
+import type { User } from "@/api/generated";
 import { FakeApi } from "@/dev/api/FakeApi";
 import { PLAN_FIELDS } from "@/dev/api/billing";
 import { fillField, pressAlertButton, pressControl } from "@/dev/testing/actions";
 import { renderApp } from "@/dev/testing/renderApp";
-import type { User } from "@/api/generated";
 
 function openProfile(userFields?: Partial<User>) {
   const api = new FakeApi();
