@@ -10,6 +10,8 @@ const fixedColours = {
   shadow: "rgba(60, 30, 0, 0.16)",
   mediaBackground: "#141414",
   mediaText: "#FFFFFF",
+  mediaControl: "#333333",
+  shutter: "#FFCCA7",
   paper: "#FFFDF8",
   paperText: "#4A4A4A",
   tape: "rgba(247, 199, 74, 0.75)",

@@ -13,6 +13,7 @@ export const BUTTON_COLOURS = {
   warm: { fill: "$warningBackground", content: "$text" },
   danger: { fill: "$dangerBackground", content: "$dangerText" },
   overlay: { fill: "$scrim", content: "$mediaText" },
+  media: { fill: "$mediaControl", content: "$mediaText" },
   plain: { fill: "transparent", content: "$text" },
 } as const;
 

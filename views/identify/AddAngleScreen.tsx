@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 
 import { CaptureFlow } from "./capture/CaptureFlow";
 
-import { IconButton } from "@/components/IconButton";
 import type { ScreenProps } from "@/constants/routes";
 import { useAddAngle } from "@/hooks/photoJobs";
 
@@ -15,9 +14,7 @@ export function AddAngleScreen({ navigation, route }: ScreenProps<"AddAngle">): 
       usesCredit={false}
       instruction="Show another side of the same stone"
       onDone={() => navigation.goBack()}
-      leadingButton={
-        <IconButton icon="close" label="Close" variant="overlay" onPress={navigation.goBack} />
-      }
+      leadingAction={{ icon: "close", label: "Close", onPress: navigation.goBack }}
     />
   );
 }

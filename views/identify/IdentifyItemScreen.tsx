@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 
 import { CaptureFlow } from "./capture/CaptureFlow";
 
-import { IconButton } from "@/components/IconButton";
 import type { ScreenProps } from "@/constants/routes";
 import { useItems } from "@/hooks/items";
 import { useIdentifyPhoto } from "@/hooks/photoJobs";
@@ -18,9 +17,7 @@ export function IdentifyItemScreen({ navigation, route }: ScreenProps<"IdentifyI
       usesCredit
       savedPhoto={item?.photos[0]}
       onDone={({ id }) => navigation.replace("Result", { identificationId: id, itemId })}
-      leadingButton={
-        <IconButton icon="close" label="Close" variant="overlay" onPress={navigation.goBack} />
-      }
+      leadingAction={{ icon: "close", label: "Close", onPress: navigation.goBack }}
     />
   );
 }

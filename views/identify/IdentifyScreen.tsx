@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { CaptureFlow } from "./capture/CaptureFlow";
 
 import type { Identification } from "@/api/generated";
-import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/Screen";
 import { SignInPrompt } from "@/components/SignInPrompt";
 import { TabHeader } from "@/components/TabHeader";
@@ -38,14 +37,11 @@ export function IdentifyScreen({ navigation }: TabScreenProps<"Identify">): Reac
       job={job}
       usesCredit
       onDone={showResult}
-      leadingButton={
-        <IconButton
-          icon="time-outline"
-          label="History"
-          variant="overlay"
-          onPress={() => navigation.navigate("IdentificationHistory")}
-        />
-      }
+      leadingAction={{
+        icon: "time-outline",
+        label: "History",
+        onPress: () => navigation.navigate("IdentificationHistory"),
+      }}
     />
   );
 }

@@ -50,10 +50,20 @@ export function ResultScreen({ navigation, route }: ScreenProps<"Result">): Reac
     }
   }
 
+  const notFoundState = (
+    <EmptyState
+      icon="search-outline"
+      title="We couldn't find this result"
+      message="It may belong to another account."
+    >
+      <Button label="Identify a stone" icon="camera" onPress={retakePhoto} />
+    </EmptyState>
+  );
+
   return (
     <Screen>
       <StackHeader title="Result" />
-      <QueryView query={query} skeleton={<DetailSkeleton />}>
+      <QueryView query={query} skeleton={<DetailSkeleton />} notFoundState={notFoundState}>
         {renderResult}
       </QueryView>
     </Screen>

@@ -1,23 +1,14 @@
 import { useIsFocused } from "@react-navigation/native";
-import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { BackHandler } from "react-native";
-import { Theme, YStack } from "tamagui";
 
 import { CropStep } from "./CropStep";
 import { JobStep } from "./JobStep";
 import { PhotoTipsSheet } from "./PhotoTipsSheet";
-import { SourceStep } from "./SourceStep";
+import { type SourceOptions, SourceStep } from "./SourceStep";
 import { type CaptureOptions, useCaptureFlow } from "./useCaptureFlow";
 
-import type { StoredPhoto } from "@/utils/photos";
-
-interface CaptureFlowProps extends CaptureOptions {
-  leadingButton: ReactNode;
-  instruction?: string;
-  /** A photo of the stone that is already uploaded, offered beside the camera. */
-  savedPhoto?: StoredPhoto;
-}
+type CaptureFlowProps = CaptureOptions & SourceOptions;
 
 /** Takes or crops a photo, runs `job` on it, and keeps the photo until the job succeeds. */
 export function CaptureFlow({ job, onDone, ...sourceProps }: CaptureFlowProps): ReactNode {
@@ -71,12 +62,7 @@ export function CaptureFlow({ job, onDone, ...sourceProps }: CaptureFlowProps): 
 
   return (
     <>
-      {isFocused && <StatusBar style="light" />}
-      <Theme name="dark">
-        <YStack flex={1} backgroundColor="$mediaBackground">
-          {renderStep()}
-        </YStack>
-      </Theme>
+      {renderStep()}
       <PhotoTipsSheet isOpen={areTipsOpen} onClose={() => setAreTipsOpen(false)} />
     </>
   );

@@ -7,6 +7,7 @@ import { View, XStack } from "tamagui";
 
 import { ControlBar } from "./ControlBar";
 import { FrameOverlay } from "./FrameOverlay";
+import { MediaScreen } from "./MediaScreen";
 import { calculateFrameSize } from "./frameGeometry";
 import type { SubmitPhoto } from "./useCaptureFlow";
 
@@ -28,7 +29,7 @@ export function CropStep({ image, isBusy, onSubmit, onCancel }: CropStepProps): 
   const frameSize = calculateFrameSize(useWindowDimensions());
 
   return (
-    <>
+    <MediaScreen>
       <View flex={1} overflow="hidden">
         <CropZoom
           ref={cropRef}
@@ -53,7 +54,7 @@ export function CropStep({ image, isBusy, onSubmit, onCancel }: CropStepProps): 
       </View>
       <ControlBar>
         <XStack gap={8}>
-          <Button label="Cancel" variant="neutral" flex={2} disabled={isBusy} onPress={onCancel} />
+          <Button label="Cancel" variant="media" flex={2} disabled={isBusy} onPress={onCancel} />
           <Button
             label="Use photo"
             icon="sparkles"
@@ -63,6 +64,6 @@ export function CropStep({ image, isBusy, onSubmit, onCancel }: CropStepProps): 
           />
         </XStack>
       </ControlBar>
-    </>
+    </MediaScreen>
   );
 }

@@ -7,6 +7,8 @@ import { calculateFrameSize } from "./frameGeometry";
 import { Text } from "@/components/Text";
 
 const CORNER_RADIUS = 16;
+/** Puts the corner marks on the scrim, where a white background cannot hide them. */
+const CORNER_OFFSET = 7;
 const CORNER_ROTATIONS = ["0deg", "90deg", "180deg", "270deg"] as const;
 
 export interface FrameOverlayProps {
@@ -43,8 +45,8 @@ export function FrameOverlay({ instruction, hint }: FrameOverlayProps): ReactNod
         <View
           key={rotation}
           position="absolute"
-          width={frameSize}
-          height={frameSize}
+          width={frameSize + 2 * CORNER_OFFSET}
+          height={frameSize + 2 * CORNER_OFFSET}
           rotate={rotation}
         >
           <View
@@ -52,16 +54,16 @@ export function FrameOverlay({ instruction, hint }: FrameOverlayProps): ReactNod
             height={36}
             borderTopWidth={3}
             borderLeftWidth={3}
-            borderTopLeftRadius={CORNER_RADIUS}
+            borderTopLeftRadius={CORNER_RADIUS + CORNER_OFFSET}
             borderColor="$mediaText"
           />
         </View>
       ))}
-      <YStack position="absolute" top="50%" left={12} right={12} marginTop={frameSize / 2 + 16}>
-        <Text bold textAlign="center" maxFontSizeMultiplier={1.3}>
+      <YStack position="absolute" top="50%" left={12} right={12} marginTop={frameSize / 2 + 20}>
+        <Text bold color="$mediaText" textAlign="center" maxFontSizeMultiplier={1.3}>
           {instruction}
         </Text>
-        <Text variant="small" textAlign="center" maxFontSizeMultiplier={1.3}>
+        <Text variant="small" color="$mediaText" textAlign="center" maxFontSizeMultiplier={1.3}>
           {hint}
         </Text>
       </YStack>

@@ -29,7 +29,7 @@ export function JobStep({ photo, error, onRetry, onDiscard }: JobStepProps): Rea
   useAnnouncement(error ? null : PROGRESS_MESSAGE);
 
   return (
-    <Screen backgroundColor="$mediaBackground">
+    <Screen>
       <ScreenBody>
         <YStack flexGrow={1} alignItems="center" justifyContent="center" gap={20} paddingTop={12}>
           <View width={frameSize} height={frameSize} borderRadius="$card" overflow="hidden">

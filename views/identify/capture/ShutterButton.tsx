@@ -24,14 +24,8 @@ export function ShutterButton({ isBusy, disabled, onPress }: ShutterButtonProps)
       borderRadius="$pill"
       borderColor="$mediaText"
     >
-      <View
-        theme="light"
-        flex={1}
-        justifyContent="center"
-        borderRadius="$pill"
-        backgroundColor="$accent"
-      >
-        {isBusy && <Spinner />}
+      <View flex={1} justifyContent="center" borderRadius="$pill" backgroundColor="$shutter">
+        {isBusy && <Spinner colour="$mediaBackground" />}
       </View>
     </Touchable>
   );

@@ -1,50 +1,39 @@
 import { type ReactNode, useState } from "react";
-import { Theme } from "tamagui";
 
 import { CameraPrompt } from "./CameraPrompt";
-import { CaptureHeader } from "./CaptureHeader";
+import { CaptureHeader, type CaptureHeaderContent } from "./CaptureHeader";
 import { OfflinePrompt } from "./OfflinePrompt";
 import { SavedPhotoBar } from "./SavedPhotoBar";
 import { Viewfinder, type ViewfinderActions } from "./Viewfinder";
 import { useCameraAccess } from "./useCameraAccess";
 
-import { Badge } from "@/components/Badge";
-import { CreditBadge } from "@/components/CreditBadge";
+import { Screen } from "@/components/Screen";
 import { ScreenBody } from "@/components/ScreenBody";
 import { useAccount } from "@/hooks/account";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { formatDayAndMonth } from "@/utils/dates";
 import type { StoredPhoto } from "@/utils/photos";
 
-interface SourceStepProps extends ViewfinderActions {
-  usesCredit: boolean;
-  leadingButton: ReactNode;
+export interface SourceOptions extends CaptureHeaderContent {
   instruction?: string;
+  /** A photo of the stone that is already uploaded, offered beside the camera. */
   savedPhoto?: StoredPhoto;
 }
 
 /** The camera, or what to do when it cannot be used. */
 export function SourceStep({
   usesCredit,
-  leadingButton,
+  leadingAction,
   instruction = "Fill the frame with one stone",
   savedPhoto,
   ...actions
-}: SourceStepProps): ReactNode {
+}: SourceOptions & ViewfinderActions): ReactNode {
   const { data: user } = useAccount();
   const isOffline = useIsOffline();
   const { permission, requestPermission, isOnScreen } = useCameraAccess();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
-  const badge = (
-    <Theme name="light">
-      {usesCredit ? (
-        <CreditBadge />
-      ) : (
-        <Badge icon="checkmark" label="Uses no credit" fill="$selectedBackground" />
-      )}
-    </Theme>
-  );
+  const header = { leadingAction, usesCredit };
   const savedPhotoBar = savedPhoto && (
     <SavedPhotoBar photo={savedPhoto} onPress={() => actions.onSubmit(async () => savedPhoto)} />
   );
@@ -59,7 +48,7 @@ export function SourceStep({
       <Viewfinder
         {...actions}
         isActive={isOnScreen}
-        header={{ leadingButton, badge }}
+        header={header}
         caption={{ instruction, hint }}
         onCameraError={() => setHasCameraFailed(true)}
       >
@@ -69,8 +58,8 @@ export function SourceStep({
   }
 
   return (
-    <>
-      <CaptureHeader leadingButton={leadingButton} badge={badge} />
+    <Screen paddingTop={0}>
+      <CaptureHeader {...header} />
       <ScreenBody>
         {isOffline && <OfflinePrompt />}
         {!isOffline && permission && (
@@ -85,6 +74,6 @@ export function SourceStep({
           </>
         )}
       </ScreenBody>
-    </>
+    </Screen>
   );
 }

@@ -5,9 +5,10 @@ import { useWindowDimensions } from "react-native";
 import { View, XStack } from "tamagui";
 
 import { CameraPreview } from "./CameraPreview";
-import { CaptureHeader, type CaptureHeaderProps } from "./CaptureHeader";
+import { CaptureHeader, type CaptureHeaderContent } from "./CaptureHeader";
 import { ControlBar } from "./ControlBar";
 import { FrameOverlay, type FrameOverlayProps } from "./FrameOverlay";
+import { MediaScreen } from "./MediaScreen";
 import { ShutterButton } from "./ShutterButton";
 import { calculateFrameCrop, calculateFrameSize, type Size } from "./frameGeometry";
 import type { SubmitPhoto } from "./useCaptureFlow";
@@ -15,7 +16,7 @@ import type { SubmitPhoto } from "./useCaptureFlow";
 import { IconButton } from "@/components/IconButton";
 import { type LocalPhoto, preparePhoto } from "@/utils/photos";
 
-const SIDE_BUTTON_SIZE = { width: 50, height: 50, circleSize: 50 };
+const SIDE_BUTTON_PROPS = { width: 50, height: 50, circleSize: 50, variant: "media" } as const;
 
 export interface ViewfinderActions {
   isBusy: boolean;
@@ -26,7 +27,7 @@ export interface ViewfinderActions {
 
 interface ViewfinderProps extends ViewfinderActions {
   isActive: boolean;
-  header: CaptureHeaderProps;
+  header: CaptureHeaderContent;
   caption: FrameOverlayProps;
   onCameraError: () => void;
   /** Shown under the shutter. */
@@ -57,13 +58,13 @@ export function Viewfinder({
   }
 
   return (
-    <>
+    <MediaScreen>
       <View flex={1} onLayout={({ nativeEvent }) => setPreviewSize(nativeEvent.layout)}>
         {isActive && (
           <CameraPreview isFlashOn={isFlashOn} onCameraChange={setCamera} onError={onCameraError} />
         )}
         <FrameOverlay {...caption} />
-        <CaptureHeader {...header}>
+        <CaptureHeader {...header} buttonVariant="overlay">
           <IconButton
             role="switch"
             aria-checked={isFlashOn}
@@ -77,7 +78,7 @@ export function Viewfinder({
       <ControlBar>
         <XStack alignItems="center" justifyContent="space-evenly">
           <IconButton
-            {...SIDE_BUTTON_SIZE}
+            {...SIDE_BUTTON_PROPS}
             icon="images"
             label="Choose from gallery"
             onPress={onPickImage}
@@ -87,10 +88,10 @@ export function Viewfinder({
             disabled={!camera}
             onPress={() => camera && onSubmit(() => capturePhoto(camera))}
           />
-          <IconButton {...SIDE_BUTTON_SIZE} icon="help" label="Photo tips" onPress={onOpenTips} />
+          <IconButton {...SIDE_BUTTON_PROPS} icon="help" label="Photo tips" onPress={onOpenTips} />
         </XStack>
         {children}
       </ControlBar>
-    </>
+    </MediaScreen>
   );
 }

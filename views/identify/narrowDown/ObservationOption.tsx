@@ -33,7 +33,7 @@ export function ObservationOption({
       isSelected={isSelected}
       onPress={onPress}
     >
-      <View borderRadius="$photo" overflow="hidden" backgroundColor="$accentSubtle" theme="light">
+      <View borderRadius="$photo" overflow="hidden">
         <Image source={{ uri }} accessibilityLabel="" style={{ width: 58, height: 58 }} />
       </View>
       <YStack flex={1}>

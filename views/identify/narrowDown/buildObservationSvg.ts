@@ -22,6 +22,7 @@ const MATERIALS = {
 };
 type Material = keyof typeof MATERIALS;
 
+const BACKDROP = fillPath("M0 0H64V64H0Z", "#FFEEDF");
 const INK = "#4A4A4A";
 const STEEL = "#8D97A3";
 const MAGNET_RED = "#E5484D";
@@ -119,12 +120,12 @@ const ILLUSTRATIONS: Record<Observation, string[]> = {
   ],
 };
 
-/** Draws an observation as a square SVG document, for a light background. */
+/** Draws an observation as a square SVG document. */
 export function buildObservationSvg(observation: Observation): string {
   const attributes = {
     xmlns: "http://www.w3.org/2000/svg",
     viewBox: "0 0 64 64",
     "stroke-linecap": "round",
   };
-  return buildElement("svg", attributes, ILLUSTRATIONS[observation]);
+  return buildElement("svg", attributes, [BACKDROP, ...ILLUSTRATIONS[observation]]);
 }

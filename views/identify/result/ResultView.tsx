@@ -13,6 +13,7 @@ import type { Identification } from "@/api/generated";
 import { Notice } from "@/components/Notice";
 import { ScreenBody } from "@/components/ScreenBody";
 import { Text } from "@/components/Text";
+import { FakesSection } from "@/components/crystals/FakesSection";
 import { LookAlikeList } from "@/components/crystals/LookAlikeList";
 import { useCrystalsById } from "@/hooks/crystals";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -65,6 +66,7 @@ export function ResultView({ identification, itemId, onRetake }: ResultViewProps
       <Notice icon="bulb-outline" message={selectedCrystal?.careTips ?? tip} />
       <RefinementCards identification={identification} />
       {selectedCrystal && <LookAlikeList crystal={selectedCrystal} />}
+      {selectedCrystal && <FakesSection crystal={selectedCrystal} />}
       {selectedCandidate && (
         <Notice message="A photo can't prove that a stone is genuine. Ask a gemmologist before you pay a lot for one." />
       )}
