@@ -3,6 +3,7 @@
 import re
 import unicodedata
 from collections.abc import Iterable
+from dataclasses import dataclass
 
 import numpy as np
 
@@ -15,6 +16,16 @@ HIGHEST_BYTE = b"\xff"
 IGNORED_CHARACTERS = re.compile(r"[\W_]")
 # Unicode does not decompose these into a letter and an accent.
 LETTER_REPLACEMENTS = {"ø": "o", "ł": "l", "đ": "d", "\N{LATIN SMALL LETTER DOTLESS I}": "i"}
+
+
+@dataclass(frozen=True)
+class NameMatches:
+    """Indexes of the records whose main name, or any name, equals or starts with a query."""
+
+    main_exact: set[int]
+    main_prefix: set[int]
+    any_exact: set[int]
+    any_prefix: set[int]
 
 
 class NameIndex:
@@ -33,20 +44,17 @@ class NameIndex:
         self.record_indexes = entries["record_index"][order]
         self.is_main = entries["is_main"][order]
 
-    def search_records(self, query: str) -> list[int]:
-        """Return the index of each record with a name that starts with `query`, in record order.
-
-        Records that match only by the start of an alternate name come last: a capital has hundreds
-        of those, and would otherwise outrank the town whose name was typed.
-        """
+    def find_matches(self, query: str) -> NameMatches:
         prefix = normalise_text(query).encode()[: MAX_NAME_BYTE_COUNT - len(HIGHEST_BYTE)]
-        if not prefix:
-            return []
-        matches = slice(*self.names.searchsorted([prefix, prefix + HIGHEST_BYTE]))
-        is_strong = self.is_main[matches] | (self.names[matches] == prefix)
-        strong_indexes = set(self.record_indexes[matches][is_strong].tolist())
-        weak_indexes = set(self.record_indexes[matches].tolist()) - strong_indexes
-        return sorted(strong_indexes) + sorted(weak_indexes)
+        rows = slice(*self.names.searchsorted([prefix, prefix + HIGHEST_BYTE]))
+        indexes, is_main = self.record_indexes[rows], self.is_main[rows]
+        is_exact = self.names[rows] == prefix
+        return NameMatches(
+            main_exact=set(indexes[is_main & is_exact].tolist()),
+            main_prefix=set(indexes[is_main].tolist()),
+            any_exact=set(indexes[is_exact].tolist()),
+            any_prefix=set(indexes.tolist()),
+        )
 
 
 def normalise_text(text: str) -> str:
