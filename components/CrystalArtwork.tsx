@@ -1,6 +1,7 @@
 import { Image } from "expo-image";
 import { type ReactElement, useMemo } from "react";
-import { StyleSheet, useColorScheme, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useThemeName } from "tamagui";
 
 import { buildArtworkSvg } from "@/utils/artwork/buildArtworkSvg";
 import { createPalette } from "@/utils/artwork/palette";
@@ -17,7 +18,8 @@ export function CrystalArtwork({
   artwork,
   hasBackdrop = true,
 }: CrystalArtworkProps): ReactElement {
-  const colourScheme = useColorScheme() === "dark" ? "dark" : "light";
+  // Not useColorScheme: a listener for each drawing in a list exceeds React's nested update limit.
+  const colourScheme = useThemeName() === "dark" ? "dark" : "light";
   const source = useMemo(() => {
     const svg = buildArtworkSvg({ name, artwork, colourScheme, hasBackdrop });
     // On Android, expo-image decodes every data URI as Base64.
