@@ -12,6 +12,8 @@ export interface BadgeProps {
   trailingIcon?: IconName;
   fill?: ThemeColour;
   colour?: ThemeColour;
+  /** For several badges side by side in a card. */
+  isCompact?: boolean;
 }
 
 export function Badge({
@@ -20,14 +22,15 @@ export function Badge({
   trailingIcon,
   fill = "$inputBackground",
   colour = "$text",
+  isCompact = false,
 }: BadgeProps): ReactNode {
   return (
     <XStack
       flexShrink={1}
       alignItems="center"
-      gap={5}
-      paddingHorizontal={12}
-      paddingVertical={7}
+      gap={isCompact ? 4 : 5}
+      paddingHorizontal={isCompact ? 7 : 12}
+      paddingVertical={isCompact ? 5 : 7}
       borderRadius="$card"
       backgroundColor={fill}
     >

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import { YStack } from "tamagui";
 
 import type { IconName } from "./Icon";
@@ -7,6 +8,9 @@ import { SpecimenCard } from "./SpecimenCard";
 import { Text } from "./Text";
 
 import { FEATURED_ARTWORK } from "@/constants/featuredArtwork";
+
+/** On a shorter window, the full-size specimen would push the action out of view. */
+const MIN_FULL_SIZE_HEIGHT = 640;
 
 interface EmptyStateProps {
   title: string;
@@ -26,12 +30,24 @@ export function EmptyState({
   icon,
   children,
 }: EmptyStateProps): ReactNode {
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+
   return (
-    <YStack flexGrow={1} alignItems="center" justifyContent="center" gap={20} paddingVertical={28}>
+    <YStack
+      flexGrow={1}
+      alignItems="center"
+      justifyContent="center"
+      gap={isCompact ? 14 : 20}
+      paddingVertical={isCompact ? 16 : 28}
+    >
       {icon ? (
         <IconCircle icon={icon} size={64} fill="$accentSubtle" />
       ) : (
-        <SpecimenCard specimen={FEATURED_ARTWORK[specimen]} width={128} rotate="-4deg" />
+        <SpecimenCard
+          specimen={FEATURED_ARTWORK[specimen]}
+          width={isCompact ? 92 : 128}
+          rotate="-4deg"
+        />
       )}
       <YStack gap={6} maxWidth={300}>
         <Text role="heading" variant="cardTitle" textAlign="center">

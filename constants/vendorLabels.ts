@@ -13,9 +13,9 @@ export const PRACTICE_LABELS: Record<Practice, string> = {
 };
 
 export const PRACTICE_DESCRIPTIONS: Record<Practice, string> = {
-  ethical_sourcing: "Fair pay and safe work for miners and cutters",
+  ethical_sourcing: "Fair pay and safe work",
   sustainability: "Care for land, water and climate",
-  transparency: "Openness about where stones come from",
+  transparency: "Openness about origins",
 };
 
 export const PRACTICE_ICONS = {

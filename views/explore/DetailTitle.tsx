@@ -18,7 +18,9 @@ export function DetailTitle({ title, subtitle, children }: DetailTitleProps): Re
         <Text role="heading" variant="pageTitle">
           {title}
         </Text>
-        <Text secondary>{subtitle}</Text>
+        <Text variant="small" secondary>
+          {subtitle}
+        </Text>
       </YStack>
     </XStack>
   );

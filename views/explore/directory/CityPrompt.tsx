@@ -33,7 +33,7 @@ export function CityPrompt({
         <EmptyState
           specimen="agate"
           title="Where shall we look?"
-          message={`${FAILURE_MESSAGES[failure]} Choose a city to see its crystal shops, readers and healers.`}
+          message={`${FAILURE_MESSAGES[failure]} Choose a city to see its shops and readers.`}
         >
           <Button
             label="Use my location"

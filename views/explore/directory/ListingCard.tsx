@@ -27,10 +27,11 @@ export function ListingCard({ listing }: { listing: DirectoryListing }): ReactNo
         flex={1}
         flexDirection="row"
         alignItems="center"
-        gap={12}
+        gap={10}
         padding={12}
+        paddingRight={0}
       >
-        <ListingIcon type={type} size={44} />
+        <ListingIcon type={type} size={40} />
         <YStack flex={1}>
           <Text bold>{name}</Text>
           <Text variant="small">{facts}</Text>

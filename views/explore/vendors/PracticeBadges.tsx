@@ -8,7 +8,7 @@ import { describeClaims, isIndependentlyChecked } from "@/components/vendors/des
 import { PRACTICE_ICONS, PRACTICE_LABELS } from "@/constants/vendorLabels";
 
 const CHECKED_BADGE_STYLE = {
-  trailingIcon: "shield-checkmark",
+  icon: "shield-checkmark",
   fill: "$selectedBackground",
 } as const;
 
@@ -21,6 +21,7 @@ export function PracticeBadges({ claims }: { claims: VendorClaim[] }): ReactNode
       {claims.map((claim) => (
         <Badge
           key={claim.practice}
+          isCompact
           label={PRACTICE_LABELS[claim.practice]}
           icon={PRACTICE_ICONS[claim.practice]}
           {...(isIndependentlyChecked(claim) && CHECKED_BADGE_STYLE)}

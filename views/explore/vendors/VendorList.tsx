@@ -15,7 +15,7 @@ import { useVendors, type VendorQuery } from "@/hooks/vendors";
 const header = (
   <YStack gap={8} paddingBottom={8}>
     <OfflineBanner detail="These vendors may be out of date." />
-    <Notice message="Badges show what each seller says. A shield means it was independently checked." />
+    <Notice message="Badges show what each seller says. A shield marks an independent check." />
   </YStack>
 );
 
