@@ -95,7 +95,7 @@ test("acceptance check 11: after a cold start offline the collection is read-onl
   await disconnectApi(page);
   await openApp(page, "/collection");
 
-  await expect(findText(page, "You're offline. You can look, but not edit.")).toBeVisible();
+  await expect(findText(page, "You're offline. Editing is paused.")).toBeVisible();
   await pressControl(page, "Citrine");
   await expect(findControl(page, "Edit")).toBeDisabled();
 });

@@ -49,6 +49,17 @@ it("loads on Retry after a failure", async () => {
   expect(await screen.findByText("Stone 1")).toBeOnTheScreen();
 });
 
+it("downloads every page", async () => {
+  const api = createApiWithItems(1);
+  const results = [buildItem({ catalogueNumber: 2, customName: "Stone 2" })];
+  jest.spyOn(api.items, "getPage").mockReturnValueOnce({ next: "second-page", results });
+
+  await openCollection(api);
+
+  expect(api.getRequests("GET /items")[1]?.query.cursor).toBe("second-page");
+  expect(getTileNames()).toEqual(["Stone 2", "Stone 1"]);
+});
+
 it("counts the items against the free limit", async () => {
   await openCollection(createApiWithItems(18));
 
@@ -58,14 +69,14 @@ it("counts the items against the free limit", async () => {
 it("narrows the grid by search text", async () => {
   await openCollection(createApiWithItems(3));
 
-  await fillField("Search your stones", "stone 2");
+  await fillField("Search stones", "stone 2");
 
   expect(getTileNames()).toEqual(["Stone 2"]);
 });
 
 it("shows every item again after a search with no match", async () => {
   await openCollection(createApiWithItems(2));
-  await fillField("Search your stones", "kryptonite");
+  await fillField("Search stones", "kryptonite");
 
   await pressControl("Show all stones");
 

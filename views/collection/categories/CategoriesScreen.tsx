@@ -24,13 +24,13 @@ export function CategoriesScreen(): ReactNode {
       <QueryView query={categoriesQuery}>
         {(categories) => (
           <ScreenBody>
-            <OfflineBanner detail="You can look, but not edit." />
+            <OfflineBanner detail="Editing is paused." />
             <NewCategoryForm />
             {categories.length === 0 ? (
               <EmptyState
                 specimen="fluorite"
                 title="No categories yet"
-                message="Group your stones your own way: by family, by room or by who gave them to you."
+                message="Group your stones your own way: by family, by room or by mood."
               />
             ) : (
               <>

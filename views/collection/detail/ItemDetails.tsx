@@ -24,6 +24,9 @@ import { useCrystalsById } from "@/hooks/crystals";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { getCareWarnings } from "@/utils/careNotes";
 
+/** Two columns on most phones, and one on the smallest. */
+const MIN_FACT_WIDTH = 150;
+
 export function ItemDetails({ item }: { item: CollectionItem }): ReactNode {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
@@ -43,7 +46,7 @@ export function ItemDetails({ item }: { item: CollectionItem }): ReactNode {
 
   return (
     <ScreenBody footer={shareButton}>
-      <OfflineBanner detail="You can look, but not edit." />
+      <OfflineBanner detail="Editing is paused." />
       <View aspectRatio={5 / 4} borderRadius="$card" overflow="hidden">
         <PhotoGallery
           photos={item.photos}
@@ -77,9 +80,11 @@ export function ItemDetails({ item }: { item: CollectionItem }): ReactNode {
         </Section>
       )}
       <Section title="Details">
-        <Card gap={14}>
+        <Card flexDirection="row" flexWrap="wrap" rowGap={14}>
           {listItemFacts(item, category).map(({ icon, label, value }) => (
-            <FeatureRow key={label} icon={icon} label={value} description={label} />
+            <View key={label} flexGrow={1} flexBasis={MIN_FACT_WIDTH}>
+              <FeatureRow icon={icon} label={value} description={label} />
+            </View>
           ))}
         </Card>
       </Section>

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import * as Haptics from "expo-haptics";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 
 import { ItemFields } from "./ItemFields";
 import { buildDefaultValues, type Prefill } from "./buildDefaultValues";
@@ -18,6 +18,8 @@ import { useApiForm } from "@/hooks/useApiForm";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { showToast } from "@/stores/toast";
+
+const SHOW_COLLECTION_ACTION = StackActions.popTo("Tabs", { screen: "Collection" });
 
 interface ItemFormProps {
   /** Undefined for a new item. */
@@ -43,18 +45,18 @@ export function ItemForm({ initialItem, prefill }: ItemFormProps): ReactNode {
     isSubmitting: form.isSubmitting || isDeleting,
   });
 
-  function showCollection(): void {
-    navigation.dispatch(StackActions.popTo("Tabs", { screen: "Collection" }));
-  }
+  useEffect(() => {
+    if (deletion.isSuccess) navigation.dispatch(SHOW_COLLECTION_ACTION);
+  }, [deletion.isSuccess, navigation]);
 
   async function submitItem(output: ItemFormOutput): Promise<void> {
     try {
       await saveItem(output);
     } catch (error) {
-      if (hasErrorCode(error, "collection_limit_exceeded")) {
-        navigation.navigate("Paywall", { reason: "collection" });
-      }
-      throw error;
+      if (!hasErrorCode(error, "collection_limit_exceeded")) throw error;
+      showToast("Not saved yet, but your changes are still here.");
+      navigation.navigate("Paywall", { reason: "collection" });
+      return;
     }
     void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
     showToast(item ? "Saved" : "Added to your collection");
@@ -67,7 +69,7 @@ export function ItemForm({ initialItem, prefill }: ItemFormProps): ReactNode {
       navigation.dispatch(StackActions.popTo("ItemDetail", { itemId: item.id }));
     } else if (prefill.identificationId) {
       // Back on the Result, "Add to collection" would invite a duplicate.
-      showCollection();
+      navigation.dispatch(SHOW_COLLECTION_ACTION);
     } else {
       navigation.goBack();
     }
@@ -79,7 +81,7 @@ export function ItemForm({ initialItem, prefill }: ItemFormProps): ReactNode {
       message:
         "Its notes and photos are deleted too. A photo that you've posted stays on its post.",
       confirmLabel: "Delete",
-      onConfirm: () => deletion.mutate(itemId, { onSuccess: showCollection }),
+      onConfirm: () => deletion.mutate(itemId),
     });
   }
 

@@ -1,9 +1,10 @@
 import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
-import { getIdentification, type Photo } from "@/api/generated";
+import type { Photo } from "@/api/generated";
+import { fetchIdentification } from "@/hooks/identifications";
 
 async function fetchIdentificationPhotos(id: string): Promise<Photo[]> {
-  const { data: identification } = await getIdentification({ path: { id } });
+  const identification = await fetchIdentification(id);
   const doneAngles = identification.angles.filter(({ status }) => status === "done");
   return [identification, ...doneAngles].flatMap(({ photo }) => photo ?? []);
 }

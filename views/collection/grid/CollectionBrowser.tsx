@@ -44,12 +44,12 @@ export function CollectionBrowser({ items }: { items: CollectionItem[] }): React
   return (
     <>
       <YStack gap={8} paddingHorizontal="$screen">
-        <OfflineBanner detail="You can look, but not edit." />
+        <OfflineBanner detail="Editing is paused." />
         <XStack gap="$grid">
           <View flex={1}>
             <SearchField
               value={searchText}
-              placeholder="Search your stones"
+              placeholder="Search stones"
               onChangeText={setSearchText}
             />
           </View>

@@ -54,7 +54,7 @@ export function CollectionPhotoSheet({
     <SelectSheet
       {...sheetProps}
       title="Your collection"
-      searchPlaceholder="Search your stones"
+      searchPlaceholder="Search stones"
       options={options}
       selectedValues={[]}
       onSelect={pickOption}
