@@ -25,8 +25,9 @@ interface PhotoImageProps {
 export function PhotoImage(props: PhotoImageProps): ReactNode {
   const { photo, size = "thumbnail", contentFit = "cover", label = "", fallback, overlay } = props;
   const loadingColour = useThemeColour("$inputBackground");
-  // A recycled list cell, or a connection that returns, makes a new attempt.
-  const attemptKey = `${photo.id}:${useIsOffline()}`;
+  const source = buildPhotoSource(photo, size);
+  // A recycled list cell, a newly signed URL or a connection that returns makes a new attempt.
+  const attemptKey = `${source.uri}:${useIsOffline()}`;
   const [failedAttemptKey, setFailedAttemptKey] = useState<string | null>(null);
 
   if (failedAttemptKey === attemptKey) {
@@ -37,7 +38,7 @@ export function PhotoImage(props: PhotoImageProps): ReactNode {
   return (
     <>
       <Image
-        source={buildPhotoSource(photo, size)}
+        source={source}
         recyclingKey={photo.id}
         cachePolicy="memory-disk"
         contentFit={contentFit}

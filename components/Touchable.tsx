@@ -9,14 +9,17 @@ export type TouchableProps = ViewStyle &
  * The base of every control. React Native's Pressable supplies the touch and screen reader
  * behaviour, and Tamagui the style props.
  */
-export function Touchable(props: TouchableProps): ReactNode {
+export function Touchable({ disabled, testID, ...props }: TouchableProps): ReactNode {
+  // Tamagui can rename or consume `disabled` and `testID`, so they go straight to Pressable.
   const [pressableProps, style] = usePropsAndStyle(props);
 
   return (
     <Pressable
       role="button"
       {...(pressableProps as PressableProps)}
-      style={({ pressed }) => [style as object, (pressed || props.disabled) && { opacity: 0.5 }]}
+      disabled={disabled}
+      testID={testID}
+      style={({ pressed }) => [style as object, (pressed || disabled) && { opacity: 0.5 }]}
     />
   );
 }
