@@ -17,6 +17,11 @@ export function ComposePostScreen({ navigation, route }: ScreenProps<"ComposePos
   const accountQuery = useAccount();
   const item = useItems().data?.find(({ id }) => id === itemId);
 
+  function openFeed(): void {
+    // A user who left during the request stays where they are.
+    if (navigation.isFocused()) navigation.popTo("Tabs", { screen: "Community", params: {} });
+  }
+
   return (
     <Screen>
       <StackHeader title="New post" isModal />
@@ -29,7 +34,7 @@ export function ComposePostScreen({ navigation, route }: ScreenProps<"ComposePos
             <PostForm
               initialPhoto={item?.photos[0] ?? null}
               initialCrystalId={item?.crystalId ?? crystalId}
-              onPosted={() => navigation.popTo("Tabs", { screen: "Community", params: {} })}
+              onPosted={openFeed}
             />
           );
         }}

@@ -1,0 +1,188 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import * as Haptics from "expo-haptics";
+
+import { FakeApi } from "@/dev/api/FakeApi";
+import { buildPost } from "@/dev/api/community";
+import { pressControl } from "@/dev/testing/actions";
+import { renderApp } from "@/dev/testing/renderApp";
+
+let api;
+
+beforeEach(() => {
+  api = new FakeApi();
+});
+
+function openFeed(options = {}) {
+  return renderApp({ api, path: "community", ...options });
+}
+
+function stallLikeRequests(request) {
+  return request.url.endsWith("/like") ? new Promise(() => {}) : api.fetch(request);
+}
+
+describe("reading", () => {
+  it("shows a post to a guest", async () => {
+    api.posts.add({ caption: "Blue flash" });
+
+    await openFeed({ isSignedIn: false });
+
+    expect(await screen.findByText("Blue flash")).toBeOnTheScreen();
+  });
+
+  it("asks for the next page with the cursor of the last one", async () => {
+    api.posts.add({ caption: "Older post" });
+    jest.spyOn(api.posts, "getPage").mockReturnValueOnce({ next: "abc", results: [buildPost()] });
+
+    await openFeed();
+    await screen.findByText("Older post");
+
+    expect(api.getRequests("GET /posts").map(({ query }) => query)).toEqual([
+      {},
+      { cursor: "abc" },
+    ]);
+  });
+
+  it("recovers from a failed load with Retry", async () => {
+    api.refuseRoute("GET /posts");
+    await openFeed();
+    await screen.findByText("This didn't load");
+    api.restoreRoute("GET /posts");
+
+    await pressControl("Retry");
+
+    expect(await screen.findByText("No posts yet")).toBeOnTheScreen();
+  });
+
+  it("opens the guide from a post's tag", async () => {
+    const crystal = api.crystals.add();
+    api.posts.add({ crystalId: crystal.id });
+    await openFeed();
+
+    await pressControl(crystal.name);
+
+    expect(await screen.findByText(crystal.description)).toBeOnTheScreen();
+  });
+
+  it("says so when an opened post has been deleted meanwhile", async () => {
+    const post = api.posts.add();
+    await openFeed();
+    await screen.findByText(post.caption);
+    api.posts.delete(post.id);
+
+    await pressControl("Open post by Juno");
+
+    expect(await screen.findByText("This post isn't available")).toBeOnTheScreen();
+  });
+
+  it("acceptance check 10: a post that three users reported leaves the feed", async () => {
+    const post = api.posts.add();
+    await openFeed();
+    await screen.findByText(post.caption);
+    api.posts.update(post.id, { status: "hidden", reportCount: 3 });
+
+    await act(async () => fireEvent(screen.getByTestId("paged-list"), "refresh"));
+
+    expect(await screen.findByText("No posts yet")).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["New post", "button"],
+    ["Like, 0 likes", "button"],
+    ["Options for post by Juno", "button"],
+    ["My posts", "checkbox"],
+  ])("asks a guest who presses %s to sign in", async (name, role) => {
+    api.posts.add();
+    await openFeed({ isSignedIn: false });
+
+    await pressControl(name, role);
+
+    expect(await screen.findByText("Welcome to Druzy")).toBeOnTheScreen();
+  });
+});
+
+describe("filters", () => {
+  it("narrows the feed to a chosen crystal", async () => {
+    api.crystals.add({ name: "Amethyst" });
+    api.posts.add();
+    await openFeed();
+
+    await pressControl("Crystal");
+    await pressControl(/Amethyst/, "option");
+
+    expect(await screen.findByText("No posts tagged Amethyst yet")).toBeOnTheScreen();
+  });
+
+  it("opens filtered from a guide entry's recent posts", async () => {
+    const crystal = api.crystals.add();
+    api.posts.add({ caption: "Tagged", crystalId: crystal.id });
+    api.posts.add({ caption: "Untagged" });
+    await renderApp({ api, path: `crystals/${crystal.id}` });
+
+    await pressControl("See all posts", "link");
+    await screen.findByText("Tagged");
+
+    expect(screen.queryByText("Untagged")).toBeNull();
+  });
+
+  it("marks a hidden post among the user's own", async () => {
+    api.posts.add({ userId: api.user.id, status: "hidden" });
+    await openFeed();
+
+    await pressControl("My posts", "checkbox");
+
+    expect(await screen.findByText("Under review")).toBeOnTheScreen();
+  });
+});
+
+describe("likes", () => {
+  it("shows a like before the server answers", async () => {
+    api.posts.add({ likeCount: 4 });
+    await openFeed({ services: { fetch: stallLikeRequests } });
+
+    await pressControl("Like, 4 likes");
+
+    expect(await screen.findByLabelText("Unlike, 5 likes")).toBeOnTheScreen();
+  });
+
+  it("holds an unlike back until the like has been answered", async () => {
+    api.posts.add();
+    await openFeed({ services: { fetch: stallLikeRequests } });
+
+    await pressControl("Like, 0 likes");
+    await pressControl("Unlike, 1 like");
+    await screen.findByLabelText("Like, 0 likes");
+
+    expect(api.getRequests("DELETE /posts/{id}/like")).toEqual([]);
+  });
+
+  it("gives a light haptic", async () => {
+    api.posts.add();
+    await openFeed();
+
+    await pressControl("Like, 0 likes");
+
+    expect(Haptics.impactAsync).toHaveBeenCalledWith("light");
+  });
+
+  it("rolls a refused like back", async () => {
+    api.posts.add({ likeCount: 4 });
+    api.refuseRoute("POST /posts/{id}/like", { status: 503, message: "Try again soon." });
+    await openFeed();
+
+    await pressControl("Like, 4 likes");
+    await screen.findByText("Try again soon.");
+
+    expect(await screen.findByLabelText("Like, 4 likes")).toBeOnTheScreen();
+  });
+
+  it("shows an unlike from the post's detail in the feed", async () => {
+    api.posts.add({ isLiked: true, likeCount: 5 });
+    await openFeed();
+    await pressControl("Open post by Juno");
+
+    await pressControl("Unlike, 5 likes");
+    await pressControl("Back");
+
+    expect(await screen.findByRole("button", { name: "Like, 4 likes" })).toBeOnTheScreen();
+  });
+});
