@@ -32,6 +32,8 @@ export function useModerationQueue(): UseInfiniteQueryResult<QueuedPost[]> {
     queryFn: async ({ pageParam }) =>
       (await listQueuedPosts({ query: { cursor: pageParam } })).data,
     select: flattenPages,
+    // Other editors work on the same queue.
+    staleTime: 0,
   });
 }
 

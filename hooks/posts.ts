@@ -7,7 +7,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
-import { toApiError } from "@/api/ApiError";
+import { hasErrorCode, toApiError } from "@/api/ApiError";
 import {
   createPost,
   deletePost,
@@ -54,9 +54,19 @@ export function usePosts(filter: PostFilter): UseInfiniteQueryResult<Post[]> {
 export function usePost(postId: string): UseQueryResult<Post> {
   const queryClient = useQueryClient();
 
+  async function fetchPost(): Promise<Post> {
+    try {
+      return (await getPost({ path: { id: postId } })).data;
+    } catch (error) {
+      if (hasErrorCode(error, "not_found"))
+        removeCachedPosts(queryClient, ({ id }) => id === postId);
+      throw error;
+    }
+  }
+
   return useQuery({
     queryKey: [...POST_DETAIL_KEY, postId],
-    queryFn: async () => (await getPost({ path: { id: postId } })).data,
+    queryFn: fetchPost,
     initialData: () => findCachedPost(queryClient, postId),
     staleTime: 0,
     gcTime: 0,

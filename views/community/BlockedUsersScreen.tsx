@@ -28,7 +28,7 @@ export function BlockedUsersScreen(): ReactNode {
           <EmptyState
             specimen="lapisLazuli"
             title="You haven't blocked anyone"
-            message="To stop seeing someone's posts, open the menu on one and choose Block author."
+            message="You can block someone from the menu on any of their posts."
           />
         }
         renderRow={(author) => (

@@ -74,6 +74,18 @@ describe("reading", () => {
     expect(await screen.findByText("This post isn't available")).toBeOnTheScreen();
   });
 
+  it("takes a post that turned out to be deleted out of the feed", async () => {
+    const post = api.posts.add();
+    await openFeed();
+    await screen.findByText(post.caption);
+    api.posts.delete(post.id);
+
+    await pressControl("Open post by Juno");
+    await pressControl("See other posts");
+
+    expect(await screen.findByText("No posts yet")).toBeOnTheScreen();
+  });
+
   it("acceptance check 10: a post that three users reported leaves the feed", async () => {
     const post = api.posts.add();
     await openFeed();

@@ -53,7 +53,7 @@ export function CommunityScreen({ navigation, route }: TabScreenProps<"Community
           crystalName={crystalName}
           onChange={navigation.replaceParams}
         />
-        <OfflineBanner detail="New posts will load when you're back." />
+        {postsQuery.data && <OfflineBanner detail="New posts can't load." />}
       </YStack>
       <PagedList
         // Each filter starts at the top of its list.

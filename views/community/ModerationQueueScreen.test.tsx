@@ -81,7 +81,7 @@ it("lifts a suspension", async () => {
   await openQueue();
   await pressControl("Suspended authors", "tab");
 
-  await pressControl("Lift suspension: Juno");
+  await pressControl("Reinstate: Juno");
 
   expect(await screen.findByText("Nobody is suspended")).toBeOnTheScreen();
 });

@@ -4,7 +4,6 @@ import { YStack } from "tamagui";
 import { QueuedPostList } from "./moderation/QueuedPostList";
 import { SuspendedAuthorList } from "./moderation/SuspendedAuthorList";
 
-import { OfflineBanner } from "@/components/OfflineBanner";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { StackHeader } from "@/components/StackHeader";
@@ -20,9 +19,8 @@ export function ModerationQueueScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader title="Moderation" />
-      <YStack gap={8} paddingHorizontal="$screen" paddingBottom={12}>
+      <YStack paddingHorizontal="$screen" paddingBottom={12}>
         <SegmentedControl options={SECTIONS} value={section} onChange={setSection} />
-        <OfflineBanner detail="Moderating needs a connection." />
       </YStack>
       {section === "posts" ? <QueuedPostList /> : <SuspendedAuthorList />}
     </Screen>

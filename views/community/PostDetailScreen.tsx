@@ -4,13 +4,11 @@ import { PostMenu } from "./actions/PostMenu";
 import { PostDetail } from "./post/PostDetail";
 import { PostMenuButton } from "./post/PostMenuButton";
 
-import { hasErrorCode } from "@/api/ApiError";
 import { Button } from "@/components/Button";
 import { DetailSkeleton } from "@/components/DetailSkeleton";
 import { EmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { ScreenBody } from "@/components/ScreenBody";
 import { StackHeader } from "@/components/StackHeader";
 import type { ScreenProps } from "@/constants/routes";
 import { usePost } from "@/hooks/posts";
@@ -19,25 +17,18 @@ export function PostDetailScreen({ navigation, route }: ScreenProps<"PostDetail"
   const postQuery = usePost(route.params.postId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  if (hasErrorCode(postQuery.error, "not_found")) {
-    return (
-      <Screen>
-        <StackHeader title="Post" />
-        <ScreenBody>
-          <EmptyState
-            icon="eye-off-outline"
-            title="This post isn't available"
-            message="It may have been deleted, or it may be under review."
-          >
-            <Button
-              label="See other posts"
-              onPress={() => navigation.popTo("Tabs", { screen: "Community" })}
-            />
-          </EmptyState>
-        </ScreenBody>
-      </Screen>
-    );
-  }
+  const notFoundState = (
+    <EmptyState
+      icon="eye-off-outline"
+      title="This post isn't available"
+      message="It may have been deleted, or it may be under review."
+    >
+      <Button
+        label="See other posts"
+        onPress={() => navigation.popTo("Tabs", { screen: "Community" })}
+      />
+    </EmptyState>
+  );
 
   return (
     <Screen>
@@ -46,19 +37,17 @@ export function PostDetailScreen({ navigation, route }: ScreenProps<"PostDetail"
           <PostMenuButton post={postQuery.data} onPress={() => setIsMenuOpen(true)} />
         )}
       </StackHeader>
-      <QueryView query={postQuery} skeleton={<DetailSkeleton />}>
-        {(post) => (
-          <>
-            <PostDetail post={post} />
-            <PostMenu
-              post={post}
-              isOpen={isMenuOpen}
-              onClose={() => setIsMenuOpen(false)}
-              onActionSuccess={navigation.goBack}
-            />
-          </>
-        )}
+      <QueryView query={postQuery} skeleton={<DetailSkeleton />} notFoundState={notFoundState}>
+        {(post) => <PostDetail post={post} />}
       </QueryView>
+      {postQuery.data && (
+        <PostMenu
+          post={postQuery.data}
+          isOpen={isMenuOpen}
+          onClose={() => setIsMenuOpen(false)}
+          onActionSuccess={navigation.goBack}
+        />
+      )}
     </Screen>
   );
 }

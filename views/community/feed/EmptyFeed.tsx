@@ -17,7 +17,7 @@ export function EmptyFeed({ isMine, crystalName, onCompose }: EmptyFeedProps): R
       <EmptyState
         specimen="roseQuartz"
         title="You haven't posted yet"
-        message="Show other collectors a stone that you love."
+        message="Show everyone a stone you love."
       >
         {shareButton}
       </EmptyState>

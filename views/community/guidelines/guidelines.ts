@@ -25,7 +25,7 @@ export const GUIDELINES: Guideline[] = [
     icon: "megaphone",
     fill: "$warningBackground",
     title: "No selling or spam",
-    text: "Druzy has no adverts, and neither does its feed.",
+    text: "Leave out adverts, offers to trade and links to shops.",
   },
   {
     icon: "medkit",

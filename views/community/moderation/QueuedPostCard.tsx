@@ -45,7 +45,7 @@ export function QueuedPostCard({ post }: { post: QueuedPost }): ReactNode {
         />
       </XStack>
       <TextLink
-        label={post.isAuthorSuspended ? "Lift author's suspension" : "Suspend author"}
+        label={post.isAuthorSuspended ? "Reinstate suspended author" : "Suspend author"}
         disabled={isPending}
         justifyContent="center"
         marginTop={-8}

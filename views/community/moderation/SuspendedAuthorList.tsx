@@ -30,7 +30,7 @@ export function SuspendedAuthorList(): ReactNode {
       renderRow={(author) => (
         <AuthorRow
           author={author}
-          actionLabel="Lift suspension"
+          actionLabel="Reinstate"
           action={{
             sendRequest: () => setSuspension(author.id, false),
             successMessage: `${author.displayName} can post again`,

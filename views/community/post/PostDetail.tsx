@@ -28,7 +28,7 @@ export function PostDetail({ post }: { post: Post }): ReactNode {
         <Notice
           icon="eye-off"
           fill="$warningBackground"
-          message="Under review. Other collectors can't see this post until an editor restores it."
+          message="Under review. This post is hidden until an editor restores it."
         />
       )}
       <Card gap={0} padding={0} overflow="hidden">
