@@ -3495,6 +3495,7 @@ components:
           nullable: true
         source:
           type: string
+          nullable: true
           description: Who sold or gave the stone.
           maxLength: 200
         locality:
@@ -3596,6 +3597,7 @@ components:
           nullable: true
         source:
           type: string
+          nullable: true
           description: Who sold or gave the stone.
           maxLength: 200
         locality:
@@ -4777,6 +4779,7 @@ components:
           nullable: true
         source:
           type: string
+          nullable: true
           description: Who sold or gave the stone.
           maxLength: 200
         locality:

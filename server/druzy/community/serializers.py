@@ -22,7 +22,8 @@ class PostSerializer(ClientIdModelSerializer[Post]):
     user_id = serializers.UUIDField(read_only=True)
     author_name = serializers.CharField(source="user.display_name", read_only=True)
     photo_id = OwnedPhotoIdField(source="photo")
-    photo = serializers.SerializerMethodField()
+    # A signed URL that the feed handed out would keep working once the post is hidden.
+    photo = PublicPhotoSerializer(read_only=True)
     crystal_id = RelatedIdField[Crystal](
         source="crystal", queryset=Crystal.objects.all(), allow_null=True, required=False
     )
@@ -50,12 +51,11 @@ class PostSerializer(ClientIdModelSerializer[Post]):
         ]
         read_only_fields = ["status"]
 
-    @extend_schema_field(PublicPhotoSerializer)
-    def get_photo(self, post: Post) -> dict[str, Any]:
-        # A signed URL that was handed out in the feed would keep working once the post is hidden.
-        is_visible = post.status == PostStatus.VISIBLE
-        serializer_class = PublicPhotoSerializer if is_visible else PhotoSerializer
-        return serializer_class(post.photo, context=self.context).data
+    def to_representation(self, instance: Post) -> dict[str, Any]:
+        data = super().to_representation(instance)
+        if instance.status == PostStatus.HIDDEN:
+            data["photo"] = PhotoSerializer(instance.photo, context=self.context).data
+        return data
 
 
 class ReportSerializer(serializers.ModelSerializer[Report]):
