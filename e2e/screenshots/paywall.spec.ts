@@ -45,7 +45,7 @@ test("full collection", async ({ page }) => {
 
   await disconnectApi(page);
   await pressControl(page, "Restore purchase");
-  await findText(page, /Connect to subscribe/).waitFor();
+  await findText(page, "You're offline").waitFor();
   await captureScreen(page, "paywall/offline");
 });
 

@@ -50,7 +50,7 @@ export function PlanForm({ plans, onPaid }: PlanFormProps): ReactNode {
           />
         ))}
       </YStack>
-      <OfflineBanner detail="Connect to subscribe." />
+      {!checkout.error && <OfflineBanner detail="Connect to subscribe." />}
       <CheckoutNotice result={checkout.data} />
       <InlineError error={checkout.error} detail="Your plan hasn't changed." />
       <Button

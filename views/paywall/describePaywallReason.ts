@@ -13,5 +13,5 @@ export function describePaywallReason(reason: PaywallReason, user: User | undefi
   if (reason === "collection") {
     return `A free collection holds ${FREE_ITEM_LIMIT} stones, and yours is full.`;
   }
-  return "Druzy is free to use. A plan lifts its only two limits.";
+  return "Druzy is free. A plan lifts its two limits.";
 }
