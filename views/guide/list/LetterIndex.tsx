@@ -1,5 +1,5 @@
 import * as Haptics from "expo-haptics";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View as NativeView } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { clamp } from "react-native-reanimated";
@@ -24,23 +24,29 @@ interface LetterIndexProps {
 /** The alphabet at a list's trailing edge. Tap or drag it; screen readers adjust it like a slider. */
 export function LetterIndex({ sections, onSelect }: LetterIndexProps): ReactNode {
   const [height, setHeight] = useState(sections.length * MAX_LETTER_HEIGHT);
-  const [selectedLetter, setSelectedLetter] = useState<string | null>(null);
   const [isDragging, setIsDragging] = useState(false);
-  const selectedIndex = Math.max(
-    0,
-    sections.findIndex(({ letter }) => letter === selectedLetter),
-  );
+  // Each new object scrolls the list, so the same letter can be chosen twice in a row.
+  const [selection, setSelection] = useState<{ index: number } | null>(null);
+  const selectedIndex = selection?.index ?? 0;
 
-  function selectSection(index: number): void {
+  const reportSelection = useEffectEvent((index: number) => {
     const section = sections[index];
     if (!section) return;
-    setSelectedLetter(section.letter);
     void Haptics.selectionAsync();
     onSelect(section);
+  });
+
+  // A fast drag crosses several letters between renders, and only the last needs a scroll.
+  useEffect(() => {
+    if (selection) reportSelection(selection.index);
+  }, [selection]);
+
+  function clampIndex(index: number): number {
+    return clamp(index, 0, sections.length - 1);
   }
 
   function getIndexAt(y: number): number {
-    return clamp(Math.floor((y / height) * sections.length), 0, sections.length - 1);
+    return clampIndex(Math.floor((y / height) * sections.length));
   }
 
   const dragGesture = Gesture.Pan()
@@ -49,11 +55,11 @@ export function LetterIndex({ sections, onSelect }: LetterIndexProps): ReactNode
     .minDistance(0)
     .onBegin(({ y }) => {
       setIsDragging(true);
-      selectSection(getIndexAt(y));
+      setSelection({ index: getIndexAt(y) });
     })
     .onUpdate(({ y }) => {
       const index = getIndexAt(y);
-      if (index !== selectedIndex) selectSection(index);
+      setSelection((previous) => (previous?.index === index ? previous : { index }));
     })
     .onFinalize(() => setIsDragging(false));
 
@@ -67,12 +73,14 @@ export function LetterIndex({ sections, onSelect }: LetterIndexProps): ReactNode
           aria-valuetext={sections[selectedIndex]?.letter}
           accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
           onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-            selectSection(selectedIndex + (actionName === "increment" ? 1 : -1))
+            setSelection({
+              index: clampIndex(selectedIndex + (actionName === "increment" ? 1 : -1)),
+            })
           }
           onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
           style={[styles.letters, { maxHeight: sections.length * MAX_LETTER_HEIGHT }]}
         >
-          {sections.map(({ letter }) => (
+          {sections.map(({ letter }, index) => (
             <View
               key={letter}
               flex={1}
@@ -90,7 +98,7 @@ export function LetterIndex({ sections, onSelect }: LetterIndexProps): ReactNode
               >
                 {letter}
               </Text>
-              {isDragging && letter === selectedLetter && <LetterPreview letter={letter} />}
+              {isDragging && index === selectedIndex && <LetterPreview letter={letter} />}
             </View>
           ))}
         </NativeView>
