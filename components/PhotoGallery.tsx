@@ -36,9 +36,8 @@ export function PhotoGallery({
   // An edit can remove the photo that was showing, and a bounce scrolls past either end.
   const pageIndex = Math.max(0, Math.min(scrolledIndex, photos.length - 1));
 
-  function closeViewer(lastIndex: number): void {
-    scrollViewRef.current?.scrollTo({ x: lastIndex * pageSize.width, animated: false });
-    setViewerIndex(null);
+  function scrollToPage(index: number): void {
+    scrollViewRef.current?.scrollTo({ x: index * pageSize.width, animated: false });
   }
 
   return (
@@ -80,7 +79,8 @@ export function PhotoGallery({
           photos={photos}
           subject={subject}
           initialIndex={viewerIndex}
-          onClose={closeViewer}
+          onIndexChange={scrollToPage}
+          onClose={() => setViewerIndex(null)}
         />
       )}
     </View>

@@ -16,6 +16,8 @@ import { type GalleryPhoto, hasCredit } from "./galleryPhoto";
 
 /** Far enough that a slanted swipe between photos does not close the viewer. */
 const DISMISS_DRAG_DISTANCE = 110;
+/** Photos are at most 1024 pixels wide, so further zoom shows no more detail. */
+const MAX_ZOOM_SCALE = 3;
 
 const Toolbar = styled(View, {
   position: "absolute",
@@ -28,8 +30,8 @@ interface PhotoViewerProps {
   photos: GalleryPhoto[];
   subject: string;
   initialIndex: number;
-  /** Receives the index of the photo that was showing. */
-  onClose: (index: number) => void;
+  onIndexChange: (index: number) => void;
+  onClose: () => void;
 }
 
 /** Full-screen photos: pinch or double-tap to zoom, swipe to page, and drag up or down to close. */
@@ -37,6 +39,7 @@ export function PhotoViewer({
   photos,
   subject,
   initialIndex,
+  onIndexChange,
   onClose,
 }: PhotoViewerProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -44,9 +47,14 @@ export function PhotoViewer({
   const [index, setIndex] = useState(initialIndex);
   const currentPhoto = photos[index];
 
+  function changeIndex(newIndex: number): void {
+    setIndex(newIndex);
+    onIndexChange(newIndex);
+  }
+
   function closeAfterDrag({ translateY, released }: VerticalPullOptions): void {
     "worklet";
-    if (released && Math.abs(translateY) > DISMISS_DRAG_DISTANCE) scheduleOnRN(onClose, index);
+    if (released && Math.abs(translateY) > DISMISS_DRAG_DISTANCE) scheduleOnRN(onClose);
   }
 
   return (
@@ -55,7 +63,7 @@ export function PhotoViewer({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={() => onClose(index)}
+      onRequestClose={onClose}
     >
       <StatusBar style="light" />
       {/* An Android modal is a separate window, which the app's gesture root does not cover. */}
@@ -66,7 +74,8 @@ export function PhotoViewer({
             keyExtractor={(photo) => photo.id}
             initialIndex={initialIndex}
             gap={16}
-            onIndexChange={setIndex}
+            maxScale={MAX_ZOOM_SCALE}
+            onIndexChange={changeIndex}
             onVerticalPull={closeAfterDrag}
             renderItem={(photo) => (
               <View {...fitContainer(photo.width / photo.height, windowSize)}>
@@ -83,12 +92,7 @@ export function PhotoViewer({
         </View>
         <Toolbar top={0} paddingTop={insets.top}>
           <XStack alignItems="center" gap={4} paddingLeft={6} paddingRight="$screen">
-            <IconButton
-              icon="close"
-              label="Close photo"
-              variant="overlay"
-              onPress={() => onClose(index)}
-            />
+            <IconButton icon="close" label="Close photo" variant="overlay" onPress={onClose} />
             <Text role="heading" bold color="$mediaText" flex={1} numberOfLines={1}>
               {subject}
             </Text>
