@@ -56,7 +56,12 @@ export function GuideScreen(): ReactNode {
           placeholder="Name, or what the shop called it"
           onChangeText={setTypedText}
         />
-        <FilterBar crystals={searchResults} filters={filters} onChange={setFilters} />
+        <FilterBar
+          crystals={searchResults}
+          filters={filters}
+          disabled={!crystalsQuery.data}
+          onChange={setFilters}
+        />
       </YStack>
       <QueryView query={crystalsQuery}>
         {() =>

@@ -17,7 +17,11 @@ function formatFacetLabel(facetName: FacetName, selectedValues: readonly string[
   return selectedValues.length > 1 ? `${label} +${selectedValues.length - 1}` : label;
 }
 
-export function FilterBar({ crystals, filters, onChange }: FilterProps): ReactNode {
+interface FilterBarProps extends FilterProps {
+  disabled: boolean;
+}
+
+export function FilterBar({ crystals, filters, disabled, onChange }: FilterBarProps): ReactNode {
   // The facet outlives `isSheetOpen`, so that the sheet keeps its content while it closes.
   const [sheetFacetName, setSheetFacetName] = useState<FacetName>("colour");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -40,6 +44,7 @@ export function FilterBar({ crystals, filters, onChange }: FilterProps): ReactNo
             label={formatFacetLabel(facetName, filters[facetName])}
             trailingIcon="chevron-down"
             fill={filters[facetName].length > 0 ? "$selectedBackground" : "$accentSubtle"}
+            disabled={disabled}
             onPress={() => openSheet(facetName)}
           />
         ))}
@@ -48,6 +53,7 @@ export function FilterBar({ crystals, filters, onChange }: FilterProps): ReactNo
           icon="aperture"
           fill="$accentSubtle"
           isSelected={filters.isIdentifiable}
+          disabled={disabled}
           onPress={() => onChange({ ...filters, isIdentifiable: !filters.isIdentifiable })}
         />
       </HorizontalList>
