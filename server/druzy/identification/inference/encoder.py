@@ -29,4 +29,4 @@ class Encoder:
         (model_input,) = self._session.get_inputs()
         pixels = preprocess_image(image, size_px=model_input.shape[-1])
         (embeddings,) = self._session.run(None, {model_input.name: pixels[np.newaxis]})
-        return normalize_vectors(np.ravel(embeddings))
+        return normalize_vectors(np.asarray(embeddings).ravel())
