@@ -13,6 +13,7 @@ import {
   type Answer,
   getIdentification,
   type Identification,
+  type IdentificationSummary,
   listIdentifications,
   replaceIdentificationAnswers,
 } from "@/api/generated";
@@ -43,7 +44,7 @@ export function useIdentification(id: string): UseQueryResult<Identification> {
 }
 
 /** The results that the user was charged for, newest first. */
-export function useIdentificationHistory(): UseInfiniteQueryResult<Identification[]> {
+export function useIdentificationHistory(): UseInfiniteQueryResult<IdentificationSummary[]> {
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
     queryKey: HISTORY_KEY,

@@ -1575,7 +1575,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PaginatedIdentificationList'
+                $ref: '#/components/schemas/PaginatedIdentificationSummaryList'
           description: ''
         4XX:
           description: Error
@@ -4390,6 +4390,10 @@ components:
           type: string
           format: uuid
           nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
         angles:
           type: array
           items:
@@ -4407,10 +4411,6 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Answer'
-        createdAt:
-          type: string
-          format: date-time
-          readOnly: true
       required:
       - angles
       - answers
@@ -4444,6 +4444,52 @@ components:
       - choiceCount
       - firstCandidateRate
       - mostCorrectedCrystals
+    IdentificationSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        photoId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null once the photo has been deleted with a collection item.
+        photo:
+          allOf:
+          - $ref: '#/components/schemas/Photo'
+          nullable: true
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        candidates:
+          type: array
+          items:
+            $ref: '#/components/schemas/Candidate'
+        tip:
+          type: string
+        chosenCrystalId:
+          type: string
+          format: uuid
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - candidates
+      - chosenCrystalId
+      - createdAt
+      - id
+      - photo
+      - photoId
+      - status
+      - tip
+      - userId
     Intention:
       enum:
       - calm
@@ -4625,7 +4671,7 @@ components:
       required:
       - next
       - results
-    PaginatedIdentificationList:
+    PaginatedIdentificationSummaryList:
       type: object
       properties:
         next:
@@ -4634,7 +4680,7 @@ components:
         results:
           type: array
           items:
-            $ref: '#/components/schemas/Identification'
+            $ref: '#/components/schemas/IdentificationSummary'
       required:
       - next
       - results

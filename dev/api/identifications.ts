@@ -30,7 +30,7 @@ export function buildIdentification(fields?: Partial<Api.Identification>): Api.I
 /** There is no worker: a new job stays pending until the test updates its row. */
 export function createIdentificationRoutes({ identifications, photos }: FakeApi): FakeRoute[] {
   return [
-    defineRoute<Api.ListIdentificationsData, Api.PaginatedIdentificationList>(
+    defineRoute<Api.ListIdentificationsData, Api.PaginatedIdentificationSummaryList>(
       "GET /identifications",
       ({ query }) => identifications.getPage(({ status }) => status === query.status),
     ),

@@ -3,14 +3,18 @@ import type { ReactNode } from "react";
 
 import { formatConfidence } from "./resultWording";
 
-import type { Identification } from "@/api/generated";
+import type { IdentificationSummary } from "@/api/generated";
 import { ListRow } from "@/components/ListRow";
 import { PhotoImage } from "@/components/PhotoImage";
 import { RowGroup } from "@/components/RowGroup";
 import { Text } from "@/components/Text";
 import { formatDate } from "@/utils/dates";
 
-export function HistoryRow({ identification }: { identification: Identification }): ReactNode {
+export function HistoryRow({
+  identification,
+}: {
+  identification: IdentificationSummary;
+}): ReactNode {
   const navigation = useNavigation();
   const { id, candidates, photo, createdAt } = identification;
   const [topCandidate] = candidates;

@@ -15,6 +15,7 @@ async function openIdentify(creditsRemaining = 3) {
   const api = new FakeApi();
   Object.assign(api.user, { creditsRemaining });
   await renderApp({ api, path: "identify" });
+  await screen.findByText(/identifications? left/);
   return api;
 }
 

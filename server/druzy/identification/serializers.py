@@ -56,16 +56,13 @@ class AnswerSetSerializer(serializers.Serializer[None]):
         return answers
 
 
-class IdentificationSerializer(serializers.ModelSerializer[Identification]):
+class IdentificationSummarySerializer(serializers.ModelSerializer[Identification]):
     photo_id = serializers.UUIDField(
         allow_null=True, help_text="Null once the photo has been deleted with a collection item."
     )
     photo = PhotoSerializer(allow_null=True)
     chosen_crystal_id = serializers.UUIDField(allow_null=True)
     candidates = CandidateSerializer(many=True)
-    angles = AngleSerializer(many=True)
-    questions = QuestionSerializer(many=True, help_text="In the order to ask them.")
-    answers = AnswerSerializer(many=True)
 
     class Meta:
         model = Identification
@@ -78,11 +75,22 @@ class IdentificationSerializer(serializers.ModelSerializer[Identification]):
             "candidates",
             "tip",
             "chosen_crystal_id",
+            "created_at",
+        ]
+
+
+class IdentificationSerializer(IdentificationSummarySerializer):
+    angles = AngleSerializer(many=True)
+    questions = QuestionSerializer(many=True, help_text="In the order to ask them.")
+    answers = AnswerSerializer(many=True)
+
+    class Meta(IdentificationSummarySerializer.Meta):
+        fields = [
+            *IdentificationSummarySerializer.Meta.fields,
             "angles",
             "remaining_angle_count",
             "questions",
             "answers",
-            "created_at",
         ]
 
 

@@ -24,7 +24,7 @@ class IdentificationViewSet(
     queryset = (
         Identification.objects.defer("probabilities")
         .select_related("photo")
-        .prefetch_related("candidates", "angles__photo")
+        .prefetch_related("candidates")
     )
     filterset_fields = ["status"]
 
@@ -43,6 +43,8 @@ class IdentificationViewSet(
     def get_serializer_class(self) -> type[BaseSerializer[Identification]]:
         if self.action == "create":
             return serializers.NewIdentificationSerializer
+        if self.action == "list":
+            return serializers.IdentificationSummarySerializer
         return serializers.IdentificationSerializer
 
     @extend_schema(request=serializers.AngleSerializer)

@@ -30,7 +30,7 @@ export function CameraPrompt({
       return (
         <EmptyState
           title="Show us your stone"
-          message="Druzy needs the camera to see it. Photos are private until you share them."
+          message="Druzy needs the camera to see it. Your photos stay private."
         >
           <Button label="Open the camera" icon="camera" onPress={onRequestPermission} />
           {galleryButton}

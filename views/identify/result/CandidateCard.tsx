@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View, XStack, YStack } from "tamagui";
 
-import { formatConfidence } from "../resultWording";
+import { describeHazard, formatConfidence } from "../resultWording";
 
 import type { Candidate, Crystal } from "@/api/generated";
 import { CrystalImage } from "@/components/CrystalImage";
@@ -52,11 +52,14 @@ export function CandidateCard({
           )}
         </View>
         <YStack flex={1} gap={5}>
-          <XStack justifyContent="space-between" gap={8}>
+          <XStack alignItems="center" gap={5}>
             <Text bold flexShrink={1}>
               {name}
             </Text>
-            <Text bold color="$confidenceText">
+            {crystal && describeHazard(crystal) !== null && (
+              <Icon name="warning" size={15} colour="$dangerText" />
+            )}
+            <Text bold color="$confidenceText" marginLeft="auto">
               {formatConfidence(confidence)}
             </Text>
           </XStack>

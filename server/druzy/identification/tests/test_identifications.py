@@ -5,11 +5,7 @@ import pytest
 from druzy.guide.tests.factories import CrystalFactory
 from druzy.identification.models import Identification
 from druzy.identification.results import DAYLIGHT_TIP
-from druzy.identification.tests.factories import (
-    AngleFactory,
-    CandidateFactory,
-    IdentificationFactory,
-)
+from druzy.identification.tests.factories import CandidateFactory, IdentificationFactory
 from druzy.identification.tests.photos import create_blank_photo
 from druzy.photos.services import delete_unreferenced_photos
 from druzy.photos.tests.factories import PhotoFactory
@@ -96,8 +92,7 @@ def test_history_lists_own_results_newest_first(collector, collector_client):
 def test_history_query_count_is_constant(
     collector, collector_client, django_assert_num_queries, row_count
 ):
-    AngleFactory.create_batch(row_count, identification__user=collector)
     CandidateFactory.create_batch(row_count, identification__user=collector)
 
-    with django_assert_num_queries(7):
+    with django_assert_num_queries(5):
         collector_client.get("/identifications")
