@@ -24,9 +24,6 @@ import { useCrystalsById } from "@/hooks/crystals";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { getCareWarnings } from "@/utils/careNotes";
 
-/** Two columns on most phones, and one on the smallest. */
-const MIN_FACT_WIDTH = 150;
-
 export function ItemDetails({ item }: { item: CollectionItem }): ReactNode {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
@@ -80,11 +77,9 @@ export function ItemDetails({ item }: { item: CollectionItem }): ReactNode {
         </Section>
       )}
       <Section title="Details">
-        <Card flexDirection="row" flexWrap="wrap" rowGap={14}>
+        <Card gap={14}>
           {listItemFacts(item, category).map(({ icon, label, value }) => (
-            <View key={label} flexGrow={1} flexBasis={MIN_FACT_WIDTH}>
-              <FeatureRow icon={icon} label={value} description={label} />
-            </View>
+            <FeatureRow key={label} icon={icon} label={value} description={label} />
           ))}
         </Card>
       </Section>
