@@ -1,4 +1,3 @@
-import math
 from typing import Any
 
 from rest_framework import serializers
@@ -10,21 +9,9 @@ DEFAULT_RADIUS_KM = 25
 MAX_RADIUS_KM = 100
 
 
-class DegreesField(serializers.FloatField):
-    def __init__(self, *, limit: int, **kwargs: Any) -> None:
-        super().__init__(min_value=-limit, max_value=limit, **kwargs)
-
-    def to_internal_value(self, data: Any) -> float:
-        degrees = super().to_internal_value(data)
-        # NaN passes both range validators.
-        if math.isnan(degrees):
-            self.fail("invalid")
-        return degrees
-
-
 class DirectoryListingSerializer(EditorContentSerializer[DirectoryListing]):
-    lat = DegreesField(limit=90)
-    lng = DegreesField(limit=180)
+    lat = serializers.FloatField(min_value=-90, max_value=90)
+    lng = serializers.FloatField(min_value=-180, max_value=180)
     distance_km = serializers.FloatField(
         read_only=True, allow_null=True, help_text="Null unless the request gave `lat` and `lng`."
     )
@@ -35,8 +22,8 @@ class DirectoryListingSerializer(EditorContentSerializer[DirectoryListing]):
 
 
 class OriginQuerySerializer(serializers.Serializer[None]):
-    lat = DegreesField(limit=90, required=False)
-    lng = DegreesField(limit=180, required=False)
+    lat = serializers.FloatField(min_value=-90, max_value=90, required=False)
+    lng = serializers.FloatField(min_value=-180, max_value=180, required=False)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if ("lat" in attrs) != ("lng" in attrs):
