@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { noop } from "@tanstack/react-query";
+import { noop, useQueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import * as Haptics from "expo-haptics";
 import type { ImageResult } from "expo-image-manipulator";
@@ -8,7 +8,7 @@ import { useRef, useState } from "react";
 
 import { hasErrorCode } from "@/api/ApiError";
 import type { Identification } from "@/api/generated";
-import { useAccount } from "@/hooks/account";
+import { accountQuery } from "@/hooks/account";
 import type { PhotoJob, PhotoJobInput } from "@/hooks/photoJobs";
 import { showToast } from "@/stores/toast";
 import { type AnyPhoto, isLocalPhoto, renderJpeg } from "@/utils/photos";
@@ -42,12 +42,16 @@ function renewInput({ photo }: PhotoJobInput): PhotoJobInput {
 
 export function useCaptureFlow({ job, usesCredit, onDone }: CaptureOptions): CaptureControls {
   const navigation = useNavigation();
-  const { data: user } = useAccount();
+  const queryClient = useQueryClient();
   const [imageToCrop, setImageToCrop] = useState<ImageResult | null>(null);
   const [isBusy, setIsBusy] = useState(false);
   // State changes only at the next render, which is too late for a second tap in the same frame.
   const isLocked = useRef(false);
-  const needsCredit = usesCredit && user?.creditsRemaining === 0;
+
+  /** Reads the cache when called, because the account can refresh while the gallery is open. */
+  function isOutOfCredits(): boolean {
+    return usesCredit && queryClient.getQueryData(accountQuery.queryKey)?.creditsRemaining === 0;
+  }
 
   function runExclusively(action: () => Promise<void>): void {
     if (isLocked.current) return;
@@ -88,13 +92,13 @@ export function useCaptureFlow({ job, usesCredit, onDone }: CaptureOptions): Cap
     runExclusively(async () => {
       const asset = (await launchImageLibraryAsync()).assets?.[0];
       if (!asset) return;
-      if (needsCredit) openPaywall();
+      if (isOutOfCredits()) openPaywall();
       else setImageToCrop(await renderJpeg(asset.uri, CROP_SOURCE_EDGE_PX));
     });
   }
 
   function submitPhoto(createPhoto: () => Promise<AnyPhoto>): void {
-    if (needsCredit) openPaywall();
+    if (isOutOfCredits()) openPaywall();
     else runExclusively(async () => runJob({ id: randomUUID(), photo: await createPhoto() }));
   }
 
