@@ -6,10 +6,16 @@ from django.urls import path
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
-# Loads the app registry, which the consumer's model imports need.
-http_application = get_asgi_application()
+# Loads the settings and the app registry, which the imports below need.
+django_application = get_asgi_application()
 
 from druzy.accounts.consumers import UserEventConsumer  # noqa: E402
+from druzy.core.body_limit import BodyLimitMiddleware  # noqa: E402
+from druzy.photos.exceptions import PhotoTooLargeError  # noqa: E402
+
+http_application = BodyLimitMiddleware(
+    django_application, errors_by_path={"/photos": PhotoTooLargeError}
+)
 
 # django-stubs types path() for HTTP views only.
 websocket_application = URLRouter([path("ws", UserEventConsumer.as_asgi())])  # type: ignore[arg-type, list-item]

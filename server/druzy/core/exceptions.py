@@ -20,6 +20,12 @@ class EditConflictError(APIException):
     default_detail = "Someone else changed this while you were editing."
 
 
+class RequestTooLargeError(APIException):
+    status_code = status.HTTP_413_REQUEST_ENTITY_TOO_LARGE
+    default_code = "request_too_large"
+    default_detail = "That's too large to send."
+
+
 class ServerError(APIException):
     default_code = "server_error"
     default_detail = "Something went wrong on our side. Please try again."
