@@ -15,6 +15,9 @@ from druzy.identification.tests.factories import (
     IdentificationFactory,
 )
 
+# Files are removed on commit.
+pytestmark = pytest.mark.django_db(transaction=True)
+
 
 def create_shared_stone(user):
     """Create an identification, an item and a post that all reference one photo."""
@@ -39,7 +42,6 @@ def test_deleting_the_only_account_empties_every_table(collector, collector_clie
     assert [model for model in project_models if model.objects.exists()] == []
 
 
-@pytest.mark.django_db(transaction=True)
 def test_deleting_the_only_account_removes_every_file(collector, collector_client, media_directory):
     create_shared_stone(collector)
 

@@ -1,5 +1,3 @@
-"""Direct connections for commands. A failure is one line, without the URL or its password."""
-
 from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import Any
@@ -12,6 +10,8 @@ from django.db import connection
 
 
 class ServiceConnectionError(CommandError):
+    """One line, without the URL or its password."""
+
     def __init__(self, variable_name: str, cause: Exception) -> None:
         super().__init__(f"Check {variable_name}: {str(cause).splitlines()[0]}")
 
@@ -29,6 +29,12 @@ def connect_to_database(name: str) -> Iterator[psycopg.Connection]:
             yield database
     except psycopg.Error as error:
         raise ServiceConnectionError("DATABASE_URL", error) from error
+
+
+def release_database_connection() -> None:
+    """Return this thread's connection to the pool before slow I/O. The next query takes another."""
+    if not connection.in_atomic_block:
+        connection.close()
 
 
 def ping_database() -> None:

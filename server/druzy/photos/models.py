@@ -16,3 +16,16 @@ class Photo(UUIDModel):
 
     def __str__(self) -> str:
         return str(self.id)
+
+    @property
+    def file_names(self) -> list[str]:
+        return [str(self.image), str(self.thumbnail)]
+
+
+class PendingFileDeletion(UUIDModel):
+    """A deleted photo's file. The row stays until storage has removed it, so a retry finds it."""
+
+    file_name = models.CharField()
+
+    def __str__(self) -> str:
+        return self.file_name

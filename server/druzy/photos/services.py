@@ -3,6 +3,7 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 from django.core.files.base import ContentFile
+from django.core.files.storage import default_storage
 from django.core.files.uploadedfile import UploadedFile
 from django.db import transaction
 from django.db.models import QuerySet
@@ -11,7 +12,7 @@ from PIL import Image
 
 from druzy.photos.exceptions import PhotoTooLargeError
 from druzy.photos.images import decode_image, encode_jpeg, shrink_image
-from druzy.photos.models import Photo
+from druzy.photos.models import PendingFileDeletion, Photo
 from druzy.photos.references import (
     exclude_referenced,
     get_photo_relations,
@@ -63,15 +64,18 @@ def delete_abandoned_photos() -> int:
     return _delete_photos(exclude_referenced(old_photos, get_photo_relations()))
 
 
+def complete_file_deletions(deletions: Iterable[PendingFileDeletion]) -> None:
+    for deletion in deletions:
+        default_storage.delete(deletion.file_name)
+        deletion.delete()
+
+
 def _delete_photos(queryset: QuerySet[Photo]) -> int:
     photos = list(queryset)
     Photo.objects.filter(id__in=[photo.id for photo in photos]).delete()
-
-    def delete_files() -> None:
-        for photo in photos:
-            photo.image.delete(save=False)
-            photo.thumbnail.delete(save=False)
-
+    deletions = PendingFileDeletion.objects.bulk_create(
+        PendingFileDeletion(file_name=name) for photo in photos for name in photo.file_names
+    )
     # A rollback must find the files intact, and a storage fault must not fail a finished deletion.
-    transaction.on_commit(delete_files, robust=True)
+    transaction.on_commit(lambda: complete_file_deletions(deletions), robust=True)
     return len(photos)

@@ -1,3 +1,4 @@
+from django.contrib.auth import get_user_model
 from django.db.models import QuerySet
 from django.db.models.fields.files import FieldFile
 from django.http import Http404, HttpResponse
@@ -6,11 +7,14 @@ from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework import mixins, viewsets
 from rest_framework.decorators import action
+from rest_framework.exceptions import NotAuthenticated
 from rest_framework.generics import get_object_or_404
 from rest_framework.permissions import SAFE_METHODS, IsAuthenticatedOrReadOnly
 from rest_framework.request import Request
+from rest_framework.serializers import BaseSerializer
 from rest_framework.throttling import BaseThrottle
 
+from druzy.core.connections import release_database_connection
 from druzy.core.viewsets import IdempotentCreateMixin
 from druzy.photos.exceptions import PhotoInUseError
 from druzy.photos.models import Photo
@@ -41,6 +45,15 @@ class PhotoViewSet(
         # The app prefetches a whole collection's thumbnails at once.
         return [] if self.request.method in SAFE_METHODS else super().get_throttles()
 
+    def perform_create(self, serializer: BaseSerializer[Photo]) -> None:
+        photo = serializer.save()
+        # Deleting the account takes this lock too, so it either finds the photo or has finished.
+        locked_users = get_user_model().objects.select_for_update(no_key=True)
+        if not locked_users.filter(photos=photo).exists():
+            photo.image.delete(save=False)
+            photo.thumbnail.delete(save=False)
+            raise NotAuthenticated
+
     def perform_destroy(self, instance: Photo) -> None:
         if delete_unreferenced_photos([instance.id]) == 0:
             raise PhotoInUseError
@@ -67,5 +80,7 @@ def get_readable_photo(request: Request, photo_id: str) -> Photo:
 def build_image_response(file: FieldFile) -> HttpResponse:
     # `private` keeps shared caches from serving a photo after its post has been hidden.
     headers = {"Cache-Control": "private, max-age=86400"}
+    # Otherwise, reads that wait for slow storage exhaust the pool and stop every other route.
+    release_database_connection()
     with file.open("rb"):
         return HttpResponse(file.read(), content_type="image/jpeg", headers=headers)
