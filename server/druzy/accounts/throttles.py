@@ -24,3 +24,9 @@ class SignInEmailThrottle(EmailRateThrottle):
 
 class MagicCodeEmailThrottle(EmailRateThrottle):
     scope = "magic_code_email"
+    duration: int
+
+    def refund_request(self, request: Request, view: APIView) -> None:
+        """Remove the newest request from the address's history."""
+        key = self.get_cache_key(request, view)
+        self.cache.set(key, self.cache.get(key, [])[1:], self.duration)

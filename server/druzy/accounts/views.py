@@ -50,7 +50,12 @@ class SendMagicCodeView(GuestAuthView):
 
     @extend_schema(request=serializers.EmailSerializer, responses={202: None})
     def post(self, request: Request) -> Response:
-        send_magic_code(**validate_data(serializers.EmailSerializer, request.data))
+        try:
+            send_magic_code(**validate_data(serializers.EmailSerializer, request.data))
+        except OSError:
+            # Otherwise, retries during a mail outage lock the address out for an hour.
+            MagicCodeEmailThrottle().refund_request(request, self)
+            raise
         return Response(status=status.HTTP_202_ACCEPTED)
 
 

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 from django.utils import timezone
+from rest_framework.throttling import SimpleRateThrottle
 
 from druzy.accounts.models import User
 from druzy.accounts.tests.clients import create_token_client
@@ -151,3 +152,15 @@ def test_mail_outage_keeps_previous_code_valid(api_client, stop_mail_server):
     api_client.post("/auth/magic", {"email": EMAIL})
 
     assert verify_code(EMAIL, code).status_code == 200
+
+
+def test_request_that_sent_no_mail_does_not_count_towards_throttle(
+    api_client, stop_mail_server, monkeypatch, settings
+):
+    monkeypatch.setitem(SimpleRateThrottle.THROTTLE_RATES, "magic_code_email", "1/hour")
+    stop_mail_server()
+    api_client.post("/auth/magic", {"email": EMAIL})
+
+    settings.EMAIL_BACKEND = "django.core.mail.backends.locmem.EmailBackend"
+
+    assert api_client.post("/auth/magic", {"email": EMAIL}).status_code == 202
