@@ -1,7 +1,7 @@
 import socket
 
 import pytest
-from django.core.cache import cache
+from django.core.cache import caches
 from rest_framework.test import APIClient
 
 from druzy.accounts.tests.clients import create_client
@@ -15,8 +15,9 @@ def media_directory(settings, tmp_path):
 
 
 @pytest.fixture(autouse=True)
-def _clear_cache():
-    cache.clear()
+def _clear_caches():
+    for cache in caches.all():
+        cache.clear()
 
 
 @pytest.fixture

@@ -1180,7 +1180,8 @@ paths:
   /health:
     get:
       operationId: checkHealth
-      description: Answers 200 while PostgreSQL and Redis are reachable, and 503 otherwise.
+      description: Answers "ok", "degraded" while Redis is down, and 503 while PostgreSQL
+        is down.
       tags:
       - health
       security:

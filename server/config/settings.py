@@ -1,6 +1,7 @@
 """Production settings. `.env.example` lists the environment variables."""
 
 import django_stubs_ext
+import redis
 from botocore.config import Config as BotoConfig
 
 from config import api_settings
@@ -74,10 +75,13 @@ database = env.db_url_config(read_service_url("DATABASE_URL", ["postgres", "post
 if not database["NAME"]:
     raise SystemExit("DATABASE_URL names no database: expected a path such as /druzy")
 database["CONN_HEALTH_CHECKS"] = True
-database.setdefault("OPTIONS", {})["pool"] = {
+database.setdefault("OPTIONS", {})["connect_timeout"] = SERVICE_TIMEOUT_SECONDS
+database["OPTIONS"]["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
     "timeout": SERVICE_TIMEOUT_SECONDS,
+    # Ends the exponential backoff, which would otherwise outlast a long outage by minutes.
+    "reconnect_timeout": SERVICE_TIMEOUT_SECONDS,
 }
 DATABASES = {"default": database}
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
@@ -93,25 +97,39 @@ CACHES = {
         "BACKEND": "django_redis.cache.RedisCache",
         "LOCATION": REDIS_URL,
         "KEY_PREFIX": REDIS_NAMESPACE,
-        "OPTIONS": {
-            "SOCKET_CONNECT_TIMEOUT": SERVICE_TIMEOUT_SECONDS,
-            "SOCKET_TIMEOUT": SERVICE_TIMEOUT_SECONDS,
-        },
-    }
+        # In seconds. While Redis hangs, every request waits this long for its throttle.
+        "OPTIONS": {"SOCKET_CONNECT_TIMEOUT": 1, "SOCKET_TIMEOUT": 1},
+    },
+    # For values whose key holds their version, so that processes cannot disagree.
+    "process": {
+        "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
+        "LOCATION": "process",
+        "OPTIONS": {"MAX_ENTRIES": 10},
+    },
 }
 CHANNEL_LAYERS = {
     "default": {
         # Unlike RedisChannelLayer, this layer survives idle sockets and Redis restarts.
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-        "CONFIG": {"hosts": [REDIS_URL], "prefix": REDIS_NAMESPACE},
+        "CONFIG": {
+            # One retry replaces a connection that broke while it was idle.
+            "hosts": [{"address": REDIS_URL, "retry_on_error": [redis.ConnectionError]}],
+            "prefix": REDIS_NAMESPACE,
+        },
     }
 }
 CELERY_BROKER_URL = REDIS_URL
-CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_NAMESPACE}:"}
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "global_keyprefix": f"{REDIS_NAMESPACE}:",
+    "socket_connect_timeout": SERVICE_TIMEOUT_SECONDS,
+    "socket_timeout": SERVICE_TIMEOUT_SECONDS,
+}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+# In seconds. A new pool process loads the model, and Celery's default would kill it after 4.
+CELERY_WORKER_PROC_ALIVE_TIMEOUT = 30
 
 # Photo storage
 
@@ -146,6 +164,6 @@ LOGGING = {
     "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    # The ASGI server's access log already lists 4xx responses.
+    # The access log already lists 4xx responses.
     "loggers": {"django.request": {"level": "ERROR"}},
 }

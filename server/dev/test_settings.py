@@ -5,7 +5,7 @@ Django names the test database after the one in DATABASE_URL, with the prefix `t
 
 from dev.settings import *
 
-CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
+CACHES = {**CACHES, "default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 STORAGES = {"default": {"BACKEND": "django.core.files.storage.FileSystemStorage"}}
 CELERY_BROKER_URL = "memory://"

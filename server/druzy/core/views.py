@@ -1,6 +1,7 @@
 from django.core.cache import cache
 from django.db import connection
 from drf_spectacular.utils import extend_schema, inline_serializer
+from redis import RedisError
 from rest_framework import serializers
 from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
@@ -9,7 +10,7 @@ from rest_framework.views import APIView
 
 
 class CheckHealthView(APIView):
-    """Answers 200 while PostgreSQL and Redis are reachable, and 503 otherwise."""
+    """Answers "ok", "degraded" while Redis is down, and 503 while PostgreSQL is down."""
 
     authentication_classes = []
     permission_classes = [AllowAny]
@@ -18,5 +19,9 @@ class CheckHealthView(APIView):
     @extend_schema(responses=inline_serializer("Health", {"status": serializers.CharField()}))
     def get(self, request: Request) -> Response:
         connection.ensure_connection()
-        cache.get("health")
+        try:
+            cache.get("health")
+        except RedisError:
+            # Still 200, so that a load balancer keeps sending the requests that need no Redis.
+            return Response({"status": "degraded"})
         return Response({"status": "ok"})

@@ -1,7 +1,7 @@
 import gzip
 from typing import Any
 
-from django.core.cache import cache
+from django.core.cache import caches
 from django.db.models.functions import Lower
 from django.http import HttpResponse
 from django.utils.cache import get_conditional_response
@@ -44,6 +44,7 @@ class CrystalViewSet(EditorContentViewSet[Crystal]):
         return response
 
     def build_guide_response(self, version: str) -> HttpResponse:
+        cache = caches["process"]
         cache_key = f"guide:{version}"
         body = cache.get(cache_key)
         if body is None:

@@ -7,13 +7,15 @@ def test_health_answers_ok(api_client):
     assert api_client.get("/health").json() == {"status": "ok"}
 
 
-def test_health_fails_while_redis_is_down(api_client, settings, closed_port):
+def test_health_is_degraded_while_redis_is_down(api_client, settings, closed_port):
     location = f"redis://127.0.0.1:{closed_port}"
     settings.CACHES = {
         "default": {"BACKEND": "django_redis.cache.RedisCache", "LOCATION": location}
     }
 
-    assert api_client.get("/health").status_code == 503
+    response = api_client.get("/health")
+
+    assert (response.status_code, response.json()) == (200, {"status": "degraded"})
 
 
 def test_check_connections_names_database_url_in_one_line(monkeypatch, closed_port):
