@@ -21,6 +21,7 @@ from druzy.photos.models import Photo
 
 def process_identification(identification_id: UUID) -> None:
     job = Identification.objects.filter(id=identification_id)
+    job.fail_expired()
     identification = job.filter_pending().select_related("photo").first()
     if identification is None:
         return
@@ -36,6 +37,7 @@ def process_identification(identification_id: UUID) -> None:
 
 def process_angle(angle_id: UUID) -> None:
     job = Angle.objects.filter(id=angle_id)
+    job.fail_expired()
     angle = job.filter_pending().select_related("photo", "identification__photo").first()
     if angle is None:
         return

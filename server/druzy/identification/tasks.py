@@ -5,6 +5,7 @@ from celery import shared_task
 from celery.signals import worker_process_init, worker_ready
 from PIL import Image
 
+from druzy.core.error_handlers import OUTAGE_ERRORS
 from druzy.identification.inference.model import load_model
 from druzy.identification.jobs import process_angle, process_identification
 from druzy.identification.references import (
@@ -18,17 +19,18 @@ REFERENCE_BATCH_SIZE = 10
 MIN_UUID = UUID(int=0)
 
 
-@shared_task
+# A job whose pool process is killed returns to the queue. JOB_TIMEOUT bounds the repeats.
+@shared_task(reject_on_worker_lost=True)
 def run_identification(identification_id: UUID) -> None:
     process_identification(identification_id)
 
 
-@shared_task
+@shared_task(reject_on_worker_lost=True)
 def run_angle(angle_id: UUID) -> None:
     process_angle(angle_id)
 
 
-@shared_task
+@shared_task(autoretry_for=OUTAGE_ERRORS, retry_backoff=True, max_retries=None)
 def embed_stale_references(after_id: UUID = MIN_UUID) -> None:
     """Embed references that are new or from another model version, one batch for each task."""
     references = filter_stale_references().filter(id__gt=after_id).select_related("photo")

@@ -1,4 +1,5 @@
 import factory
+from django.db.models import F
 from django.utils import timezone
 
 from druzy.accounts.tests.factories import UserFactory
@@ -57,3 +58,7 @@ class ReferencePhotoFactory(factory.django.DjangoModelFactory):
 
     crystal = factory.SubFactory(CrystalFactory)
     photo = factory.SubFactory(PhotoFactory)
+
+
+def expire_identifications():
+    Identification.objects.update(created_at=F("created_at") - JOB_TIMEOUT)

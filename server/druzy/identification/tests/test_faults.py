@@ -1,4 +1,5 @@
 from functools import partial
+from unittest.mock import Mock
 
 import pytest
 from kombu import Connection
@@ -8,7 +9,7 @@ from druzy.accounts.services import delete_account
 from druzy.identification import jobs
 from druzy.identification.models import Identification
 from druzy.identification.tasks import run_identification
-from druzy.identification.tests.factories import IdentificationFactory
+from druzy.identification.tests.factories import IdentificationFactory, expire_identifications
 
 
 def test_unreadable_photo_fails_without_charge(identify_photo, amethyst_photo):
@@ -27,8 +28,24 @@ def test_job_of_dead_worker_is_failed_when_read(collector, collector_client):
     assert response.json()["status"] == "failed"
 
 
-def test_job_completed_after_timeout_fails_without_charge(collector, amethyst_photo):
-    identification = IdentificationFactory(user=collector, photo=amethyst_photo, is_expired=True)
+def test_job_that_expired_in_queue_does_not_run_model(collector, monkeypatch):
+    identification = IdentificationFactory(user=collector, is_expired=True)
+    monkeypatch.setattr(jobs, "predict_stone", Mock())
+
+    jobs.process_identification(identification.id)
+
+    jobs.predict_stone.assert_not_called()
+
+
+def test_job_completed_after_timeout_fails_without_charge(collector, amethyst_photo, monkeypatch):
+    identification = IdentificationFactory(user=collector, photo=amethyst_photo, status="pending")
+    predict_stone = jobs.predict_stone
+
+    def expire_jobs_then_predict(photos):
+        expire_identifications()
+        return predict_stone(photos)
+
+    monkeypatch.setattr(jobs, "predict_stone", expire_jobs_then_predict)
 
     jobs.process_identification(identification.id)
 
