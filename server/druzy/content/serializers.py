@@ -5,6 +5,7 @@ from rest_framework import serializers
 
 from druzy.content.models import Article, Horoscope
 from druzy.content.services import HoroscopeMonth
+from druzy.core.exceptions import EditConflictError
 from druzy.core.locks import acquire_transaction_lock
 from druzy.core.serializers import EditorContentSerializer, RelatedIdField
 from druzy.guide.choices import ZodiacSign
@@ -101,7 +102,9 @@ class HoroscopeSerializer(EditorContentSerializer[Horoscope]):
         acquire_transaction_lock(f"horoscope:{month}:{sign}")
         other_horoscopes = Horoscope.objects.exclude(id=self.get_resulting_value(attrs, "id"))
         if other_horoscopes.filter(month=month, sign=sign).exists():
-            raise serializers.ValidationError("This sign already has a horoscope for that month.")
+            # A duplicate create means that two editors are writing the same missing horoscope.
+            error_class = serializers.ValidationError if self.instance else EditConflictError
+            raise error_class("This sign already has a horoscope for that month.")
         return attrs
 
 

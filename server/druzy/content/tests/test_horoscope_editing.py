@@ -33,10 +33,10 @@ def test_invalid_value_is_reported_at_its_field(editor_client, field_name, value
     assert list(response.json()["fields"]) == [field_name]
 
 
-def test_second_horoscope_for_sign_and_month_is_refused(editor_client):
+def test_second_horoscope_for_sign_and_month_conflicts(editor_client):
     HoroscopeFactory(**NEW_HOROSCOPE)
 
-    assert editor_client.post("/horoscopes", NEW_HOROSCOPE).json()["message"] == DUPLICATE_MESSAGE
+    assert editor_client.post("/horoscopes", NEW_HOROSCOPE).json()["code"] == "edit_conflict"
 
 
 def test_horoscope_cannot_move_to_taken_sign(editor_client):
@@ -55,7 +55,7 @@ def test_one_of_two_simultaneous_creates_is_refused():
         [partial(client.post, "/horoscopes", NEW_HOROSCOPE) for client in clients]
     )
 
-    assert sorted(response.status_code for response in responses) == [201, 400]
+    assert sorted(response.status_code for response in responses) == [201, 409]
 
 
 def test_editor_changes_future_horoscope(editor_client):
