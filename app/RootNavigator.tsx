@@ -5,6 +5,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { TabNavigator } from "./TabNavigator";
 
 import type { RootStackParamList } from "@/constants/routes";
+import { useAccount } from "@/hooks/account";
 import { useIsSignedIn, useSessionStore } from "@/stores/session";
 import { AccountSetupScreen } from "@/views/auth/AccountSetupScreen";
 import { MagicCodeScreen } from "@/views/auth/MagicCodeScreen";
@@ -18,6 +19,18 @@ import { CommunityGuidelinesScreen } from "@/views/community/CommunityGuidelines
 import { ComposePostScreen } from "@/views/community/ComposePostScreen";
 import { ModerationQueueScreen } from "@/views/community/ModerationQueueScreen";
 import { PostDetailScreen } from "@/views/community/PostDetailScreen";
+import { ArticleFormScreen } from "@/views/editor/articles/ArticleFormScreen";
+import { ArticleListScreen } from "@/views/editor/articles/ArticleListScreen";
+import { CrystalFormScreen } from "@/views/editor/crystals/CrystalFormScreen";
+import { CrystalListScreen } from "@/views/editor/crystals/CrystalListScreen";
+import { EditorHomeScreen } from "@/views/editor/home/EditorHomeScreen";
+import { HoroscopeFormScreen } from "@/views/editor/horoscopes/HoroscopeFormScreen";
+import { HoroscopeListScreen } from "@/views/editor/horoscopes/HoroscopeListScreen";
+import { ListingFormScreen } from "@/views/editor/listings/ListingFormScreen";
+import { ListingListScreen } from "@/views/editor/listings/ListingListScreen";
+import { ReferencePhotosScreen } from "@/views/editor/references/ReferencePhotosScreen";
+import { VendorFormScreen } from "@/views/editor/vendors/VendorFormScreen";
+import { VendorListScreen } from "@/views/editor/vendors/VendorListScreen";
 import { ArticleScreen } from "@/views/explore/articles/ArticleScreen";
 import { ArticlesScreen } from "@/views/explore/articles/ArticlesScreen";
 import { ListingDetailScreen } from "@/views/explore/directory/ListingDetailScreen";
@@ -88,7 +101,6 @@ const collectorScreens = (
       options={TransitionPresets.ModalSlideFromBottomIOS}
     />
     <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
-    <Stack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     <Stack.Screen name="Profile" component={ProfileScreen} />
     <Stack.Screen name="EditDisplayName" component={EditDisplayNameScreen} />
@@ -96,8 +108,29 @@ const collectorScreens = (
   </>
 );
 
+const editorScreens = (
+  <>
+    <Stack.Screen name="EditorHome" component={EditorHomeScreen} />
+    <Stack.Screen name="EditorReferencePhotos" component={ReferencePhotosScreen} />
+    <Stack.Screen name="EditorCrystals" component={CrystalListScreen} />
+    <Stack.Screen name="EditorCrystalForm" component={CrystalFormScreen} />
+    <Stack.Screen name="EditorArticles" component={ArticleListScreen} />
+    <Stack.Screen name="EditorArticleForm" component={ArticleFormScreen} />
+    <Stack.Screen name="EditorHoroscopes" component={HoroscopeListScreen} />
+    <Stack.Screen name="EditorHoroscopeForm" component={HoroscopeFormScreen} />
+    <Stack.Screen name="EditorListings" component={ListingListScreen} />
+    <Stack.Screen name="EditorListingForm" component={ListingFormScreen} />
+    <Stack.Screen name="EditorVendors" component={VendorListScreen} />
+    <Stack.Screen name="EditorVendorForm" component={VendorFormScreen} />
+    <Stack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
+  </>
+);
+
 export function RootNavigator(): ReactNode {
   const isSignedIn = useIsSignedIn();
+  const { data: user } = useAccount();
+  // A launch link is resolved before the account has loaded, and only to a registered screen.
+  const mayBeEditor = isSignedIn && (user === undefined || user.role === "editor");
   const needsAccountSetup = useSessionStore((state) => state.accountSetupStep !== null);
   const isMotionReduced = useReducedMotion();
 
@@ -115,6 +148,7 @@ export function RootNavigator(): ReactNode {
         <>
           {publicScreens}
           {isSignedIn ? collectorScreens : guestScreens}
+          {mayBeEditor && editorScreens}
         </>
       )}
     </Stack.Navigator>

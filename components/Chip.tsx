@@ -6,12 +6,14 @@ import { Touchable } from "./Touchable";
 interface ChipProps extends BadgeProps {
   /** Set for a chip that toggles; leave out for one that performs an action. */
   isSelected?: boolean;
+  role?: "button" | "checkbox" | "radio";
   disabled?: boolean;
   onPress: () => void;
 }
 
 export function Chip({
   isSelected,
+  role = isSelected === undefined ? "button" : "checkbox",
   disabled,
   onPress,
   icon,
@@ -20,7 +22,7 @@ export function Chip({
 }: ChipProps): ReactNode {
   return (
     <Touchable
-      role={isSelected === undefined ? "button" : "checkbox"}
+      role={role}
       aria-label={badgeProps.label}
       aria-checked={isSelected}
       disabled={disabled}

@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { StackScreenProps } from "@react-navigation/stack";
 
+import type { ZodiacSign } from "@/api/generated";
+
 export type ExploreSection = "directory" | "vendors" | "industry" | "horoscopes";
 
 export type TabParamList = {
@@ -69,11 +71,11 @@ export type RootStackParamList = {
   EditorReferencePhotos: { crystalId: string };
   EditorArticles: undefined;
   EditorArticleForm: { articleId?: string };
-  EditorHoroscopes: { month?: string };
-  EditorHoroscopeForm: { month: string; sign: string };
+  EditorHoroscopes: { month: string } | undefined;
+  EditorHoroscopeForm: { month: string; sign: ZodiacSign };
   EditorListings: undefined;
   EditorListingForm: { listingId?: string };
-  EditorVendors: undefined;
+  EditorVendors: { isReviewDue: boolean } | undefined;
   EditorVendorForm: { vendorId?: string };
 };
 

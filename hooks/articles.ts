@@ -8,12 +8,17 @@ import {
 } from "@tanstack/react-query";
 import { z } from "zod";
 
+import { type EditableResource, refreshQueries } from "@/api/editableResource";
 import {
   type Article,
+  type ArticleRequest,
+  createArticle,
+  deleteArticle,
   getArticle,
   getDailyTip,
   listArticles,
   type ListArticlesData,
+  updateArticle,
 } from "@/api/generated";
 import { zArticle } from "@/api/generated/zod.gen";
 import { defineOfflineQuery } from "@/api/offlineQuery";
@@ -80,3 +85,15 @@ export function useOpenArticle(): (article: Article) => void {
     navigation.navigate("Article", { articleId: article.id });
   };
 }
+
+export const articleResource: EditableResource<Article, ArticleRequest> = {
+  createRow: createArticle,
+  updateRow: updateArticle,
+  deleteRow: deleteArticle,
+  updateCache: (queryClient) =>
+    refreshQueries(queryClient, [
+      ["articles"],
+      latestArticlesQuery.queryKey,
+      dailyTipQuery.queryKey,
+    ]),
+};

@@ -8,7 +8,15 @@ import {
 } from "@tanstack/react-query";
 import { z } from "zod";
 
-import { type Crystal, listCrystals } from "@/api/generated";
+import type { EditableResource } from "@/api/editableResource";
+import {
+  createCrystal,
+  type Crystal,
+  type CrystalRequest,
+  deleteCrystal,
+  listCrystals,
+  updateCrystal,
+} from "@/api/generated";
 import { zCrystal } from "@/api/generated/zod.gen";
 import { defineOfflineQuery } from "@/api/offlineQuery";
 
@@ -62,3 +70,28 @@ function indexCrystals(guide: Guide): CrystalsById {
 export function useCrystalsById(): CrystalsById {
   return useQuery({ ...guideQuery, select: indexCrystals }).data ?? NO_CRYSTALS;
 }
+
+/** Applies a saved change without downloading the guide. `savedCrystal` is null after a deletion. */
+export async function updateCachedCrystal(
+  queryClient: QueryClient,
+  crystalId: string,
+  savedCrystal: Crystal | null,
+): Promise<void> {
+  const guide = queryClient.getQueryData(guideQuery.queryKey);
+  if (!guide) return;
+
+  const crystals = guide.crystals
+    .filter(({ id }) => id !== crystalId)
+    .concat(savedCrystal ?? [])
+    .sort((first, second) => first.name.localeCompare(second.name));
+  // A download that began before the change would overwrite it.
+  await queryClient.cancelQueries({ queryKey: guideQuery.queryKey });
+  queryClient.setQueryData(guideQuery.queryKey, { etag: null, crystals });
+}
+
+export const crystalResource: EditableResource<Crystal, CrystalRequest> = {
+  createRow: createCrystal,
+  updateRow: updateCrystal,
+  deleteRow: deleteCrystal,
+  updateCache: updateCachedCrystal,
+};

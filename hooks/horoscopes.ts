@@ -1,14 +1,27 @@
-import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+  skipToken,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { z } from "zod";
 
+import { type EditableResource, refreshQueries } from "@/api/editableResource";
 import {
+  createHoroscope,
+  deleteHoroscope,
   type Horoscope,
+  type HoroscopeMonth,
+  type HoroscopeRequest,
   listHoroscopeMonths,
   listHoroscopes,
   listLatestHoroscopes,
+  updateHoroscope,
 } from "@/api/generated";
 import { zHoroscope } from "@/api/generated/zod.gen";
 import { defineOfflineQuery } from "@/api/offlineQuery";
+import { CURSOR_PAGINATION, flattenPages } from "@/api/pagination";
 
 const latestHoroscopesQuery = defineOfflineQuery<Horoscope[]>(
   "latestHoroscopes",
@@ -39,3 +52,32 @@ export function useHoroscopeMonths(): UseQueryResult<string[]> {
     queryFn: async () => (await listHoroscopeMonths()).data.map(({ month }) => month),
   });
 }
+
+/** For editors: unreleased months too, each with the signs that it lacks. */
+export function useAllHoroscopeMonths(): UseQueryResult<HoroscopeMonth[]> {
+  return useQuery({
+    queryKey: ["horoscopes", "allMonths"],
+    queryFn: async () => (await listHoroscopeMonths({ query: { includeScheduled: true } })).data,
+  });
+}
+
+/** For editors: unreleased horoscopes too, newest month first. */
+export function useAllHoroscopes(
+  filter: { month: string } | { search: string },
+): UseInfiniteQueryResult<Horoscope[]> {
+  return useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: ["horoscopes", "list", filter],
+    queryFn: async ({ pageParam: cursor, signal }) =>
+      (await listHoroscopes({ query: { ...filter, includeScheduled: true, cursor }, signal })).data,
+    select: flattenPages,
+  });
+}
+
+export const horoscopeResource: EditableResource<Horoscope, HoroscopeRequest> = {
+  createRow: createHoroscope,
+  updateRow: updateHoroscope,
+  deleteRow: deleteHoroscope,
+  updateCache: (queryClient) =>
+    refreshQueries(queryClient, [["horoscopes"], latestHoroscopesQuery.queryKey]),
+};

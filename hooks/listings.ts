@@ -5,7 +5,18 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
-import { type DirectoryListing, getListing, type ListingType, listListings } from "@/api/generated";
+import { type EditableResource, refreshQueries } from "@/api/editableResource";
+import {
+  createListing,
+  deleteListing,
+  type DirectoryListing,
+  type DirectoryListingRequest,
+  getListing,
+  type ListingType,
+  listListings,
+  type ListListingsData,
+  updateListing,
+} from "@/api/generated";
 import { CURSOR_PAGINATION, flattenPages } from "@/api/pagination";
 import { type Coordinates, roundCoordinates } from "@/utils/coordinates";
 
@@ -17,13 +28,7 @@ export interface ListingFilters {
   type?: ListingType;
 }
 
-/** Nearest first. */
-export function useNearbyListings(
-  origin: Coordinates,
-  filters: ListingFilters,
-): UseInfiniteQueryResult<DirectoryListing[]> {
-  const query = { ...roundCoordinates(origin, ORIGIN_DECIMAL_COUNT), ...filters };
-
+function useListings(query: ListListingsData["query"]): UseInfiniteQueryResult<DirectoryListing[]> {
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
     queryKey: ["listings", "list", query],
@@ -31,6 +36,14 @@ export function useNearbyListings(
       (await listListings({ query: { ...query, cursor }, signal })).data,
     select: flattenPages,
   });
+}
+
+/** Nearest first. */
+export function useNearbyListings(
+  origin: Coordinates,
+  filters: ListingFilters,
+): UseInfiniteQueryResult<DirectoryListing[]> {
+  return useListings({ ...roundCoordinates(origin, ORIGIN_DECIMAL_COUNT), ...filters });
 }
 
 /** Without an origin, the listing's `distanceKm` is null. */
@@ -42,3 +55,17 @@ export function useListing(id: string, origin?: Coordinates): UseQueryResult<Dir
     queryFn: async ({ signal }) => (await getListing({ path: { id }, query, signal })).data,
   });
 }
+
+/** For editors: inactive listings too, wherever they are, newest first. */
+export function useAllListings(
+  search: string | undefined,
+): UseInfiniteQueryResult<DirectoryListing[]> {
+  return useListings({ search });
+}
+
+export const listingResource: EditableResource<DirectoryListing, DirectoryListingRequest> = {
+  createRow: createListing,
+  updateRow: updateListing,
+  deleteRow: deleteListing,
+  updateCache: (queryClient) => refreshQueries(queryClient, [["listings"]]),
+};

@@ -30,11 +30,17 @@ export type ApiForm<Values extends FieldValues, Output = Values> = UseFormReturn
   submitError: ApiError | null;
 };
 
+function trimValue(value: unknown): unknown {
+  if (typeof value === "string") return value.trim();
+  if (Array.isArray(value)) return value.map(trimValue);
+  return typeof value === "object" && value !== null ? trimStrings(value) : value;
+}
+
 function trimStrings<Values extends FieldValues>(values: Values): Values {
-  const entries = Object.entries(values).map(([name, value]) => {
-    const isTrimmable = typeof value === "string" && !/password/i.test(name);
-    return [name, isTrimmable ? value.trim() : value];
-  });
+  const entries = Object.entries(values).map(([name, value]) => [
+    name,
+    /password/i.test(name) ? value : trimValue(value),
+  ]);
   return Object.fromEntries(entries);
 }
 

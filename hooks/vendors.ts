@@ -6,7 +6,17 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
-import { getVendor, listVendors, type ListVendorsData, type Vendor } from "@/api/generated";
+import { type EditableResource, refreshQueries } from "@/api/editableResource";
+import {
+  createVendor,
+  deleteVendor,
+  getVendor,
+  listVendors,
+  type ListVendorsData,
+  updateVendor,
+  type Vendor,
+  type VendorRequest,
+} from "@/api/generated";
 import { CURSOR_PAGINATION, flattenPages } from "@/api/pagination";
 
 export type VendorQuery = NonNullable<ListVendorsData["query"]>;
@@ -29,3 +39,10 @@ export function useVendor(id: string): UseQueryResult<Vendor> {
     queryFn: async ({ signal }) => (await getVendor({ path: { id }, signal })).data,
   });
 }
+
+export const vendorResource: EditableResource<Vendor, VendorRequest> = {
+  createRow: createVendor,
+  updateRow: updateVendor,
+  deleteRow: deleteVendor,
+  updateCache: (queryClient) => refreshQueries(queryClient, [["vendors"]]),
+};

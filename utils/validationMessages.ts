@@ -1,6 +1,7 @@
 import type { core } from "zod";
 
 const REQUIRED_MESSAGE = "This can't be empty.";
+const INVALID_MESSAGE = "Check this value.";
 const FORMAT_MESSAGES: Record<string, string> = {
   email: "Enter an email address, like you@example.com.",
   url: "Enter a full web address, starting with https://.",
@@ -21,7 +22,10 @@ export function describeValidationIssue(issue: core.$ZodRawIssue): string {
       return `Enter ${issue.maximum} or less.`;
     case "invalid_format":
       return FORMAT_MESSAGES[issue.format] ?? "Check how this is written.";
+    case "invalid_union":
+      // The API describes an optional web address as a union of a URL and the empty string.
+      return issue.errors[0]?.[0]?.message ?? INVALID_MESSAGE;
     default:
-      return "Check this value.";
+      return INVALID_MESSAGE;
   }
 }

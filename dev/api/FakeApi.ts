@@ -7,6 +7,7 @@ import { buildCategory, buildItem, createCategoryRoutes, createItemRoutes } from
 import { buildAuthor, buildPost, createCommunityRoutes } from "./community";
 import { buildCrystal, createCrystalRoutes } from "./crystals";
 import { buildListing, createDirectoryRoutes } from "./directory";
+import { buildReferencePhoto, buildStatistics, createEditingRoutes } from "./editing";
 import { buildHoroscope, createHoroscopeRoutes } from "./horoscopes";
 import { buildIdentification, createIdentificationRoutes } from "./identifications";
 import { buildPhoto, createPhotoRoutes } from "./photos";
@@ -28,6 +29,8 @@ export class FakeApi extends FakeServer {
   readonly vendors = new FakeTable(buildVendor);
   readonly articles = new FakeTable(buildArticle);
   readonly horoscopes = new FakeTable(buildHoroscope);
+  readonly referencePhotos = new FakeTable(buildReferencePhoto);
+  readonly statistics = buildStatistics();
 
   protected readonly routes = [
     ...createAccountRoutes(this),
@@ -37,6 +40,7 @@ export class FakeApi extends FakeServer {
     ...createCommunityRoutes(this),
     ...createCrystalRoutes(this),
     ...createDirectoryRoutes(this),
+    ...createEditingRoutes(this),
     ...createHoroscopeRoutes(this),
     ...createIdentificationRoutes(this),
     ...createItemRoutes(this),

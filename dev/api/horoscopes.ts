@@ -35,7 +35,13 @@ export function createHoroscopeRoutes({ horoscopes }: FakeApi): FakeRoute[] {
   return [
     defineRoute<Api.ListHoroscopesData, Api.PaginatedHoroscopeList>(
       "GET /horoscopes",
-      ({ query }) => getMonthPage(query.month),
+      ({ query: { month, sign, search = "" } }) =>
+        horoscopes.getPage(
+          (row) =>
+            (!month || row.month === month) &&
+            (!sign || row.sign === sign) &&
+            row.text.includes(search),
+        ),
     ),
     defineRoute<Api.ListLatestHoroscopesData, Api.Horoscope[]>(
       "GET /horoscopes/latest",

@@ -27,7 +27,7 @@ test("a guest finds and reads an entry after a cold start offline", async ({ pag
   await expect(findText(page, "FeS₂")).toBeVisible();
 });
 
-test("an unchanged guide is not downloaded again", async ({ page }) => {
+test("an unchanged guide is not downloaded again", { lock: "guide" }, async ({ page }) => {
   await openGuide(page);
 
   const response = page.waitForResponse(`${API_URL}/crystals`);

@@ -2,20 +2,21 @@ import type { Control } from "react-hook-form";
 import { z } from "zod";
 
 import { zCategory, zCollectionItemRequest } from "@/api/generated/zod.gen";
+import { normaliseDecimal } from "@/utils/decimals";
 import type { AnyPhoto } from "@/utils/photos";
 
 export const MAX_PHOTO_COUNT = 5;
 
 const requestSchema = zCollectionItemRequest.omit({ id: true, photoIds: true }).required();
 
-/** Reads text from a decimal keypad, which has a comma in many regions, as the API's decimal. */
+/** Reads typed text as the API's decimal. */
 function createDecimalSchema(
   apiSchema: z.ZodType,
   message: string,
 ): z.ZodType<string | null, string> {
   return z
     .string()
-    .transform((text) => (text === "" ? null : text.replace(",", ".")))
+    .transform((text) => (text === "" ? null : normaliseDecimal(text)))
     .refine((decimal) => Number(decimal) >= 0 && apiSchema.safeParse(decimal).success, message);
 }
 

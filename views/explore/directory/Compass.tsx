@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { Circle, View } from "tamagui";
 
-import { ListingIcon } from "./ListingIcon";
-
 import type { ListingType } from "@/api/generated";
 import { Text } from "@/components/Text";
+import { ListingIcon } from "@/components/directory/ListingIcon";
 
 const SIZE = 132;
 const PIN_SIZE = 30;

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { YStack } from "tamagui";
 
-import { ListingIcon } from "./ListingIcon";
 import { openDirections } from "./directions";
 import { formatDistance } from "./distance";
 
@@ -11,6 +10,7 @@ import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { ListingIcon } from "@/components/directory/ListingIcon";
 import { LISTING_TYPE_LABELS } from "@/constants/listingLabels";
 
 export function ListingCard({ listing }: { listing: DirectoryListing }): ReactNode {

@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { DetailTitle } from "../DetailTitle";
 
 import { DistanceCard, type Origin } from "./DistanceCard";
-import { ListingIcon } from "./ListingIcon";
 import { openDirections } from "./directions";
 
 import type { DirectoryListing } from "@/api/generated";
@@ -15,6 +14,7 @@ import { ScreenBody } from "@/components/ScreenBody";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
 import { TextLink } from "@/components/TextLink";
+import { ListingIcon } from "@/components/directory/ListingIcon";
 import { LISTING_TYPE_LABELS } from "@/constants/listingLabels";
 import { useContactSupport } from "@/hooks/useContactSupport";
 import { openWebPage } from "@/services/openWebPage";

@@ -3,12 +3,12 @@ import { RefreshControl } from "react-native";
 import { YStack } from "tamagui";
 
 import { HoroscopeList } from "./HoroscopeList";
-import { MonthPager } from "./MonthPager";
 
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { QueryView } from "@/components/QueryView";
 import { ScreenBody } from "@/components/ScreenBody";
 import { Skeleton, SkeletonBlock } from "@/components/Skeleton";
+import { MonthPager } from "@/components/horoscopes/MonthPager";
 import { useHoroscopeMonths, useLatestHoroscopes, useMonthHoroscopes } from "@/hooks/horoscopes";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 

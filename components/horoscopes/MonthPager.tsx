@@ -1,9 +1,10 @@
 import { type ReactNode, useState } from "react";
 import { XStack } from "tamagui";
 
-import { IconButton } from "@/components/IconButton";
-import { ScopePill } from "@/components/ScopePill";
-import { SelectSheet } from "@/components/SelectSheet";
+import { IconButton } from "../IconButton";
+import { ScopePill } from "../ScopePill";
+import { SelectSheet } from "../SelectSheet";
+
 import { formatMonth } from "@/utils/dates";
 
 interface MonthPagerProps {

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 
+import { IconCircle } from "../IconCircle";
+
 import type { ListingType } from "@/api/generated";
-import { IconCircle } from "@/components/IconCircle";
 
 const ICON_STYLES = {
   shop: { icon: "diamond", fill: "$secondary", colour: "$link" },

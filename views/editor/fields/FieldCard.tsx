@@ -1,0 +1,5 @@
+import { styled } from "tamagui";
+
+import { Card } from "@/components/Card";
+
+export const FieldCard = styled(Card, { gap: 12 });
