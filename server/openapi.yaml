@@ -3512,7 +3512,7 @@ components:
           description: ISO 4217.
           oneOf:
           - type: string
-            pattern: ^([A-Z]{3})?$
+            pattern: ^[A-Z]{3}$
             maxLength: 3
           - type: string
             maxLength: 0
@@ -3614,7 +3614,7 @@ components:
           description: ISO 4217.
           oneOf:
           - type: string
-            pattern: ^([A-Z]{3})?$
+            pattern: ^[A-Z]{3}$
             maxLength: 3
           - type: string
             maxLength: 0
@@ -4842,7 +4842,7 @@ components:
           description: ISO 4217.
           oneOf:
           - type: string
-            pattern: ^([A-Z]{3})?$
+            pattern: ^[A-Z]{3}$
             maxLength: 3
           - type: string
             maxLength: 0

@@ -13,7 +13,7 @@ from druzy.photos.models import Photo
 MAX_ITEM_PHOTO_COUNT = 5
 
 validate_non_negative = MinValueValidator(Decimal(0))
-validate_currency_code = RegexValidator(r"^([A-Z]{3})?$", "Enter a currency code, such as GBP.")
+validate_currency_code = RegexValidator(r"^[A-Z]{3}$", "Enter a currency code, such as GBP.")
 
 
 class Category(UUIDModel):

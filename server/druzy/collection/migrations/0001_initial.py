@@ -53,7 +53,7 @@ class Migration(migrations.Migration):
                 ('source', models.CharField(blank=True, help_text='Who sold or gave the stone.', max_length=200)),
                 ('locality', models.CharField(blank=True, help_text='Where it was found.', max_length=200)),
                 ('price', models.DecimalField(blank=True, decimal_places=2, max_digits=11, null=True, validators=[django.core.validators.MinValueValidator(Decimal('0'))])),
-                ('currency', models.CharField(blank=True, help_text='ISO 4217.', max_length=3, validators=[django.core.validators.RegexValidator('^([A-Z]{3})?$', 'Enter a currency code, such as GBP.')])),
+                ('currency', models.CharField(blank=True, help_text='ISO 4217.', max_length=3, validators=[django.core.validators.RegexValidator('^[A-Z]{3}$', 'Enter a currency code, such as GBP.')])),
                 ('weight_grams', models.DecimalField(blank=True, decimal_places=3, max_digits=10, null=True, validators=[django.core.validators.MinValueValidator(Decimal('0'))])),
                 ('category', models.ForeignKey(blank=True, null=True, on_delete=django.db.models.deletion.SET_NULL, related_name='items', to='collection.category')),
                 ('crystal', models.ForeignKey(blank=True, null=True, on_delete=django.db.models.deletion.PROTECT, related_name='+', to='guide.crystal')),
