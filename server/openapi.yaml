@@ -1945,6 +1945,102 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /items/export:
+    get:
+      operationId: exportItems
+      description: A ZIP of `collection.csv` and every photo.
+      tags:
+      - items
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /items/import:
+    post:
+      operationId: importItems
+      description: Adds every row that is not yet in the collection, or none if any
+        row is invalid.
+      tags:
+      - items
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ItemImportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportReport'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /items/labels:
+    post:
+      operationId: createLabelSheet
+      description: A PDF with one label for each item, in catalogue order.
+      tags:
+      - items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LabelSheetRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /listings:
     get:
       operationId: listListings
@@ -4110,6 +4206,16 @@ components:
           nullable: true
       required:
       - tip
+    DateOrder:
+      enum:
+      - day_first
+      - month_first
+      type: string
+    DecimalMark:
+      enum:
+      - point
+      - comma
+      type: string
     DirectoryListing:
       type: object
       properties:
@@ -4491,6 +4597,179 @@ components:
       - status
       - tip
       - userId
+    ImportColumn:
+      type: object
+      properties:
+        header:
+          type: string
+        field:
+          $ref: '#/components/schemas/ImportField'
+        samples:
+          type: array
+          items:
+            type: string
+      required:
+      - field
+      - header
+      - samples
+    ImportField:
+      enum:
+      - catalogue_number
+      - custom_name
+      - crystal
+      - custom_crystal_name
+      - category
+      - locality
+      - storage_location
+      - acquired_on
+      - source
+      - price
+      - currency
+      - weight_grams
+      - weight_unit
+      - intention
+      - notes
+      - created_at
+      - druzy_id
+      - ignored
+      type: string
+    ImportReport:
+      type: object
+      properties:
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRow'
+          description: At most 50 rows, invalid ones first.
+        newCount:
+          type: integer
+          readOnly: true
+        duplicateCount:
+          type: integer
+          readOnly: true
+        invalidCount:
+          type: integer
+          readOnly: true
+        needsDateOrder:
+          type: boolean
+        needsDecimalMark:
+          type: boolean
+        remainingCapacity:
+          type: integer
+          nullable: true
+          description: 'Items that the plan allowed before this import. Null: no limit.'
+      required:
+      - columns
+      - duplicateCount
+      - invalidCount
+      - needsDateOrder
+      - needsDecimalMark
+      - newCount
+      - remainingCapacity
+      - rows
+    ImportRow:
+      type: object
+      properties:
+        rowNumber:
+          type: integer
+        status:
+          $ref: '#/components/schemas/ImportRowStatus'
+        messages:
+          type: array
+          items:
+            type: string
+          description: An invalid row's errors, or a new row's warnings.
+        catalogueNumber:
+          type: integer
+          nullable: true
+          description: 'Null: the next number.'
+        categoryName:
+          type: string
+        item:
+          $ref: '#/components/schemas/ImportedValues'
+      required:
+      - catalogueNumber
+      - categoryName
+      - item
+      - messages
+      - rowNumber
+      - status
+    ImportRowStatus:
+      enum:
+      - invalid
+      - new
+      - duplicate
+      type: string
+    ImportedValues:
+      type: object
+      properties:
+        crystalId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        customCrystalName:
+          type: string
+          readOnly: true
+          description: Free text, for a crystal that the guide lacks.
+        customName:
+          type: string
+          readOnly: true
+        locality:
+          type: string
+          readOnly: true
+          description: Where it was found.
+        storageLocation:
+          type: string
+          readOnly: true
+        acquiredOn:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        source:
+          type: string
+          readOnly: true
+          description: Who sold or gave the stone.
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        currency:
+          type: string
+          readOnly: true
+          description: ISO 4217.
+        weightGrams:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,3})?$
+          readOnly: true
+          nullable: true
+        intention:
+          type: string
+          readOnly: true
+        notes:
+          type: string
+          readOnly: true
+      required:
+      - acquiredOn
+      - crystalId
+      - currency
+      - customCrystalName
+      - customName
+      - intention
+      - locality
+      - notes
+      - price
+      - source
+      - storageLocation
+      - weightGrams
     Intention:
       enum:
       - calm
@@ -4508,12 +4787,54 @@ components:
       - change
       - joy
       type: string
+    ItemImportRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+          description: CSV in UTF-8.
+        dryRun:
+          type: boolean
+          default: false
+          description: Report without writing.
+        columnFields:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportField'
+          description: One part per column, in order. By default the headers decide.
+        dateOrder:
+          allOf:
+          - $ref: '#/components/schemas/DateOrder'
+          description: For dates that their column does not settle.
+        decimalMark:
+          allOf:
+          - $ref: '#/components/schemas/DecimalMark'
+          description: For numbers that their column does not settle.
+      required:
+      - file
     JobStatus:
       enum:
       - pending
       - done
       - failed
       type: string
+    LabelSheetRequest:
+      type: object
+      properties:
+        itemIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 2000
+          minItems: 1
+        paperSize:
+          allOf:
+          - $ref: '#/components/schemas/PaperSize'
+          default: a4
+      required:
+      - itemIds
     ListingType:
       enum:
       - shop
@@ -4724,6 +5045,11 @@ components:
       required:
       - next
       - results
+    PaperSize:
+      enum:
+      - a4
+      - letter
+      type: string
     PatchedArticleRequest:
       type: object
       properties:

@@ -23,6 +23,7 @@ INSTALLED_APPS = [
     "druzy.guide",
     "druzy.identification",
     "druzy.collection",
+    "druzy.catalogue",
     "druzy.community",
     "druzy.directory",
     "druzy.vendors",

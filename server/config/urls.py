@@ -7,6 +7,8 @@ urlpatterns = [
     path("", include("druzy.billing.urls")),
     path("", include("druzy.guide.urls")),
     path("", include("druzy.identification.urls")),
+    # Before the collection, whose `items/<id>` also matches `items/export`.
+    path("", include("druzy.catalogue.urls")),
     path("", include("druzy.collection.urls")),
     path("", include("druzy.community.urls")),
     path("", include("druzy.directory.urls")),

@@ -9,6 +9,8 @@ from itertools import islice
 
 DELIMITERS = ",;\t"
 HEADER_SEARCH_ROW_COUNT = 10
+# ZIP, which includes .xlsx, .numbers and .ods, and the older .xls.
+WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
 
 # The headers that name each field, apart from the field's own name.
 HeaderAliases = Mapping[str, Collection[str]]
@@ -24,12 +26,15 @@ class CsvTable:
     # Numbered as a spreadsheet shows them. Blank rows are left out.
     rows_by_number: dict[int, list[str]]
 
+    def check_row_width(self, row_number: int) -> None:
+        # One empty cell is a trailing delimiter. Anything more has shifted the row's columns.
+        if self.rows_by_number[row_number][len(self.headers) :] not in ([], [""]):
+            raise CsvError("This row has more cells than the header. Put quotes around commas.")
+
     def read_record(self, row_number: int, column_indexes: Mapping[str, int]) -> dict[str, str]:
         """Return the row's non-empty cells by field."""
+        self.check_row_width(row_number)
         cells = self.rows_by_number[row_number]
-        # One empty cell is a trailing delimiter. Anything more has shifted the row's columns.
-        if cells[len(self.headers) :] not in ([], [""]):
-            raise CsvError("This row has more cells than the header. Put quotes around commas.")
         return {
             field: cells[index]
             for field, index in column_indexes.items()
@@ -37,15 +42,20 @@ class CsvTable:
         }
 
 
-def read_csv_table(content: bytes, aliases: HeaderAliases) -> CsvTable:
+def read_csv_table(
+    content: bytes, aliases: HeaderAliases, max_row_count: int | None = None
+) -> CsvTable:
     text = decode_text(content)
     try:
         delimiter, header_number = locate_header(text, aliases)
-        rows = dict(split_rows(text, delimiter, is_strict=True))
+        rows = split_rows(text, delimiter, is_strict=True)
+        headers = next(cells for number, cells in rows if number == header_number)
+        data_rows = dict(islice(rows, max_row_count))
+        if next(rows, None):
+            raise CsvError(f"This file has more than {max_row_count:,} rows. Split it into parts.")
     except csv.Error as error:
         raise CsvError("This file has a stray or unclosed quotation mark.") from error
-    data_rows = {number: cells for number, cells in rows.items() if number > header_number}
-    return CsvTable(rows[header_number], data_rows)
+    return CsvTable(headers, data_rows)
 
 
 def match_columns(headers: list[str], aliases: HeaderAliases) -> dict[str, int]:
@@ -69,6 +79,8 @@ def normalise_header(header: str) -> str:
 
 
 def decode_text(content: bytes) -> str:
+    if content.startswith(WORKBOOK_SIGNATURES):
+        raise CsvError('This is a workbook or a ZIP. Save the sheet as "CSV UTF-8", or unzip it.')
     message = 'This file isn\'t UTF-8 text. Save it as "CSV UTF-8" and try again.'
     # UTF-16 without a byte order mark is valid UTF-8, full of null characters.
     if b"\0" in content:
@@ -95,7 +107,7 @@ def split_rows(
     text: str, delimiter: str, *, is_strict: bool = False
 ) -> Iterator[tuple[int, list[str]]]:
     reader = csv.reader(
-        io.StringIO(text, newline=None),
+        io.StringIO(text, newline=""),
         delimiter=delimiter,
         skipinitialspace=True,
         strict=is_strict,

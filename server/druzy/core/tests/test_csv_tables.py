@@ -46,6 +46,14 @@ def test_field_name_outranks_alias():
     assert match_columns(["Title", "Name"], ALIASES) == {"name": 1}
 
 
+def test_line_breaks_in_cell_are_unchanged():
+    assert read_records(b'name\r\n"One\r\ntwo\nthree"') == [{"name": "One\r\ntwo\nthree"}]
+
+
+def test_file_of_max_row_count_is_read():
+    assert len(read_csv_table(b"name\nAgate\nJade", ALIASES, max_row_count=2).rows_by_number) == 2
+
+
 def test_short_row_omits_missing_cells():
     assert read_records(b"name,cost\nAgate") == [{"name": "Agate"}]
 
@@ -56,6 +64,7 @@ def test_short_row_omits_missing_cells():
         ("name\nCafé".encode("cp1252"), "CSV UTF-8"),
         ("name\nAgate".encode("utf-16"), "CSV UTF-8"),
         ("name\nAgate".encode("utf-16-le"), "CSV UTF-8"),
+        (b"PK\x03\x04\x14\x00", "workbook"),
         (b"\n\n", "empty"),
         (b'name,cost\n"Agate,1\nJade,2', "quotation mark"),
         (b"name,cost\nAgate,4,5", "more cells"),
