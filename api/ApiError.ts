@@ -2,6 +2,8 @@
 const CLIENT_ERROR_MESSAGES = {
   offline: "You're offline",
   timeout: "That took too long. Please try again.",
+  download_interrupted: "The download stopped. Check your connection and try again.",
+  file_not_saved: "We couldn't save the file. Free some space on your phone and try again.",
   identification_failed: "Identification failed, try again",
   session_changed: "You've switched accounts. Please try again.",
   unexpected_error: "Something went wrong. Please try again.",

@@ -1,11 +1,15 @@
+type Part = Blob | string | boolean;
+
 /**
  * The `bodySerializer` of every upload. The generated one keeps only `instanceof Blob` values, so
  * it would turn expo-file-system's File into JSON.
  */
 export function serializeMultipartBody(body: unknown): FormData {
   const formData = new FormData();
-  for (const [name, value] of Object.entries(body as Record<string, Blob | string | undefined>)) {
-    if (value !== undefined) formData.append(name, value);
+  for (const [name, value] of Object.entries(body as Record<string, Part | Part[] | undefined>)) {
+    for (const part of [value ?? []].flat()) {
+      formData.append(name, typeof part === "boolean" ? String(part) : part);
+    }
   }
   return formData;
 }

@@ -11,9 +11,13 @@ import { AccountSetupScreen } from "@/views/auth/AccountSetupScreen";
 import { MagicCodeScreen } from "@/views/auth/MagicCodeScreen";
 import { SignInScreen } from "@/views/auth/SignInScreen";
 import { SignUpScreen } from "@/views/auth/SignUpScreen";
+import { CareScreen } from "@/views/collection/care/CareScreen";
 import { CategoriesScreen } from "@/views/collection/categories/CategoriesScreen";
 import { ItemDetailScreen } from "@/views/collection/detail/ItemDetailScreen";
 import { ItemEditScreen } from "@/views/collection/edit/ItemEditScreen";
+import { ExportScreen } from "@/views/collection/export/ExportScreen";
+import { ImportScreen } from "@/views/collection/import/ImportScreen";
+import { LabelsScreen } from "@/views/collection/labels/LabelsScreen";
 import { BlockedUsersScreen } from "@/views/community/BlockedUsersScreen";
 import { CommunityGuidelinesScreen } from "@/views/community/CommunityGuidelinesScreen";
 import { ComposePostScreen } from "@/views/community/ComposePostScreen";
@@ -90,6 +94,10 @@ const collectorScreens = (
   <>
     <Stack.Screen name="ItemEdit" component={ItemEditScreen} />
     <Stack.Screen name="Categories" component={CategoriesScreen} />
+    <Stack.Screen name="CareOverview" component={CareScreen} />
+    <Stack.Screen name="ImportItems" component={ImportScreen} />
+    <Stack.Screen name="ExportItems" component={ExportScreen} />
+    <Stack.Screen name="PrintLabels" component={LabelsScreen} />
     <Stack.Screen name="IdentifyItem" component={IdentifyItemScreen} />
     <Stack.Screen name="Result" component={ResultScreen} />
     <Stack.Screen name="AddAngle" component={AddAngleScreen} />

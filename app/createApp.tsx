@@ -33,7 +33,7 @@ export function createApp(services: Services): ComponentType {
     const [areFontsLoaded, fontError] = useFonts(FONTS);
     const token = useSessionStore((state) => state.token);
 
-    useEffect(() => persistSession(services.tokenStore), []);
+    useEffect(() => persistSession(services), []);
     useEffect(() => watchConnectivity(), []);
     useEffect(() => watchAppFocus(), []);
 

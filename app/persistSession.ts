@@ -1,11 +1,11 @@
 import { Image } from "expo-image";
 
-import type { TokenStore } from "@/services/Services";
+import type { Services } from "@/services/Services";
 import { useSessionStore } from "@/stores/session";
 import { clearStoredValues } from "@/utils/deviceStorage";
 
 /** Stores the token on sign-in and erases the device's data on sign-out, until unsubscribed. */
-export function persistSession(tokenStore: TokenStore): () => void {
+export function persistSession({ tokenStore, fileCache }: Services): () => void {
   return useSessionStore.subscribe(({ token }, previous) => {
     if (token === previous.token) return;
 
@@ -17,5 +17,6 @@ export function persistSession(tokenStore: TokenStore): () => void {
     clearStoredValues();
     void Image.clearMemoryCache();
     void Image.clearDiskCache();
+    fileCache.deleteFiles();
   });
 }

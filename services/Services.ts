@@ -1,6 +1,7 @@
 import { type ComponentType, createContext, use } from "react";
 import type { Alert } from "react-native";
 
+import type { FileCache } from "./FileCache";
 import type { Billing } from "./billing/Billing";
 
 export interface TokenStore {
@@ -29,6 +30,7 @@ export interface Services extends Settings {
   billing: Billing;
   /** Returns a local file in a form that `fetch` can upload. */
   readFile: (uri: string) => Promise<Blob>;
+  fileCache: FileCache;
   showAlert: typeof Alert.alert;
   openSettings: () => Promise<void>;
   DatePicker: ComponentType<DatePickerProps>;

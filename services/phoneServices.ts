@@ -5,6 +5,7 @@ import { Alert } from "react-native";
 import { NativeDatePicker } from "./NativeDatePicker";
 import type { Services, Settings } from "./Services";
 import { unavailableBilling } from "./billing/unavailableBilling";
+import { phoneFileCache } from "./phoneFileCache";
 import { secureTokenStore } from "./secureTokenStore";
 
 export function createPhoneServices(settings: Settings): Services {
@@ -14,6 +15,7 @@ export function createPhoneServices(settings: Settings): Services {
     tokenStore: secureTokenStore,
     billing: unavailableBilling,
     readFile: async (uri) => new File(uri),
+    fileCache: phoneFileCache,
     showAlert: Alert.alert,
     openSettings,
     DatePicker: NativeDatePicker,

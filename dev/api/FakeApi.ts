@@ -3,6 +3,7 @@ import { FakeTable } from "./FakeTable";
 import { buildUser, createAccountRoutes } from "./accounts";
 import { buildArticle, createArticleRoutes } from "./articles";
 import { buildSubscription, createBillingRoutes } from "./billing";
+import { buildImportReport, createCatalogueRoutes } from "./catalogue";
 import { buildCategory, buildItem, createCategoryRoutes, createItemRoutes } from "./collection";
 import { buildAuthor, buildPost, createCommunityRoutes } from "./community";
 import { buildCrystal, createCrystalRoutes } from "./crystals";
@@ -22,6 +23,7 @@ export class FakeApi extends FakeServer {
   readonly identifications = new FakeTable(buildIdentification);
   readonly categories = new FakeTable(buildCategory);
   readonly items = new FakeTable(buildItem);
+  importReport = buildImportReport();
   readonly posts = new FakeTable(buildPost);
   readonly blockedAuthors = new FakeTable(buildAuthor);
   readonly suspendedAuthors = new FakeTable(buildAuthor);
@@ -36,6 +38,7 @@ export class FakeApi extends FakeServer {
     ...createAccountRoutes(this),
     ...createArticleRoutes(this),
     ...createBillingRoutes(this),
+    ...createCatalogueRoutes(this),
     ...createCategoryRoutes(this),
     ...createCommunityRoutes(this),
     ...createCrystalRoutes(this),

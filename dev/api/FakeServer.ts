@@ -22,7 +22,11 @@ async function readBody(request: Request): Promise<unknown> {
   const contentType = request.headers.get("Content-Type") ?? "";
   if (contentType.startsWith("multipart/")) {
     // React Native's type for FormData hides Node's iterable one.
-    return Object.fromEntries((await request.formData()) as unknown as Iterable<[string, unknown]>);
+    const parts = (await request.formData()) as unknown as Iterable<[string, unknown]>;
+    const body: Record<string, unknown> = {};
+    for (const [name, value] of parts)
+      body[name] = name in body ? [body[name], value].flat() : value;
+    return body;
   }
   return contentType === "application/json" ? request.json() : undefined;
 }
@@ -79,6 +83,7 @@ export abstract class FakeServer {
 
     try {
       const result = route.handle(request as never);
+      if (result instanceof Response) return result;
       return result === undefined ? new Response(null, { status: 204 }) : Response.json(result);
     } catch (error) {
       if (error instanceof NotFoundError) return Response.json(NOT_FOUND_ENVELOPE, { status: 404 });

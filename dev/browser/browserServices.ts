@@ -3,6 +3,7 @@ import { buildDevApiUrl } from "../devApi";
 import { DEV_SUPPORT_EMAIL } from "../supportEmail";
 
 import { BrowserDatePicker } from "./BrowserDatePicker";
+import { browserFileCache } from "./browserFileCache";
 import { showBrowserAlert } from "./showBrowserAlert";
 import { API_URL_STORAGE_KEY, TOKEN_STORAGE_KEY } from "./storageKeys";
 
@@ -20,6 +21,7 @@ export function createBrowserServices(): Services {
     },
     billing: new FakeBilling(showBrowserAlert),
     readFile: async (uri) => (await fetch(uri)).blob(),
+    fileCache: browserFileCache,
     showAlert: showBrowserAlert,
     openSettings: async () => showBrowserAlert("Settings", "A phone opens Druzy's settings here."),
     DatePicker: BrowserDatePicker,

@@ -4,6 +4,8 @@ import { FakeBilling } from "../FakeBilling";
 import type { FakeApi } from "../api/FakeApi";
 import { DEV_SUPPORT_EMAIL } from "../supportEmail";
 
+import { FakeFileCache } from "./FakeFileCache";
+
 import type { Services } from "@/services/Services";
 
 export function createFakeServices(api: FakeApi, initialToken: string | null): Services {
@@ -25,6 +27,7 @@ export function createFakeServices(api: FakeApi, initialToken: string | null): S
     },
     billing: new FakeBilling(showAlert),
     readFile: async (uri) => new Blob([uri]),
+    fileCache: new FakeFileCache(),
     showAlert,
     openSettings: jest.fn(),
     // A test chooses a date with fireEvent(screen.getByTestId("date-picker"), "change", date).

@@ -11,10 +11,34 @@ export function CollectionMenu(): ReactNode {
 
   const actions: MenuRowProps[] = [
     {
+      icon: "water-outline",
+      label: "Care overview",
+      description: "What to keep dry, shaded or out of reach",
+      onPress: () => navigation.navigate("CareOverview"),
+    },
+    {
       icon: "pricetags-outline",
       label: "Categories",
       description: "Create, rename and delete",
       onPress: () => navigation.navigate("Categories"),
+    },
+    {
+      icon: "qr-code-outline",
+      label: "Print labels",
+      description: "With a QR code for each stone",
+      onPress: () => navigation.navigate("PrintLabels"),
+    },
+    {
+      icon: "download-outline",
+      label: "Import a spreadsheet",
+      description: "From Excel, Numbers or Google Sheets",
+      onPress: () => navigation.navigate("ImportItems"),
+    },
+    {
+      icon: "share-outline",
+      label: "Export everything",
+      description: "Your records and photos in one file",
+      onPress: () => navigation.navigate("ExportItems"),
     },
   ];
 

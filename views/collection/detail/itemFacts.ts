@@ -8,7 +8,10 @@ export interface ItemFact {
   value: string;
 }
 
-function formatPrice({ price, currency }: CollectionItem): string {
+export function formatPrice({
+  price,
+  currency,
+}: Pick<CollectionItem, "price" | "currency">): string {
   if (price === null) return "";
   const options: Intl.NumberFormatOptions = currency
     ? { style: "currency", currency }
@@ -16,7 +19,7 @@ function formatPrice({ price, currency }: CollectionItem): string {
   return Number(price).toLocaleString("en-GB", options);
 }
 
-function formatWeight({ weightGrams }: CollectionItem): string {
+export function formatWeight({ weightGrams }: Pick<CollectionItem, "weightGrams">): string {
   return weightGrams === null ? "" : `${Number(weightGrams).toLocaleString("en-GB")} g`;
 }
 

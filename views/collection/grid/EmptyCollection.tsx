@@ -39,6 +39,13 @@ export function EmptyCollection(): ReactNode {
             disabled={isOffline}
             onPress={() => addItem()}
           />
+          <Button
+            label="Import a spreadsheet"
+            icon="download-outline"
+            variant="plain"
+            disabled={isOffline}
+            onPress={() => navigation.navigate("ImportItems")}
+          />
         </EmptyState>
       </View>
     </ScreenBody>

@@ -1,0 +1,14 @@
+import type { Page } from "@playwright/test";
+
+import { pressControl } from "./app";
+
+export async function chooseCsvFile(page: Page, buffer: Buffer, buttonName = "Choose a CSV file") {
+  const fileChooser = page.waitForEvent("filechooser");
+  await pressControl(page, buttonName);
+  await (await fileChooser).setFiles({ name: "minerals.csv", mimeType: "text/csv", buffer });
+}
+
+export async function openCollectionMenuItem(page: Page, label: string) {
+  await pressControl(page, "More");
+  await page.getByRole("button", { name: label }).last().click();
+}

@@ -1,0 +1,78 @@
+import { usePreventRemove } from "@react-navigation/native";
+import type { DocumentPickerAsset } from "expo-document-picker";
+import * as Haptics from "expo-haptics";
+import { type ReactNode, useState } from "react";
+
+import { ColumnsStep } from "./ColumnsStep";
+import { FileStep } from "./FileStep";
+import { ImportActions } from "./ImportActions";
+import { ImportResult } from "./ImportResult";
+import { PreviewStep } from "./PreviewStep";
+
+import { QueryView } from "@/components/QueryView";
+import { type ImportOptions, useImportItems, useImportPreview } from "@/hooks/itemImport";
+
+interface ImportStepsProps {
+  file: DocumentPickerAsset;
+  onPickFile: () => void;
+}
+
+/** Takes one chosen file from column matching, through the preview, to the result. */
+export function ImportSteps({ file, onPickFile }: ImportStepsProps): ReactNode {
+  const [step, setStep] = useState<"columns" | "preview">("columns");
+  const [options, setOptions] = useState<ImportOptions>({});
+  const preview = useImportPreview(file.uri, options);
+  const importItems = useImportItems(file.uri);
+
+  // Back returns to the columns, so that the matching is not lost.
+  usePreventRemove(step === "preview" && !importItems.isSuccess, () => {
+    if (!importItems.isPending) setStep("columns");
+  });
+
+  function confirmImport(): void {
+    importItems.mutate(options, {
+      onSuccess: () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+    });
+  }
+
+  if (importItems.data) return <ImportResult report={importItems.data} />;
+
+  if (step === "columns") {
+    return preview.data ? (
+      <ColumnsStep
+        fileName={file.name}
+        columns={preview.data.columns}
+        chosenFields={options.columnFields}
+        onContinue={(columnFields) => {
+          setOptions({ ...options, columnFields });
+          setStep("preview");
+        }}
+      />
+    ) : (
+      <FileStep error={preview.error} isLoading={preview.isFetching} onPickFile={onPickFile} />
+    );
+  }
+
+  return (
+    <QueryView query={preview}>
+      {(report) => (
+        <PreviewStep
+          report={report}
+          options={options}
+          isChecking={preview.isFetching}
+          onChangeOptions={setOptions}
+          footer={
+            <ImportActions
+              report={report}
+              isChecking={preview.isFetching}
+              isImporting={importItems.isPending}
+              error={importItems.error}
+              onConfirm={confirmImport}
+              onPickFile={onPickFile}
+            />
+          }
+        />
+      )}
+    </QueryView>
+  );
+}
