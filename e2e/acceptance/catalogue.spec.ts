@@ -33,7 +33,10 @@ test("an export imports into a new account with every field", async ({ page }) =
   };
   const { data: category } = await createCategory({ auth: owner.token, body: { name: "Quartz" } });
   const photo = await uploadSampleImage(owner, "amethyst");
-  await createItem({ auth: owner.token, body: { ...fields, categoryId: category.id, photoIds: [photo.id] } });
+  await createItem({
+    auth: owner.token,
+    body: { ...fields, categoryId: category.id, photoIds: [photo.id] },
+  });
 
   await openApp(page, "/collection", owner);
   await openCollectionMenuItem(page, "Export everything");

@@ -1,5 +1,12 @@
 import { signInSampleUser, signUpCollector } from "../support/api";
-import { disconnectApi, findText, openApp, pressControl, stallRequests, test } from "../support/app";
+import {
+  disconnectApi,
+  findText,
+  openApp,
+  pressControl,
+  stallRequests,
+  test,
+} from "../support/app";
 import { chooseCsvFile, openCollectionMenuItem } from "../support/csvFiles";
 import { captureScreen } from "../support/screenshots";
 

@@ -11,7 +11,7 @@ from druzy.catalogue.item_import.plan import ImportPlan, PlannedRow
 from druzy.collection.models import CollectionItem
 
 MAX_FILE_BYTES = 5 * 1024 * 1024
-MAX_LABEL_COUNT = 2000
+MAX_LABEL_COUNT = 1000
 REPEATABLE_FIELDS = {ImportField.NOTES, ImportField.IGNORED}
 
 
@@ -110,6 +110,11 @@ class ImportReportSerializer(serializers.Serializer[ImportPlan]):
 
 class LabelSheetSerializer(serializers.Serializer[Any]):
     item_ids = serializers.ListField(
-        child=serializers.UUIDField(), min_length=1, max_length=MAX_LABEL_COUNT
+        child=serializers.UUIDField(), min_length=1, help_text=f"At most {MAX_LABEL_COUNT}."
     )
     paper_size = serializers.ChoiceField(PaperSize.choices, default=PaperSize.A4)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if len(attrs["item_ids"]) > MAX_LABEL_COUNT:
+            raise serializers.ValidationError(f"Choose up to {MAX_LABEL_COUNT:,} stones at a time.")
+        return attrs

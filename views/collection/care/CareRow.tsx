@@ -21,12 +21,12 @@ export function CareRow({ item, crystal, warnings, risks }: CareEntry): ReactNod
       gap={12}
       marginBottom="$grid"
       padding={10}
-      borderWidth={2}
+      borderWidth={1}
       borderRadius="$card"
       borderColor={isAtRisk ? "$dangerText" : "$surface"}
       backgroundColor="$surface"
     >
-      <View width={58} height={58} borderRadius="$photo" overflow="hidden">
+      <View width={54} height={54} borderRadius="$photo" overflow="hidden">
         <ItemImage item={item} crystal={crystal} />
       </View>
       <YStack flex={1} gap={5}>
@@ -38,7 +38,7 @@ export function CareRow({ item, crystal, warnings, risks }: CareEntry): ReactNod
             </Text>
           )}
         </YStack>
-        <CareBadges notes={warnings} />
+        <CareBadges notes={warnings} isCompact />
       </YStack>
     </Touchable>
   );

@@ -46,7 +46,7 @@ export function ColumnsStep({
       {!canContinue && <Notice message="Match one column to Crystal or Name to continue." />}
       {canContinue && ignoredCount > 0 && (
         <Notice
-          message={`${formatCount(ignoredCount, "column")} will be left out. To keep one, match it to Notes.`}
+          message={`${formatCount(ignoredCount, "column")} will be left out. Anything you want to keep can go into Notes.`}
         />
       )}
       <Button

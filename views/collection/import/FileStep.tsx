@@ -64,7 +64,7 @@ export function FileStep({ error, isLoading, onPickFile }: FileStepProps): React
           />
         </Card>
       </Section>
-      <Notice message="Up to 10,000 rows or 5 MB. Unzip a Druzy export first." />
+      <Notice message="Up to 10,000 rows and 5 MB. To bring back a Druzy export, unzip it and choose collection.csv." />
     </ScreenBody>
   );
 }

@@ -45,7 +45,7 @@ export function PreviewStep({
         <Notice
           icon="albums-outline"
           fill="$warningBackground"
-          message={`Your free plan has room for ${formatCount(report.remainingCapacity ?? 0, "more stone")}. Subscribe to import them all, or choose a shorter file.`}
+          message={`Your free plan has room for ${formatCount(report.remainingCapacity ?? 0, "more stone")}. Subscribe to import them all.`}
         />
       )}
       {(report.needsDateOrder || options.dateOrder !== undefined) && (

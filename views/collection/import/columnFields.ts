@@ -5,7 +5,7 @@ export const FIELD_OPTIONS: Record<ImportField, { label: string; description?: s
   notes: { label: "Notes", description: "Takes several columns, each with its heading" },
   crystal: { label: "Crystal", description: "Matched to the guide by any of its names" },
   custom_name: { label: "Name", description: "Your own name for the stone" },
-  catalogue_number: { label: "Catalogue number" },
+  catalogue_number: { label: "Catalogue no." },
   category: { label: "Category" },
   locality: { label: "Locality", description: "Where it was found" },
   storage_location: { label: "Storage location", description: "Where you keep it" },

@@ -58,7 +58,9 @@ def parse_currency(text: str, preferred_code: str = "") -> str:
     symbol = text.upper()
     codes = CODES_BY_SYMBOL.get(symbol)
     if codes is None:
-        if code := re.fullmatch(r"[$£€¥\s]*([A-Z]{3})[$£€¥\s]*", symbol):
+        code = re.fullmatch(r"[$£€¥\s]*([A-Z]{3})[$£€¥\s]*", symbol)
+        # Three unknown letters in lower case are more likely a word.
+        if code and (text.isupper() or code[1] in KNOWN_CODES):
             return code[1]
         raise CellError("has a currency that we don't know. Use its code, such as GBP.")
     if preferred_code in codes:

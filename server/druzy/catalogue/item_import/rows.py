@@ -96,9 +96,7 @@ class ColumnParser:
             case ImportField.CURRENCY:
                 values[self.field] = parse_currency(text)
             case ImportField.PRICE:
-                default_currency = values.get(ImportField.CURRENCY, self.header_currency)
-                price, currency = parse_price(text, self.decimal_mark, default_currency)
-                values.update({ImportField.PRICE: price, ImportField.CURRENCY: currency})
+                self.store_price(row, text)
             case ImportField.WEIGHT_GRAMS:
                 default_unit = values.get(ImportField.WEIGHT_UNIT, self.header_unit)
                 values[self.field] = parse_weight_grams(text, self.decimal_mark, default_unit)
@@ -110,6 +108,13 @@ class ColumnParser:
                 row.append_note(self.note_prefix + text)
             case _:
                 values[self.field] = text
+
+    def store_price(self, row: ParsedRow, text: str) -> None:
+        row_currency = row.values.get(ImportField.CURRENCY)
+        price, currency = parse_price(text, self.decimal_mark, row_currency or self.header_currency)
+        if row_currency not in (None, currency):
+            raise CellError(f"isn't in this row's currency, {row_currency}. Correct one of them.")
+        row.values.update({ImportField.PRICE: price, ImportField.CURRENCY: currency})
 
     def store_catalogue_number(self, row: ParsedRow, text: str) -> None:
         if match := CATALOGUE_NUMBER.fullmatch(text):

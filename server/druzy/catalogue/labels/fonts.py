@@ -16,7 +16,7 @@ FALLBACK_FONTS = [f"kurinto/ttf/KurintoSans{script}-Rg.ttf" for script in ["", "
 
 
 def build_markup(text: str, preferred_font: str) -> str:
-    """Return escaped Paragraph markup. Characters that no font has, such as emoji, are left out."""
+    """Return escaped Paragraph markup. A character that no font has is left out."""
     runs = groupby(text, key=lambda character: find_font(character, preferred_font))
     return "".join(
         f'<font name="{font_name}">{escape("".join(characters))}</font>'
