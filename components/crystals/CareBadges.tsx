@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { XStack } from "tamagui";
 
-import { Badge } from "../Badge";
+import { Badge, type BadgeProps } from "../Badge";
 import type { IconName } from "../Icon";
 
 import type { ThemeColour } from "@/tamagui.config";
@@ -22,23 +22,28 @@ const RATING_FILLS: Record<CareNote["rating"], ThemeColour> = {
   unknown: "$inputBackground",
 };
 
+interface CareBadgesProps {
+  notes: readonly CareNote[];
+  isCompact?: boolean;
+}
+
 /** Shows the result of `getCareWarnings` or `getCareNotes`. Renders nothing for an empty list. */
-export function CareBadges({ notes }: { notes: readonly CareNote[] }): ReactNode {
+export function CareBadges({ notes, isCompact }: CareBadgesProps): ReactNode {
   if (notes.length === 0) return null;
 
   return (
     <XStack flexWrap="wrap" gap="$grid">
       {notes.map((note) => (
-        <CareBadge key={note.topic} {...note} />
+        <Badge key={note.topic} {...getBadgeProps(note)} isCompact={isCompact} />
       ))}
     </XStack>
   );
 }
 
-function CareBadge({ topic, rating, label }: CareNote): ReactNode {
+function getBadgeProps({ topic, rating, label }: CareNote): BadgeProps {
   const isHealthHazard = topic === "toxicity" && (rating === "caution" || rating === "toxic");
-  if (isHealthHazard) return <Badge label={label} icon="warning" fill={RATING_FILLS.toxic} />;
+  if (isHealthHazard) return { label, icon: "warning", fill: RATING_FILLS.toxic };
 
   const icon = rating === "unknown" ? "help-circle" : TOPIC_ICONS[topic];
-  return <Badge label={label} icon={icon} fill={RATING_FILLS[rating]} />;
+  return { label, icon, fill: RATING_FILLS[rating] };
 }

@@ -38,10 +38,13 @@ export function ImportActions({
       );
     case "overLimit":
       return (
-        <><Button
-          label="See plans"
-          onPress={() => navigation.navigate("Paywall", { reason: "collection" })}
-        /><Button label="Choose another file" variant="neutral" onPress={onPickFile} /></>
+        <>
+          <Button
+            label="See plans"
+            onPress={() => navigation.navigate("Paywall", { reason: "collection" })}
+          />
+          <Button label="Choose another file" variant="neutral" onPress={onPickFile} />
+        </>
       );
     case "ready":
       return (
