@@ -67,6 +67,9 @@ test("care, labels and export", async ({ page }) => {
   await openCollectionMenuItem(page, "Print labels");
   await page.getByRole("checkbox", { name: "Rose quartz, No." }).click();
   await captureScreen(page, "catalogue/labels");
+  await pressControl(page, "Paper: A4");
+  await captureScreen(page, "catalogue/labels-paper");
+  await page.getByRole("option", { name: "Letter" }).click();
 
   await pressControl(page, "Back");
   await openCollectionMenuItem(page, "Export everything");

@@ -44,6 +44,19 @@ describe("export", () => {
     expect(sharedFiles).toEqual([]);
   });
 
+  it("can be tried again after a failed connection", async () => {
+    const api = createApi();
+    const { sharedFiles } = await openMenuItem(api, /Export everything/);
+    api.isReachable = false;
+    await pressControl("Export and share");
+    await screen.findByText("You're offline");
+    api.isReachable = true;
+
+    await pressControl("Export and share");
+
+    await waitFor(() => expect(sharedFiles).toHaveLength(1));
+  });
+
   it("erases cached files on sign-out", async () => {
     const { deleteFiles } = await openMenuItem(createApi(), /Export everything/);
 

@@ -11,13 +11,11 @@ import { Notice } from "@/components/Notice";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { ScreenBody } from "@/components/ScreenBody";
 import { Section } from "@/components/Section";
-import { useIsOffline } from "@/hooks/useIsOffline";
 import { useSharedDownload } from "@/hooks/useSharedDownload";
 import { toCalendarDate } from "@/utils/dates";
 import { formatCount } from "@/utils/formatCount";
 
 export function ExportOffer({ items }: { items: CollectionItem[] }): ReactNode {
-  const isOffline = useIsOffline();
   const download = useSharedDownload();
   const photoCount = items.reduce((count, item) => count + item.photos.length, 0);
   const progressLabel =
@@ -38,7 +36,6 @@ export function ExportOffer({ items }: { items: CollectionItem[] }): ReactNode {
         label={download.isPending ? progressLabel : "Export and share"}
         icon="share-outline"
         isLoading={download.isPending}
-        disabled={isOffline}
         onPress={startExport}
       />
       {download.isPending && <Button label="Cancel" variant="neutral" onPress={download.cancel} />}

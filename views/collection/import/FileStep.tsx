@@ -10,7 +10,6 @@ import { Notice } from "@/components/Notice";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { ScreenBody } from "@/components/ScreenBody";
 import { Section } from "@/components/Section";
-import { useIsOffline } from "@/hooks/useIsOffline";
 
 interface FileStepProps {
   error: Error | null;
@@ -19,7 +18,6 @@ interface FileStepProps {
 }
 
 export function FileStep({ error, isLoading, onPickFile }: FileStepProps): ReactNode {
-  const isOffline = useIsOffline();
 
   const footer = (
     <>
@@ -28,7 +26,6 @@ export function FileStep({ error, isLoading, onPickFile }: FileStepProps): React
         label={isLoading ? "Reading your file" : "Choose a CSV file"}
         icon="document-text-outline"
         isLoading={isLoading}
-        disabled={isOffline}
         onPress={onPickFile}
       />
     </>

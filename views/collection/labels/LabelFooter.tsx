@@ -8,7 +8,6 @@ import { InlineError } from "@/components/InlineError";
 import { ScopePill } from "@/components/ScopePill";
 import { ScreenFooter } from "@/components/ScreenFooter";
 import { SelectSheet } from "@/components/SelectSheet";
-import { useIsOffline } from "@/hooks/useIsOffline";
 import { useSharedDownload } from "@/hooks/useSharedDownload";
 import { readStoredValue, writeStoredValue } from "@/utils/deviceStorage";
 import { formatCount } from "@/utils/formatCount";
@@ -20,7 +19,6 @@ const PAPERS: Record<PaperSize, { label: string; description: string }> = {
 };
 
 export function LabelFooter({ itemIds }: { itemIds: string[] }): ReactNode {
-  const isOffline = useIsOffline();
   const download = useSharedDownload();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [paperSize, setPaperSize] = useState(
@@ -56,7 +54,7 @@ export function LabelFooter({ itemIds }: { itemIds: string[] }): ReactNode {
           }
           icon="print-outline"
           isLoading={download.isPending}
-          disabled={isOffline || itemIds.length === 0}
+          disabled={itemIds.length === 0}
           onPress={shareLabels}
         />
       </XStack>

@@ -48,7 +48,7 @@ export function LabelPicker({ items }: { items: CollectionItem[] }): ReactNode {
       {matches.length > 0 && (
         <XStack alignItems="center" gap={12} paddingHorizontal="$screen">
           <Text variant="small" secondary flex={1}>
-            Each label has a QR code that opens its stone.
+            Scan a label to open its stone.
           </Text>
           <TextLink
             label={areMatchesSelected ? "Clear" : "Select all"}
