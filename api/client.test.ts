@@ -41,6 +41,17 @@ it("fails a request after the timeout", async () => {
   expect((await result).code).toBe("timeout");
 });
 
+it("fails a request whose body stalls after the headers", async () => {
+  const result = requestAccountWith(async (_request, { signal }) => ({
+    headers: new Headers({ "Content-Type": "application/json" }),
+    text: () => new Promise((_, reject) => signal.addEventListener("abort", reject)),
+  }));
+
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+
+  expect((await result).code).toBe("timeout");
+});
+
 it("goes offline when a connection fails", async () => {
   await requestAccountWith(failConnection);
 

@@ -10,6 +10,13 @@ import { showToast } from "@/stores/toast";
 
 export const REQUEST_TIMEOUT_MS = 30_000;
 
+/** `fetch` resolves with the headers, and a mobile connection can still stall or drop after them. */
+async function bufferJsonBody(response: Response): Promise<Response> {
+  if (!response.headers.get("Content-Type")?.includes("json")) return response;
+  // Statuses 204 and 304 accept only a null body.
+  return new Response((await response.text()) || null, response);
+}
+
 /** Sends one request with a timeout, and records whether the server could be reached. */
 async function sendRequest(fetchResponse: typeof fetch, request: Request): Promise<Response> {
   const token = getSessionToken();
@@ -19,7 +26,7 @@ async function sendRequest(fetchResponse: typeof fetch, request: Request): Promi
   let response: Response;
   try {
     const signal = AbortSignal.any([request.signal, timeout.signal]);
-    response = await fetchResponse(request, { signal });
+    response = await bufferJsonBody(await fetchResponse(request, { signal }));
   } catch (error) {
     if (request.signal.aborted) throw error;
     if (timeout.signal.aborted) throw createClientError("timeout", error);

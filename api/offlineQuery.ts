@@ -32,11 +32,19 @@ export function defineOfflineQuery<Data>(
   };
 }
 
-/** Stores each offline query's data when it is fetched or set. Returns the unsubscribe function. */
+/** Stores each offline query's data when it changes. Returns the unsubscribe function. */
 export function persistOfflineQueries(queryClient: QueryClient): () => void {
-  return queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== "updated" || event.action.type !== "success") return;
-    const [prefix, storageKey] = event.query.queryKey;
-    if (prefix === OFFLINE_KEY_PREFIX) writeStoredValue(storageKey, event.query.state.data);
+  const storedData = new Map<string, unknown>();
+
+  return queryClient.getQueryCache().subscribe(({ type, query }) => {
+    const [prefix, storageKey] = query.queryKey;
+    const { data } = query.state;
+    // A refetch that changes nothing keeps the same object, and the guide is a megabyte to write.
+    if (prefix !== OFFLINE_KEY_PREFIX || data === undefined || data === storedData.get(storageKey))
+      return;
+
+    storedData.set(storageKey, data);
+    // A query is added with the data that it read from the device.
+    if (type !== "added") writeStoredValue(storageKey, data);
   });
 }

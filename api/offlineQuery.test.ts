@@ -1,0 +1,33 @@
+import { z } from "zod";
+
+import { defineOfflineQuery, persistOfflineQueries } from "./offlineQuery";
+import { createQueryClient } from "./queryClient";
+
+import { readStoredValue, subscribeToStoredValues, writeStoredValue } from "@/utils/deviceStorage";
+
+const schema = z.array(z.string());
+
+function fetchNames(names) {
+  const queryClient = createQueryClient();
+  persistOfflineQueries(queryClient);
+  return queryClient.fetchQuery(defineOfflineQuery("names", schema, async () => names));
+}
+
+it("stores data that has changed", async () => {
+  writeStoredValue("names", ["Agate"]);
+
+  await fetchNames(["Agate", "Beryl"]);
+
+  expect(readStoredValue("names", schema)).toEqual(["Agate", "Beryl"]);
+});
+
+it("does not store unchanged data again", async () => {
+  writeStoredValue("names", ["Agate"]);
+  const onChange = jest.fn();
+  const unsubscribe = subscribeToStoredValues(onChange);
+
+  await fetchNames(["Agate"]);
+  unsubscribe();
+
+  expect(onChange).not.toHaveBeenCalled();
+});
