@@ -1,9 +1,14 @@
 import { preparePhoto } from "./photos";
 
-import { imageContext, saveImage } from "@/dev/testing/fakeImageManipulator";
+import {
+  buildImage,
+  imageContext,
+  releaseImage,
+  saveImage,
+} from "@/dev/testing/fakeImageManipulator";
 
 function preparePhotoOfSize(width, height) {
-  imageContext.renderAsync.mockResolvedValueOnce({ width, height, saveAsync: saveImage });
+  imageContext.renderAsync.mockResolvedValueOnce(buildImage(width, height));
   return preparePhoto("file:///gallery/stone.jpg");
 }
 
@@ -26,4 +31,10 @@ it("re-encodes a photo that needs no resizing", async () => {
   await preparePhotoOfSize(640, 480);
 
   expect(saveImage).toHaveBeenCalledWith(expect.objectContaining({ format: "jpeg" }));
+});
+
+it("releases the full-size bitmap", async () => {
+  await preparePhotoOfSize(4032, 3024);
+
+  expect(releaseImage).toHaveBeenCalled();
 });

@@ -40,12 +40,16 @@ export async function renderJpeg(
   if (crop) context.crop(crop);
 
   // Rendering applies the EXIF orientation, so these are the upright dimensions.
-  const { width, height } = await context.renderAsync();
+  const fullSizeImage = await context.renderAsync();
+  const { width, height } = fullSizeImage;
+  // Native bitmaps otherwise stay in memory until the next garbage collection.
+  fullSizeImage.release();
   if (Math.max(width, height) > maxEdgePx) {
     context.resize(width > height ? { width: maxEdgePx } : { height: maxEdgePx });
   }
 
   const image = await context.renderAsync();
+  context.release();
   return image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
 }
 

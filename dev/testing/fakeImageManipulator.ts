@@ -4,10 +4,17 @@ export const saveImage = jest.fn(async () => ({
   height: 768,
 }));
 
+export const releaseImage = jest.fn();
+
+export function buildImage(width: number, height: number): object {
+  return { width, height, saveAsync: saveImage, release: releaseImage };
+}
+
 export const imageContext = {
   crop: jest.fn(),
   resize: jest.fn(),
-  renderAsync: jest.fn(async () => ({ width: 4032, height: 3024, saveAsync: saveImage })),
+  renderAsync: jest.fn(async () => buildImage(4032, 3024)),
+  release: jest.fn(),
 };
 
 export const ImageManipulator = { manipulate: () => imageContext };
