@@ -1,13 +1,12 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { QueryClientProvider } from "@tanstack/react-query";
 import * as SplashScreen from "expo-splash-screen";
-import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect, useState } from "react";
-import { useColorScheme } from "react-native";
-import { TamaguiProvider } from "tamagui";
 
 import { CollectionSync } from "./CollectionSync";
 import { RootNavigator } from "./RootNavigator";
+import { SheetBackground } from "./SheetBackground";
+import { ThemeProvider, useSystemThemeName } from "./ThemeProvider";
 import { linking } from "./linking";
 import { NAVIGATION_THEMES } from "./navigationThemes";
 
@@ -15,7 +14,6 @@ import { persistOfflineQueries } from "@/api/offlineQuery";
 import { createQueryClient } from "@/api/queryClient";
 import { Toast } from "@/components/Toast";
 import { watchGuide } from "@/hooks/crystals";
-import { tamaguiConfig } from "@/tamagui.config";
 
 /**
  * Everything that belongs to one user: the query cache and the screens. It is remounted when the
@@ -23,12 +21,12 @@ import { tamaguiConfig } from "@/tamagui.config";
  */
 export function SessionRoot(): ReactNode {
   const [queryClient] = useState(createQueryClient);
-  const themeName = useColorScheme() === "dark" ? "dark" : "light";
+  const themeName = useSystemThemeName();
 
   useEffect(() => persistOfflineQueries(queryClient), [queryClient]);
   useEffect(() => watchGuide(queryClient), [queryClient]);
 
-  // Sheets render inside TamaguiProvider, so it comes after the providers that they need.
+  // Sheets render inside ThemeProvider, so it comes after the providers that they need.
   return (
     <QueryClientProvider client={queryClient}>
       <CollectionSync />
@@ -37,11 +35,12 @@ export function SessionRoot(): ReactNode {
         theme={NAVIGATION_THEMES[themeName]}
         onReady={SplashScreen.hide}
       >
-        <TamaguiProvider config={tamaguiConfig} defaultTheme={themeName}>
-          <StatusBar style="auto" />
-          <RootNavigator />
+        <ThemeProvider>
+          <SheetBackground>
+            <RootNavigator />
+          </SheetBackground>
           <Toast />
-        </TamaguiProvider>
+        </ThemeProvider>
       </NavigationContainer>
     </QueryClientProvider>
   );

@@ -8,8 +8,9 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { ErrorBoundary } from "./ErrorBoundary";
 import { SessionRoot } from "./SessionRoot";
-import { persistSession } from "./persistSession";
+import { persistSession, restoreSession } from "./persistSession";
 import { watchAppFocus, watchConnectivity } from "./watchDevice";
 
 import { configureApiClient } from "@/api/client";
@@ -27,7 +28,7 @@ const FONTS = {
 export function createApp(services: Services): ComponentType {
   void SplashScreen.preventAutoHideAsync();
   configureApiClient(services);
-  useSessionStore.setState({ token: services.tokenStore.readToken(), accountSetupStep: null });
+  restoreSession(services.tokenStore);
 
   return function App(): ReactNode {
     const [areFontsLoaded, fontError] = useFonts(FONTS);
@@ -44,7 +45,9 @@ export function createApp(services: Services): ComponentType {
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <KeyboardProvider>
-              <SessionRoot key={token} />
+              <ErrorBoundary>
+                <SessionRoot key={token} />
+              </ErrorBoundary>
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

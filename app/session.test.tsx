@@ -5,6 +5,7 @@ import { signOutOfDevice } from "@/api/auth";
 import { FakeApi } from "@/dev/api/FakeApi";
 import { FAKE_TOKEN } from "@/dev/api/accounts";
 import { renderApp } from "@/dev/testing/renderApp";
+import { startSession } from "@/stores/session";
 import { readStoredValue, writeStoredValue } from "@/utils/deviceStorage";
 
 async function renderSignedInApp() {
@@ -12,6 +13,13 @@ async function renderSignedInApp() {
   await screen.findByText("3 identifications left");
   return app;
 }
+
+const failingTokenStore = {
+  readToken: () => {
+    throw new Error("Keystore failed to decrypt");
+  },
+  writeToken: () => Promise.reject(new Error("Keystore failed to encrypt")),
+};
 
 it("loads the user for a token that survived a reinstall", async () => {
   await renderApp();
@@ -62,4 +70,27 @@ it("revokes the token on sign-out", async () => {
 
   const [request] = api.getRequests("POST /auth/signout");
   expect(request.headers.get("Authorization")).toBe(`Bearer ${FAKE_TOKEN}`);
+});
+
+it("starts as a guest when the token cannot be read", async () => {
+  await renderApp({ services: { tokenStore: failingTokenStore } });
+
+  expect(await screen.findByRole("button", { name: "Sign in" })).toBeOnTheScreen();
+});
+
+it("tells the user when the token cannot be stored", async () => {
+  await renderApp({ services: { tokenStore: failingTokenStore } });
+
+  await act(async () => startSession(FAKE_TOKEN));
+
+  expect(await screen.findByText(/couldn't save your sign-in/)).toBeOnTheScreen();
+});
+
+it("erases a cached user whose token is gone", async () => {
+  await renderSignedInApp();
+  screen.unmount();
+
+  await renderApp({ isSignedIn: false });
+
+  expect(readStoredValue("account", z.unknown())).toBeUndefined();
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { ScrollView } from "react-native";
 import { YStack } from "tamagui";
 
 import { MenuRow, type MenuRowProps } from "./MenuRow";
@@ -11,19 +12,21 @@ interface ActionSheetProps extends SheetProps {
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactNode {
   return (
     <Sheet {...sheetProps}>
-      <YStack paddingHorizontal="$screen">
-        {actions.map((action) => (
-          <MenuRow
-            key={action.label}
-            {...action}
-            accessory={null}
-            onPress={() => {
-              sheetProps.onClose();
-              action.onPress();
-            }}
-          />
-        ))}
-      </YStack>
+      <ScrollView alwaysBounceVertical={false}>
+        <YStack paddingHorizontal="$screen">
+          {actions.map((action) => (
+            <MenuRow
+              key={action.label}
+              {...action}
+              accessory={null}
+              onPress={() => {
+                sheetProps.onClose();
+                action.onPress();
+              }}
+            />
+          ))}
+        </YStack>
+      </ScrollView>
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 
-import { FONT_FAMILIES } from "@/constants/fonts";
+import { FONT_FAMILIES, MAX_FONT_SCALE } from "@/constants/fonts";
 import { useThemeColour } from "@/hooks/useThemeColour";
 
 /** Text entry in the app's type, with no frame of its own. */
@@ -10,6 +10,7 @@ export function Input(props: TextInputProps & { ref?: Ref<TextInput> }): ReactNo
     <TextInput
       placeholderTextColor={useThemeColour("$textSecondary")}
       textAlignVertical={props.multiline ? "top" : "center"}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={{
         flex: 1,

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo, useState } from "react";
 import { FlatList } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
-import { Sheet as TamaguiSheet, YStack } from "tamagui";
+import { YStack } from "tamagui";
 
 import { Button } from "./Button";
 import { Icon } from "./Icon";
@@ -80,8 +80,6 @@ export function OptionList<Value>({
         keyExtractor={({ value }) => String(value)}
         initialNumToRender={15}
         keyboardShouldPersistTaps="handled"
-        // The sheet's own scroll view hands a drag at the top of the list over to the sheet.
-        renderScrollComponent={(props) => <TamaguiSheet.ScrollView {...(props as object)} />}
         renderItem={({ item: option }) => (
           <OptionRow
             option={option}

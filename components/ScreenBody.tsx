@@ -41,6 +41,8 @@ export function ScreenBody({ footer, refreshControl, children }: ScreenBodyProps
       <KeyboardAwareScrollView
         ref={scrollViewRef}
         bottomOffset={footerHeight + CARET_CLEARANCE}
+        // On iOS, number pads and multiline fields have no key that closes the keyboard.
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={{ flexGrow: 1 }}

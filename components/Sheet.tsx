@@ -1,10 +1,15 @@
-import { type ReactNode, useEffect, useEffectEvent } from "react";
-import { BackHandler, Keyboard } from "react-native";
+import { NavigationContext } from "@react-navigation/native";
+import { type ReactNode, use, useEffect, useEffectEvent } from "react";
+import { type GestureResponderEvent, Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Sheet as TamaguiSheet, XStack, YStack } from "tamagui";
 
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
+
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useBackButton } from "@/hooks/useBackButton";
+import { registerOpenSheet } from "@/stores/sheets";
 
 const TALL_HEIGHT_PERCENT = 85;
 
@@ -15,9 +20,15 @@ export interface SheetProps {
 }
 
 interface SheetLayoutProps extends SheetProps {
-  /** A tall sheet holds a list or a field. Any other is as high as its content. */
+  /** A tall sheet holds a list or a field. Any other is as high as its content, up to that. */
   isTall?: boolean;
   children: ReactNode;
+}
+
+/** Leaves a drag on the content to its scroll view, so that only the header drags the sheet. */
+function stopDragPropagation(event: GestureResponderEvent): boolean {
+  event.stopPropagation();
+  return false;
 }
 
 /** On phones the children render at the root, so they cannot read their screen's React context. */
@@ -29,21 +40,25 @@ export function Sheet({
   children,
 }: SheetLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const navigation = use(NavigationContext);
+  const closeSheet = useEffectEvent(() => onClose());
 
-  const onBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useAnnouncement(isOpen ? title : null);
+  useBackButton(isOpen, onClose);
 
   useEffect(() => {
     if (!isOpen) return;
     Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener("hardwareBackPress", onBackPress);
+    const unregisterSheet = registerOpenSheet();
+    // A deep link or a finished request can change the screen under the sheet.
+    const removeBlurListener = navigation?.addListener("blur", closeSheet);
     return () => {
-      subscription.remove();
+      removeBlurListener?.();
+      unregisterSheet();
       Keyboard.dismiss();
     };
-  }, [isOpen]);
+  }, [isOpen, navigation]);
 
   return (
     <TamaguiSheet
@@ -71,7 +86,9 @@ export function Sheet({
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={onClose}
           flex={isTall ? 1 : undefined}
+          maxHeight={isTall ? undefined : (windowHeight * TALL_HEIGHT_PERCENT) / 100}
           paddingBottom={insets.bottom + 8}
         >
           <XStack alignItems="center" gap={8} padding={12} paddingLeft="$screen">
@@ -80,7 +97,12 @@ export function Sheet({
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </XStack>
-          {children}
+          <View
+            onMoveShouldSetResponder={stopDragPropagation}
+            style={{ flexGrow: 1, flexShrink: 1 }}
+          >
+            {children}
+          </View>
         </YStack>
       </TamaguiSheet.Frame>
     </TamaguiSheet>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
+import { ScrollView } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
-import { Sheet as TamaguiSheet, YStack } from "tamagui";
+import { YStack } from "tamagui";
 
 import { Notice } from "../Notice";
 import { Sheet, type SheetProps } from "../Sheet";
@@ -23,14 +24,14 @@ export function CitySheet({
 
   return (
     <Sheet isTall {...sheetProps}>
-      <TamaguiSheet.ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView keyboardShouldPersistTaps="handled">
         <YStack gap={12} paddingHorizontal="$screen" paddingBottom={keyboardHeight}>
           <CitySearch onSelect={selectCity}>
             {children}
             <Notice message="Add a state or country after a comma, as in “Salem, Oregon”." />
           </CitySearch>
         </YStack>
-      </TamaguiSheet.ScrollView>
+      </ScrollView>
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import * as Linking from "expo-linking";
 
 import type { Services } from "@/services/Services";
 
@@ -20,4 +21,10 @@ export async function pressAlertButton(services: Services, text: string): Promis
   const button = buttons?.find((candidate) => candidate.text === text);
   if (!button) throw new Error(`the last alert has no button with text="${text}"`);
   await act(async () => (button.onPress as (() => void) | undefined)?.());
+}
+
+/** Delivers a deep link, given without its scheme, to the running app. */
+export async function openDeepLink(path: string): Promise<void> {
+  const listener = jest.mocked(Linking.addEventListener).mock.lastCall?.[1];
+  await act(async () => listener?.({ url: `druzy://${path}` }));
 }

@@ -15,6 +15,7 @@ import { OfflineBanner } from "@/components/OfflineBanner";
 import { PhotoGallery } from "@/components/PhotoGallery";
 import { ScreenBody } from "@/components/ScreenBody";
 import { Section } from "@/components/Section";
+import { SelectableText } from "@/components/SelectableText";
 import { Text } from "@/components/Text";
 import { CareBadges } from "@/components/crystals/CareBadges";
 import { getItemArtwork } from "@/components/items/itemArtwork";
@@ -72,7 +73,7 @@ export function ItemDetails({ item }: { item: CollectionItem }): ReactNode {
       {item.notes !== "" && (
         <Section title="Notes">
           <Card>
-            <Text userSelect="text">{item.notes}</Text>
+            <SelectableText>{item.notes}</SelectableText>
           </Card>
         </Section>
       )}

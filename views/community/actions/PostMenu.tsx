@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { ScrollView } from "react-native";
 import { YStack } from "tamagui";
 
 import { ReportForm } from "./ReportForm";
@@ -51,20 +52,22 @@ export function PostMenu({ post, isOpen, onClose, onActionSuccess }: PostMenuPro
   return (
     <>
       <Sheet title={`Post by ${post.authorName}`} isOpen={isOpen} onClose={dismissSheet}>
-        <YStack gap={2} paddingHorizontal="$screen">
-          {getMenuRows(post, user).map(({ actionName, ...row }) => (
-            <MenuRow
-              key={actionName}
-              {...row}
-              accessory={null}
-              disabled={isPending}
-              onPress={
-                actionName === "report" ? openReportSheet : () => runAction(actions[actionName])
-              }
-            />
-          ))}
-          <InlineError error={error} />
-        </YStack>
+        <ScrollView alwaysBounceVertical={false}>
+          <YStack gap={2} paddingHorizontal="$screen">
+            {getMenuRows(post, user).map(({ actionName, ...row }) => (
+              <MenuRow
+                key={actionName}
+                {...row}
+                accessory={null}
+                disabled={isPending}
+                onPress={
+                  actionName === "report" ? openReportSheet : () => runAction(actions[actionName])
+                }
+              />
+            ))}
+            <InlineError error={error} />
+          </YStack>
+        </ScrollView>
       </Sheet>
       <Sheet title="What's wrong with it?" isOpen={isReportOpen} onClose={dismissSheet}>
         <ReportForm isSending={isPending} error={error} onSend={sendReport} />

@@ -13,6 +13,7 @@ import { PhotoGallery } from "@/components/PhotoGallery";
 import { RowGroup } from "@/components/RowGroup";
 import { ScreenBody } from "@/components/ScreenBody";
 import { Section } from "@/components/Section";
+import { SelectableText } from "@/components/SelectableText";
 import { Text } from "@/components/Text";
 import { CrystalRow } from "@/components/crystals/CrystalRow";
 import { useCrystalsById } from "@/hooks/crystals";
@@ -46,7 +47,7 @@ export function PostDetail({ post }: { post: Post }): ReactNode {
             </YStack>
             <LikeButton post={post} />
           </XStack>
-          {post.caption ? <Text userSelect="text">{post.caption}</Text> : null}
+          {post.caption ? <SelectableText>{post.caption}</SelectableText> : null}
         </YStack>
       </Card>
       {crystal && (
