@@ -40,7 +40,6 @@ class CrystalViewSet(EditorContentViewSet[Crystal]):
         etag = f'W/"{version}"'
         response = get_conditional_response(request, etag) or self.build_guide_response(version)
         response["ETag"] = etag
-        response["Cache-Control"] = "no-cache"
         return response
 
     def build_guide_response(self, version: str) -> HttpResponse:
