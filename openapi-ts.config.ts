@@ -1,5 +1,13 @@
 import { defineConfig } from "@hey-api/openapi-ts";
 
+/** On phones `URL` is JavaScript, and parsing these took most of the time to load the guide. */
+const UNPARSED_URL_PROPERTIES = {
+  url: { type: "string" },
+  thumbnailUrl: { type: "string" },
+  licenceUrl: { type: "string" },
+  sourceUrl: { type: "string" },
+};
+
 export default defineConfig({
   input: "./server/openapi.yaml",
   output: "api/generated",
@@ -7,8 +15,10 @@ export default defineConfig({
     // The server already has separate request and response schemas. Left in, `readOnly` would add a
     // "Writable" copy of each, and make arrays readonly in zod but not in the TypeScript types.
     patch: {
-      schemas: (_name, schema) => {
+      schemas: (name, schema) => {
         Object.values(schema.properties ?? {}).forEach((property) => delete property.readOnly);
+        if (name === "CrystalPhoto")
+          Object.assign(schema.properties ?? {}, UNPARSED_URL_PROPERTIES);
       },
     },
     transforms: { readWrite: false },
