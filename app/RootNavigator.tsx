@@ -1,5 +1,6 @@
 import { createStackNavigator, TransitionPresets } from "@react-navigation/stack";
 import type { ReactNode } from "react";
+import { Platform } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { TabNavigator } from "./TabNavigator";
@@ -56,6 +57,9 @@ import { ProfileScreen } from "@/views/profile/ProfileScreen";
 
 const Stack = createStackNavigator<RootStackParamList>();
 
+/** Dragging a photo from near the edge to crop it must not swipe the screen away. */
+const CAPTURE_OPTIONS = { ...TransitionPresets.ModalSlideFromBottomIOS, gestureEnabled: false };
+
 const publicScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -98,9 +102,9 @@ const collectorScreens = (
     <Stack.Screen name="ImportItems" component={ImportScreen} />
     <Stack.Screen name="ExportItems" component={ExportScreen} />
     <Stack.Screen name="PrintLabels" component={LabelsScreen} />
-    <Stack.Screen name="IdentifyItem" component={IdentifyItemScreen} />
+    <Stack.Screen name="IdentifyItem" component={IdentifyItemScreen} options={CAPTURE_OPTIONS} />
     <Stack.Screen name="Result" component={ResultScreen} />
-    <Stack.Screen name="AddAngle" component={AddAngleScreen} />
+    <Stack.Screen name="AddAngle" component={AddAngleScreen} options={CAPTURE_OPTIONS} />
     <Stack.Screen name="NarrowDown" component={NarrowDownScreen} />
     <Stack.Screen name="IdentificationHistory" component={HistoryScreen} />
     <Stack.Screen
@@ -147,6 +151,8 @@ export function RootNavigator(): ReactNode {
       screenOptions={{
         headerShown: false,
         animation: isMotionReduced ? "none" : undefined,
+        // The default turns swiping back off together with the animation.
+        gestureEnabled: Platform.OS === "ios",
         cardStyle: { flex: 1 },
       }}
     >

@@ -67,7 +67,7 @@ export function PhotoViewer({
     >
       <StatusBar style="light" />
       {/* An Android modal is a separate window, which the app's gesture root does not cover. */}
-      <GestureHandlerRootView>
+      <GestureHandlerRootView onAccessibilityEscape={onClose}>
         <View flex={1} zIndex={0} backgroundColor="$mediaBackground">
           <Gallery
             data={photos}

@@ -1,12 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
-import { BackHandler } from "react-native";
+import { type ReactNode, useState } from "react";
 
 import { CropStep } from "./CropStep";
 import { JobStep } from "./JobStep";
 import { PhotoTipsSheet } from "./PhotoTipsSheet";
 import { type SourceOptions, SourceStep } from "./SourceStep";
 import { type CaptureOptions, useCaptureFlow } from "./useCaptureFlow";
+
+import { useBackButton } from "@/hooks/useBackButton";
 
 type CaptureFlowProps = CaptureOptions & SourceOptions;
 
@@ -17,16 +18,7 @@ export function CaptureFlow({ job, onDone, ...sourceProps }: CaptureFlowProps): 
   const [areTipsOpen, setAreTipsOpen] = useState(false);
   const canDiscardPhoto = isFocused && !flow.isBusy && (flow.imageToCrop !== null || job.isError);
 
-  const onBackPress = useEffectEvent(() => {
-    flow.discardPhoto();
-    return true;
-  });
-
-  useEffect(() => {
-    if (!canDiscardPhoto) return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", onBackPress);
-    return () => subscription.remove();
-  }, [canDiscardPhoto]);
+  useBackButton(canDiscardPhoto, flow.discardPhoto);
 
   function renderStep(): ReactNode {
     if (!job.isIdle) {

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView, useWindowDimensions } from "react-native";
+import { ScrollView } from "react-native";
 import { View, XStack, YStack } from "tamagui";
 
 import { PhotoExample } from "./PhotoExample";
@@ -10,7 +10,6 @@ import { Sheet, type SheetProps } from "@/components/Sheet";
 import { FEATURED_ARTWORK } from "@/constants/featuredArtwork";
 
 const { amethyst, citrine, malachite, agate } = FEATURED_ARTWORK;
-const MAX_HEIGHT_FRACTION = 0.72;
 
 const TIPS: FeatureRowProps[] = [
   { icon: "sunny", label: "Use daylight", description: "Lamps and flash change a stone's colour." },
@@ -27,11 +26,9 @@ const TIPS: FeatureRowProps[] = [
 ];
 
 export function PhotoTipsSheet(props: Omit<SheetProps, "title">): ReactNode {
-  const { height } = useWindowDimensions();
-
   return (
     <Sheet title="Photo tips" {...props}>
-      <ScrollView style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}>
+      <ScrollView alwaysBounceVertical={false}>
         <YStack gap={14} paddingHorizontal="$screen" paddingBottom={12}>
           <XStack gap={8}>
             <PhotoExample label="Just right" isGood>
