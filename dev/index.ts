@@ -4,6 +4,7 @@ import { Alert, Platform } from "react-native";
 
 import { FakeBilling } from "./FakeBilling";
 import { createBrowserServices } from "./browser/browserServices";
+import { keepHiddenScreenLayout } from "./browser/keepHiddenScreenLayout";
 import { buildDevApiUrl } from "./devApi";
 import { DEV_SUPPORT_EMAIL } from "./supportEmail";
 
@@ -20,6 +21,8 @@ function createDevPhoneServices(): Services {
   };
 }
 
-const services = Platform.OS === "web" ? createBrowserServices() : createDevPhoneServices();
+const isBrowser = Platform.OS === "web";
+const services = isBrowser ? createBrowserServices() : createDevPhoneServices();
 
+if (isBrowser) keepHiddenScreenLayout();
 registerRootComponent(createApp(services));
