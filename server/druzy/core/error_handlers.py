@@ -100,4 +100,5 @@ def flatten_messages(detail: object) -> list[str]:
         return flatten_messages(list(detail.values()))
     if isinstance(detail, list):
         return list(dict.fromkeys(text for child in detail for text in flatten_messages(child)))
-    return [str(detail)]
+    # A message can quote the input, which may hold a lone surrogate that UTF-8 cannot encode.
+    return [str(detail).encode(errors="replace").decode()]

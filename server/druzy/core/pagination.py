@@ -1,7 +1,9 @@
 from typing import Any
 from urllib.parse import parse_qs, urlsplit
 
+from django.db import DataError
 from rest_framework import pagination
+from rest_framework.exceptions import NotFound
 from rest_framework.response import Response
 
 
@@ -12,6 +14,13 @@ class CursorPagination(pagination.CursorPagination):
     page_size = 30
     page_size_query_param = "page_size"
     max_page_size = 200
+
+    def paginate_queryset(self, *args: Any, **kwargs: Any) -> list[Any] | None:
+        try:
+            return super().paginate_queryset(*args, **kwargs)
+        except (ValueError, DataError) as error:
+            # DRF filters by the cursor's position without checking it against the ordering field.
+            raise NotFound from error
 
     def get_paginated_response(self, data: Any) -> Response:
         return Response({"next": self.get_next_cursor(), "results": data})

@@ -68,6 +68,12 @@ def test_nested_messages_are_listed_under_top_level_field(get_error_response):
     assert response.json()["fields"] == {"photos": ["Required."]}
 
 
+def test_lone_surrogate_in_message_is_replaced(get_error_response):
+    response = get_error_response(ValidationError({"kind": "\ud800 is not a valid choice."}))
+
+    assert response.json()["fields"] == {"kind": ["? is not a valid choice."]}
+
+
 def test_error_without_field_becomes_message(get_error_response):
     response = get_error_response(ValidationError("Choose one."))
 

@@ -1,3 +1,5 @@
+from base64 import b64encode
+
 import pytest
 from rest_framework.request import Request
 
@@ -29,3 +31,10 @@ def test_cursor_continues_after_page_despite_new_rows(get_page):
     UserFactory()
 
     assert get_page(cursor=cursor)["results"] == [oldest_user]
+
+
+@pytest.mark.parametrize(("path", "position"), [("/items", b"text"), ("/horoscopes", b"%00")])
+def test_cursor_with_malformed_position_answers_not_found(collector_client, path, position):
+    response = collector_client.get(path, {"cursor": b64encode(b"p=" + position)})
+
+    assert response.status_code == 404
