@@ -1,0 +1,25 @@
+from functools import lru_cache
+from typing import Any
+
+from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
+from rest_framework.renderers import JSONRenderer
+
+
+class CamelCaseJSONRenderer(JSONRenderer):
+    """Unlike the library's renderer, converts each field name once, not once for every row."""
+
+    def render(self, data: Any, *args: Any, **kwargs: Any) -> bytes:
+        return super().render(camelize_keys(data), *args, **kwargs)
+
+
+def camelize_keys(data: Any) -> Any:
+    if isinstance(data, dict):
+        return {camelize_key(key): camelize_keys(value) for key, value in data.items()}
+    if isinstance(data, (list, tuple)):
+        return [camelize_keys(value) for value in data]
+    return data
+
+
+@lru_cache(maxsize=1024)
+def camelize_key(key: str) -> str:
+    return camelize_re.sub(underscore_to_camel, key)
