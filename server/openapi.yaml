@@ -3280,12 +3280,12 @@ components:
         coverPhoto:
           allOf:
           - $ref: '#/components/schemas/PublicPhoto'
-          nullable: true
           readOnly: true
+          nullable: true
         coverUrl:
           type: string
-          nullable: true
           readOnly: true
+          nullable: true
         coverCrystalId:
           type: string
           format: uuid
@@ -3781,6 +3781,7 @@ components:
           type: array
           items:
             type: string
+            readOnly: true
           readOnly: true
         slug:
           type: string
@@ -3943,11 +3944,9 @@ components:
           format: uuid
         url:
           type: string
-          format: uri
           readOnly: true
         thumbnailUrl:
           type: string
-          format: uri
           readOnly: true
         width:
           type: integer

@@ -1,6 +1,5 @@
 from typing import Any
 
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from druzy.content.models import Article, Horoscope
@@ -10,7 +9,12 @@ from druzy.core.locks import acquire_transaction_lock
 from druzy.core.serializers import EditorContentSerializer, RelatedIdField
 from druzy.guide.choices import ZodiacSign
 from druzy.guide.models import Crystal
-from druzy.photos.serializers import EditorialPhotoIdField, PhotoSerializer, PublicPhotoSerializer
+from druzy.photos.serializers import (
+    EditorialPhotoIdField,
+    PhotoSerializer,
+    PhotoUrlField,
+    PublicPhotoSerializer,
+)
 
 MISSING_SOURCE_MESSAGES = {
     "source_org": "Name the organisation whose work this summarises.",
@@ -25,8 +29,8 @@ class ScheduleQuerySerializer(serializers.Serializer[None]):
 
 
 class ArticleSerializer(EditorContentSerializer[Article]):
-    cover_photo = serializers.SerializerMethodField()
-    cover_url = serializers.SerializerMethodField()
+    cover_photo = PublicPhotoSerializer(read_only=True, allow_null=True)
+    cover_url = PhotoUrlField(source="cover_photo_id", allow_null=True)
     cover_photo_id = EditorialPhotoIdField(
         source="cover_photo", used_by="articles", write_only=True, required=False, allow_null=True
     )
@@ -57,18 +61,13 @@ class ArticleSerializer(EditorContentSerializer[Article]):
             "updated_at",
         ]
 
-    @extend_schema_field(PublicPhotoSerializer(allow_null=True))
-    def get_cover_photo(self, article: Article) -> dict[str, Any] | None:
-        return self.create_cover_serializer(article).data if article.cover_photo else None
-
-    def get_cover_url(self, article: Article) -> str | None:
-        photo = article.cover_photo
-        return self.create_cover_serializer(article).get_url(photo) if photo else None
-
-    def create_cover_serializer(self, article: Article) -> PublicPhotoSerializer:
-        # A scheduled article's cover is still private, so its editors need signed URLs.
-        serializer_class = PublicPhotoSerializer if article.is_published else PhotoSerializer
-        return serializer_class(article.cover_photo, context=self.context)
+    def to_representation(self, instance: Article) -> dict[str, Any]:
+        data = super().to_representation(instance)
+        if instance.cover_photo and not instance.is_published:
+            # A scheduled article's cover is still private, so its editors need signed URLs.
+            data["cover_photo"] = PhotoSerializer(instance.cover_photo, context=self.context).data
+            data["cover_url"] = data["cover_photo"]["url"]
+        return data
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         errors = {

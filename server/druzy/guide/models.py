@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from django.contrib.postgres.fields import ArrayField
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
@@ -75,6 +77,10 @@ class Crystal(TimestampedModel):
 
     def __str__(self) -> str:
         return self.name
+
+    @property
+    def photo_ids(self) -> list[UUID]:
+        return [crystal_photo.photo_id for crystal_photo in self.photos.all()]
 
 
 class SimilarCrystal(models.Model):

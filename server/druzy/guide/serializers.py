@@ -1,15 +1,13 @@
 from functools import partial
-from typing import Any
 
 from rest_framework import serializers
-from rest_framework.reverse import reverse
 
 from druzy.core.serializers import EditorContentSerializer, NestedSerializer, RelatedIdField
 from druzy.core.validators import validate_http_url
 from druzy.guide.choices import ArtworkPattern, ArtworkShape, ToxicityRating
 from druzy.guide.models import Crystal, CrystalPhoto, SimilarCrystal
 from druzy.guide.services import Fields, save_crystal
-from druzy.photos.serializers import EditorialPhotoIdField
+from druzy.photos.serializers import EditorialPhotoIdField, PhotoUrlField, ThumbnailUrlField
 
 MAX_PHOTO_COUNT = 10
 
@@ -41,10 +39,8 @@ class SimilarCrystalSerializer(NestedSerializer, serializers.ModelSerializer[Sim
 
 class CrystalPhotoSerializer(NestedSerializer, serializers.ModelSerializer[CrystalPhoto]):
     id = EditorialPhotoIdField(source="photo", used_by="crystal_photos")
-    url = serializers.HyperlinkedRelatedField[Any]("photo-detail", source="photo", read_only=True)
-    thumbnail_url = serializers.HyperlinkedRelatedField[Any](
-        "photo-thumbnail", source="photo", read_only=True
-    )
+    url = PhotoUrlField(source="photo_id")
+    thumbnail_url = ThumbnailUrlField(source="photo_id")
     width = serializers.IntegerField(source="photo.width", read_only=True)
     height = serializers.IntegerField(source="photo.height", read_only=True)
 
@@ -58,17 +54,11 @@ class CrystalSerializer(EditorContentSerializer[Crystal]):
     ethical_sources = EthicalSourceSerializer(many=True, required=False)
     similar_crystals = SimilarCrystalSerializer(many=True, required=False)
     photos = CrystalPhotoSerializer(many=True, required=False)
-    image_urls = serializers.SerializerMethodField()
+    image_urls = serializers.ListField(source="photo_ids", child=PhotoUrlField(), read_only=True)
 
     class Meta:
         model = Crystal
         exclude = ["created_at"]
-
-    def get_image_urls(self, crystal: Crystal) -> list[str]:
-        return [
-            reverse("photo-detail", [crystal_photo.photo_id], request=self.context["request"])
-            for crystal_photo in crystal.photos.all()
-        ]
 
     def validate_similar_crystals(self, similar_crystals: list[Fields]) -> list[Fields]:
         look_alikes = {fields["look_alike"] for fields in similar_crystals}

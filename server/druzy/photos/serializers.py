@@ -1,3 +1,4 @@
+from functools import cached_property
 from typing import Any
 
 from django.db.models import Q, QuerySet
@@ -10,32 +11,47 @@ from druzy.photos.services import create_photo, decode_upload
 from druzy.photos.signatures import create_signature
 
 
+class PhotoUrlField(serializers.CharField):
+    """The stable URL of the photo whose ID is the field's source."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(read_only=True, **kwargs)
+
+    @cached_property
+    def base_url(self) -> str:
+        # Reversing a route for each URL would take a quarter of a collection page's time.
+        return reverse("photo-list", request=self.context["request"])
+
+    def to_representation(self, value: object) -> str:
+        return f"{self.base_url}/{value}"
+
+
+class ThumbnailUrlField(PhotoUrlField):
+    def to_representation(self, value: object) -> str:
+        return f"{super().to_representation(value)}/thumbnail"
+
+
 class PublicPhotoSerializer(serializers.ModelSerializer[Photo]):
     """A photo with stable URLs, which work while public content uses it."""
 
-    url = serializers.SerializerMethodField()
-    thumbnail_url = serializers.SerializerMethodField()
+    url = PhotoUrlField(source="id")
+    thumbnail_url = ThumbnailUrlField(source="id")
 
     class Meta:
         model = Photo
         fields = ["id", "url", "thumbnail_url", "width", "height"]
         read_only_fields = ["width", "height"]
 
-    def get_url(self, photo: Photo) -> str:
-        return self.build_url("photo-detail", photo)
-
-    def get_thumbnail_url(self, photo: Photo) -> str:
-        return self.build_url("photo-thumbnail", photo)
-
-    def build_url(self, view_name: str, photo: Photo) -> str:
-        return reverse(view_name, [photo.id], request=self.context["request"])
-
 
 class PhotoSerializer(PublicPhotoSerializer):
     """A photo with signed URLs, which work for a day for whoever holds them."""
 
-    def build_url(self, view_name: str, photo: Photo) -> str:
-        return f"{super().build_url(view_name, photo)}?signature={create_signature(photo.id)}"
+    def to_representation(self, instance: Photo) -> dict[str, Any]:
+        data = super().to_representation(instance)
+        query_string = f"?signature={create_signature(instance.id)}"
+        data["url"] += query_string
+        data["thumbnail_url"] += query_string
+        return data
 
 
 class PhotoUploadSerializer(PhotoSerializer):
