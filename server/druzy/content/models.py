@@ -1,9 +1,10 @@
 from typing import Self
 
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.core.validators import RegexValidator
 from django.db import models
 from django.db.models import Q
-from django.db.models.functions import Now
+from django.db.models.functions import Now, Upper
 from django.utils import timezone
 
 from druzy.content.months import MONTH_PATTERN, get_current_month
@@ -14,6 +15,7 @@ from druzy.guide.models import Crystal
 from druzy.photos.models import Photo
 
 READING_WORDS_PER_MINUTE = 200
+ARTICLE_SEARCH_FIELDS = ["title", "body", "source_org"]
 
 validate_month = RegexValidator(MONTH_PATTERN, "Enter a month such as 2027-01.")
 
@@ -43,7 +45,14 @@ class Article(TimestampedModel):
     objects = ArticleQuerySet.as_manager()
 
     class Meta:
-        indexes = [models.Index(fields=["published_at", "id"], name="article_publication_order")]
+        indexes = [
+            models.Index(fields=["published_at", "id"], name="article_publication_order"),
+            # Serves `icontains`, which compares upper case and would otherwise read every body.
+            GinIndex(
+                *(OpClass(Upper(name), "gin_trgm_ops") for name in ARTICLE_SEARCH_FIELDS),
+                name="article_search",
+            ),
+        ]
         constraints = [
             models.CheckConstraint(
                 name="industry_article_has_source",

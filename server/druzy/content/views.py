@@ -8,7 +8,7 @@ from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
 
 from druzy.content.filters import ArticleFilter, HoroscopeFilter
-from druzy.content.models import Article, Horoscope
+from druzy.content.models import ARTICLE_SEARCH_FIELDS, Article, Horoscope
 from druzy.content.months import get_current_month, get_next_month
 from druzy.content.serializers import (
     ArticleSerializer,
@@ -51,7 +51,7 @@ class ArticleViewSet(ScheduledContentViewSet[Article]):
     serializer_class = ArticleSerializer
     pagination_class = ArticlePagination
     filterset_class = ArticleFilter
-    search_fields = ["title", "body", "source_org"]
+    search_fields = ARTICLE_SEARCH_FIELDS
 
     def get_queryset(self) -> QuerySet[Article]:
         articles = Article.objects.select_related("cover_photo")
