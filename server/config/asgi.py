@@ -1,6 +1,9 @@
+import gc
 import os
+from importlib import import_module
 
 from channels.routing import ProtocolTypeRouter, URLRouter
+from django.conf import settings
 from django.core.asgi import get_asgi_application
 from django.urls import path
 
@@ -21,3 +24,8 @@ http_application = BodyLimitMiddleware(
 websocket_application = URLRouter([path("ws", UserEventConsumer.as_asgi())])  # type: ignore[arg-type, list-item]
 
 application = ProtocolTypeRouter({"http": http_application, "websocket": websocket_application})
+
+# Django would import the views during the first request.
+import_module(settings.ROOT_URLCONF)
+# Otherwise each full garbage collection pauses a request to traverse every imported module.
+gc.freeze()
