@@ -1,3 +1,5 @@
+from functools import cache
+
 from django.contrib.auth.hashers import make_password
 
 from druzy.accounts.models import FREE_MONTHLY_CREDIT_COUNT, Role, User, get_current_month_start
@@ -27,9 +29,15 @@ def load_sample_data() -> None:
 def get_or_create_sample_user(email: str, display_name: str, role: Role = Role.COLLECTOR) -> User:
     return User.objects.filter(email=email).first() or User.objects.create(
         email=email,
-        password=make_password(SAMPLE_PASSWORD),
+        password=hash_sample_password(),
         display_name=display_name,
         role=role,
         # Otherwise signing in with a magic code would revoke the sample password.
         is_email_verified=True,
     )
+
+
+@cache
+def hash_sample_password() -> str:
+    """Argon2 is slow by design, so the sample users share one hash."""
+    return make_password(SAMPLE_PASSWORD)

@@ -35,21 +35,24 @@ def sync_starter_content(
     """
     row_ids = {key: derive_row_id(model, key) for key in entries}
     records = StarterContentRecord.objects.in_bulk(row_ids.values())
-    rows = model._default_manager.filter(id__in=row_ids.values())
     written_rows = {}
 
     with transaction.atomic():
-        versions = dict(rows.select_for_update(no_key=True).values_list("id", "updated_at"))
+        rows = model._default_manager.select_for_update(no_key=True).in_bulk(row_ids.values())
         for key, entry in entries.items():
             row_id, checksum = row_ids[key], calculate_checksum(entry)
+            existing_row = rows.get(row_id)
             if record := records.get(row_id):
-                is_edited_or_deleted = versions.get(row_id) != record.row_updated_at
+                is_edited_or_deleted = (
+                    not existing_row or existing_row.updated_at != record.row_updated_at
+                )
                 if is_edited_or_deleted or record.entry_checksum == checksum:
                     continue
-            if row := write_row(model, row_id, build_fields(entry)):
+            row = existing_row or model(id=row_id)
+            if write_row(row, build_fields(entry)):
                 StarterContentRecord(
                     row_id=row_id, row_updated_at=row.updated_at, entry_checksum=checksum
-                ).save()
+                ).save(force_insert=record is None)
                 written_rows[key] = row
     return written_rows
 
@@ -69,12 +72,15 @@ def calculate_checksum(entry: Entry) -> str:
     return hashlib.sha256(text.encode()).hexdigest()
 
 
-def write_row(model: type[ContentT], row_id: uuid.UUID, fields: dict[str, Any]) -> ContentT | None:
-    """Return the saved row, or None if an editor's own row already has one of its unique values."""
+def write_row(row: TimestampedModel, fields: dict[str, Any]) -> bool:
+    """Save `fields`. Return False if an editor's own row already has one of their unique values."""
+    for name, value in fields.items():
+        setattr(row, name, value)
     try:
-        row, _ = model._default_manager.update_or_create(id=row_id, defaults=fields)
+        with transaction.atomic():
+            row.save()
     except IntegrityError as error:
         if isinstance(error.__cause__, UniqueViolation):
-            return None
+            return False
         raise
-    return row
+    return True
