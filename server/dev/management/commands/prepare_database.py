@@ -40,3 +40,6 @@ def create_missing_database(name: str) -> None:
             # The guide's text needs UTF-8, whatever the cluster's default encoding is.
             statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
             server.execute(statement.format(sql.Identifier(name)))
+            # The default of 4 suits spinning disks, and makes a page's join scan a whole table.
+            statement = sql.SQL("ALTER DATABASE {} SET random_page_cost = 1.1")
+            server.execute(statement.format(sql.Identifier(name)))
