@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { ScrollView } from "react-native";
 import { YStack } from "tamagui";
 
 import { MenuRow, type MenuRowProps } from "./MenuRow";
 import { Sheet, type SheetProps } from "./Sheet";
+import { SheetScrollView } from "./SheetScrollView";
 
 interface ActionSheetProps extends SheetProps {
   actions: MenuRowProps[];
@@ -12,7 +12,7 @@ interface ActionSheetProps extends SheetProps {
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactNode {
   return (
     <Sheet {...sheetProps}>
-      <ScrollView alwaysBounceVertical={false}>
+      <SheetScrollView>
         <YStack paddingHorizontal="$screen">
           {actions.map((action) => (
             <MenuRow
@@ -26,7 +26,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
             />
           ))}
         </YStack>
-      </ScrollView>
+      </SheetScrollView>
     </Sheet>
   );
 }

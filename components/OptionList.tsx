@@ -7,6 +7,7 @@ import { Button } from "./Button";
 import { Icon } from "./Icon";
 import { ListRow } from "./ListRow";
 import { SearchField } from "./SearchField";
+import { SHEET_SCROLL_PROPS } from "./SheetScrollView";
 import { Text } from "./Text";
 
 import { createNameSearch, normaliseSearchText } from "@/utils/search";
@@ -76,10 +77,10 @@ export function OptionList<Value>({
         </YStack>
       )}
       <FlatList
+        {...SHEET_SCROLL_PROPS}
         data={matches}
         keyExtractor={({ value }) => String(value)}
         initialNumToRender={15}
-        keyboardShouldPersistTaps="handled"
         renderItem={({ item: option }) => (
           <OptionRow
             option={option}

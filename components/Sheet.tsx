@@ -99,7 +99,7 @@ export function Sheet({
           </XStack>
           <View
             onMoveShouldSetResponder={stopDragPropagation}
-            style={{ flexGrow: 1, flexShrink: 1 }}
+            style={{ flexGrow: isTall ? 1 : 0, flexShrink: 1 }}
           >
             {children}
           </View>

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { ScrollView } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { YStack } from "tamagui";
 
 import { Notice } from "../Notice";
 import { Sheet, type SheetProps } from "../Sheet";
+import { SheetScrollView } from "../SheetScrollView";
 
 import { CitySearch, type CitySearchProps } from "./CitySearch";
 
@@ -24,14 +24,14 @@ export function CitySheet({
 
   return (
     <Sheet isTall {...sheetProps}>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <SheetScrollView>
         <YStack gap={12} paddingHorizontal="$screen" paddingBottom={keyboardHeight}>
           <CitySearch onSelect={selectCity}>
             {children}
             <Notice message="Add a state or country after a comma, as in “Salem, Oregon”." />
           </CitySearch>
         </YStack>
-      </ScrollView>
+      </SheetScrollView>
     </Sheet>
   );
 }

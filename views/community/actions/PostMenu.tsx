@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from "react";
-import { ScrollView } from "react-native";
 import { YStack } from "tamagui";
 
 import { ReportForm } from "./ReportForm";
@@ -11,6 +10,7 @@ import type { Post, ReportReason } from "@/api/generated";
 import { InlineError } from "@/components/InlineError";
 import { MenuRow } from "@/components/MenuRow";
 import { Sheet, type SheetProps } from "@/components/Sheet";
+import { SheetScrollView } from "@/components/SheetScrollView";
 import { useAccount } from "@/hooks/account";
 import { useReportPost } from "@/hooks/posts";
 
@@ -52,7 +52,7 @@ export function PostMenu({ post, isOpen, onClose, onActionSuccess }: PostMenuPro
   return (
     <>
       <Sheet title={`Post by ${post.authorName}`} isOpen={isOpen} onClose={dismissSheet}>
-        <ScrollView alwaysBounceVertical={false}>
+        <SheetScrollView>
           <YStack gap={2} paddingHorizontal="$screen">
             {getMenuRows(post, user).map(({ actionName, ...row }) => (
               <MenuRow
@@ -67,7 +67,7 @@ export function PostMenu({ post, isOpen, onClose, onActionSuccess }: PostMenuPro
             ))}
             <InlineError error={error} />
           </YStack>
-        </ScrollView>
+        </SheetScrollView>
       </Sheet>
       <Sheet title="What's wrong with it?" isOpen={isReportOpen} onClose={dismissSheet}>
         <ReportForm isSending={isPending} error={error} onSend={sendReport} />

@@ -61,7 +61,7 @@ export function FacetOptions({
         selectedValues={selectedValues}
         onSelect={(value) => selectValues(toggleValue(selectedValues, value))}
       />
-      <ScreenFooter flexDirection="row" paddingBottom={4}>
+      <ScreenFooter flexDirection="row" marginTop="auto" paddingBottom={4}>
         <Button
           label="Clear"
           variant="neutral"

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { ScrollView } from "react-native";
 import { View, XStack, YStack } from "tamagui";
 
 import { PhotoExample } from "./PhotoExample";
@@ -7,6 +6,7 @@ import { PhotoExample } from "./PhotoExample";
 import { CrystalArtwork } from "@/components/CrystalArtwork";
 import { FeatureRow, type FeatureRowProps } from "@/components/FeatureRow";
 import { Sheet, type SheetProps } from "@/components/Sheet";
+import { SheetScrollView } from "@/components/SheetScrollView";
 import { FEATURED_ARTWORK } from "@/constants/featuredArtwork";
 
 const { amethyst, citrine, malachite, agate } = FEATURED_ARTWORK;
@@ -28,7 +28,7 @@ const TIPS: FeatureRowProps[] = [
 export function PhotoTipsSheet(props: Omit<SheetProps, "title">): ReactNode {
   return (
     <Sheet title="Photo tips" {...props}>
-      <ScrollView alwaysBounceVertical={false}>
+      <SheetScrollView>
         <YStack gap={14} paddingHorizontal="$screen" paddingBottom={12}>
           <XStack gap={8}>
             <PhotoExample label="Just right" isGood>
@@ -51,7 +51,7 @@ export function PhotoTipsSheet(props: Omit<SheetProps, "title">): ReactNode {
             <FeatureRow key={tip.label} {...tip} fill="$warningBackground" />
           ))}
         </YStack>
-      </ScrollView>
+      </SheetScrollView>
     </Sheet>
   );
 }
