@@ -17,7 +17,7 @@ export interface FeatureRowProps {
 /** One point of a list, led by an icon. Unlike a MenuRow, it cannot be pressed. */
 export function FeatureRow({ icon, label, description, fill }: FeatureRowProps): ReactNode {
   return (
-    <XStack alignItems="center" gap={12}>
+    <XStack accessible alignItems="center" gap={12}>
       <IconCircle icon={icon} size={34} fill={fill} />
       <YStack flex={1}>
         <Text>{label}</Text>

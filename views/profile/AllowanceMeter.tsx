@@ -13,7 +13,7 @@ export function AllowanceMeter({
   note,
 }: Allowance & { label: string }): ReactNode {
   return (
-    <YStack gap={5}>
+    <YStack accessible gap={5}>
       <XStack flexWrap="wrap" justifyContent="space-between" columnGap={8}>
         <Text>{label}</Text>
         <Text bold color="$confidenceText">

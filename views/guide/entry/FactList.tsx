@@ -20,6 +20,7 @@ export function FactList({ facts, header }: FactListProps): ReactNode {
       {knownFacts.map(({ label, value }, index) => (
         <XStack
           key={label}
+          accessible
           flexWrap="wrap"
           justifyContent="space-between"
           columnGap={12}

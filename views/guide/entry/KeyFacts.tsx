@@ -37,7 +37,7 @@ interface FactTileProps {
 
 function FactTile({ label, value, swatch }: FactTileProps): ReactNode {
   return (
-    <Card flexGrow={1} gap={0} paddingHorizontal={12} paddingVertical={10}>
+    <Card accessible flexGrow={1} gap={0} paddingHorizontal={12} paddingVertical={10}>
       <Text variant="small" secondary>
         {label}
       </Text>

@@ -1,3 +1,4 @@
+import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from "react";
 import { View } from "tamagui";
@@ -32,6 +33,8 @@ export function GuideList({ crystals, searchText, filters, onRefresh }: GuideLis
     [crystals, searchText],
   );
   const hasLetterIndex = sections.length > 1 && crystals.length >= MIN_INDEXED_CRYSTAL_COUNT;
+
+  useScrollToTop(listRef);
 
   // New criteria start at the top. A refreshed guide keeps the reader's position.
   useEffect(() => {

@@ -18,7 +18,7 @@ export function CandidateRanking({ candidates }: { candidates: Candidate[] }): R
   }
 
   return candidates.map(({ name, confidence }) => (
-    <XStack key={name} alignItems="center" gap={8}>
+    <XStack key={name} accessible alignItems="center" gap={8}>
       <Text variant="small" bold flex={2}>
         {name}
       </Text>
