@@ -29,7 +29,8 @@ export function SwitchField<Values extends FieldValues>({
         </Text>
       </YStack>
       <Switch
-        aria-label={label}
+        // Unlike View, Switch does not translate `aria-label` for the native view.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{ true: onColour, false: offColour }}
