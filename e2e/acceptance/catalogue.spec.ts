@@ -1,6 +1,7 @@
+import { readFile } from "node:fs/promises";
+
 import { expect, type Page } from "@playwright/test";
 import { unzipSync } from "fflate";
-import { readFile } from "node:fs/promises";
 
 import { findCrystal, signUpCollector, uploadSampleImage } from "../support/api";
 import { findControl, openApp, pressControl, test } from "../support/app";

@@ -18,7 +18,6 @@ interface FileStepProps {
 }
 
 export function FileStep({ error, isLoading, onPickFile }: FileStepProps): ReactNode {
-
   const footer = (
     <>
       <InlineError error={error} />
