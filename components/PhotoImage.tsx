@@ -21,7 +21,7 @@ interface PhotoImageProps {
   overlay?: ReactNode;
 }
 
-/** Fills its parent. A full-size photo that cannot be loaded gives way to its cached thumbnail. */
+/** Fills its parent. The thumbnail shows while a full-size photo loads, and if it cannot. */
 export function PhotoImage(props: PhotoImageProps): ReactNode {
   const { photo, size = "thumbnail", contentFit = "cover", label = "", fallback, overlay } = props;
   const loadingColour = useThemeColour("$inputBackground");
@@ -39,6 +39,8 @@ export function PhotoImage(props: PhotoImageProps): ReactNode {
     <>
       <Image
         source={source}
+        placeholder={size === "full" ? buildPhotoSource(photo, "thumbnail") : undefined}
+        placeholderContentFit={contentFit}
         recyclingKey={photo.id}
         cachePolicy="memory-disk"
         contentFit={contentFit}

@@ -129,7 +129,7 @@ export const SUNLIGHT_RATING_LABELS: Record<Api.CareRating, string> = {
 
 export const TOXICITY_RATING_LABELS: Record<Api.ToxicityRating, string> = {
   safe: "Safe to handle",
-  caution: "Harmful dust",
+  caution: "Handle with care",
   toxic: "Toxic",
   unknown: "Toxicity unknown",
 };

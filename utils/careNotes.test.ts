@@ -12,7 +12,7 @@ it("has no warnings for a hard stone that is known to be safe", () => {
 
 it.each([
   [{ toxicityRating: "toxic" }, "Toxic"],
-  [{ toxicityRating: "caution" }, "Harmful dust"],
+  [{ toxicityRating: "caution" }, "Handle with care"],
   [{ waterRating: "avoid" }, "Keep dry"],
   [{ sunlightRating: "caution" }, "Limit sunlight"],
   [{ hardnessMin: 4.5 }, "Scratches easily"],

@@ -24,6 +24,8 @@ it.each([
   ["accents", "hauyne", "Haüyne"],
   ["a missing apostrophe", "tigers eye", "Tiger's eye"],
   ["a curly apostrophe", "tiger’s", "Tiger's eye"],
+  ["word order", "jasper green", "Green jasper"],
+  ["a missing word", "blue agate", "Blue lace agate"],
   ["a wrong letter", "amethist", "Amethyst"],
   ["a missing letter", "amthyst", "Amethyst"],
   ["swapped letters", "amehtyst", "Amethyst"],

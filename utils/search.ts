@@ -29,16 +29,23 @@ export function normaliseSearchText(text: string): string {
     .toLowerCase();
 }
 
-/** Lower is better: the whole name, its start, the start of a word, then anywhere. */
+/** Lower is better: the whole name, its start, the start of a word, anywhere, then word by word. */
 function rankExactMatch(name: string, query: string): number {
   if (name === query) return 0;
   if (name.startsWith(query)) return 1;
-  return name.includes(` ${query}`) ? 2 : 3;
+  if (name.includes(` ${query}`)) return 2;
+  return name.includes(query) ? 3 : 4;
+}
+
+/** Whether each of `queryWords` starts a word of the name, in any order. */
+function hasAllWords({ name, wordOffsets }: NameEntry<unknown>, queryWords: string[]): boolean {
+  return queryWords.every((word) => wordOffsets.some((offset) => name.startsWith(word, offset)));
 }
 
 function findExactMatches<Item>(entries: NameEntry<Item>[], query: string): Match<Item>[] {
+  const queryWords = query.split(" ");
   return entries
-    .filter(({ name }) => name.includes(query))
+    .filter((entry) => entry.name.includes(query) || hasAllWords(entry, queryWords))
     .map((entry) => ({ entry, rank: rankExactMatch(entry.name, query) }));
 }
 
