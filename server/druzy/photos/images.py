@@ -1,13 +1,23 @@
+import struct
 from contextlib import suppress
 from io import BytesIO
 from typing import IO
 
-from PIL import Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms
 
 from druzy.photos.exceptions import InvalidPhotoError, PhotoTooLargeError
 
 JPEG_QUALITY = 88
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
+TRANSPOSES_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 def decode_image(file: IO[bytes], max_edge_px: int) -> Image.Image:
@@ -17,11 +27,22 @@ def decode_image(file: IO[bytes], max_edge_px: int) -> Image.Image:
             # Only the header has been read, so a decompression bomb costs nothing.
             if max(image.size) > max_edge_px:
                 raise PhotoTooLargeError
-            return flatten_image(ImageOps.exif_transpose(image))
+            pixels = flatten_image(image)
+            transpose = read_upright_transpose(image)
+            return pixels if transpose is None else pixels.transpose(transpose)
     except Image.DecompressionBombError as error:
         raise PhotoTooLargeError from error
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidPhotoError from error
+
+
+def read_upright_transpose(image: Image.Image) -> Image.Transpose | None:
+    """Return the operation that the EXIF orientation requires. Unreadable EXIF requires none."""
+    # Not ImageOps.exif_transpose: it rewrites every tag, and fails on one with the wrong type.
+    try:
+        return TRANSPOSES_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
+    except (SyntaxError, struct.error):
+        return None
 
 
 def flatten_image(image: Image.Image) -> Image.Image:
@@ -47,9 +68,10 @@ def convert_to_srgb(image: Image.Image) -> Image.Image:
 
 
 def shrink_image(image: Image.Image, max_edge_px: int) -> Image.Image:
-    resized_image = image.copy()
-    resized_image.thumbnail((max_edge_px, max_edge_px))
-    return resized_image
+    scale = min(max_edge_px / max(image.size), 1)
+    # Not Image.thumbnail, which rounds the short edge of a very narrow image to 0.
+    width, height = (max(round(edge_px * scale), 1) for edge_px in image.size)
+    return image.resize((width, height))
 
 
 def encode_jpeg(image: Image.Image) -> bytes:

@@ -1,13 +1,24 @@
+import struct
 from io import BytesIO
 
 import pytest
 from PIL import ExifTags, Image, ImageCms
 from PIL.Image import Transpose
+from PIL.TiffTags import ASCII, SHORT
 
 from druzy.photos.images import SRGB_PROFILE, decode_image, encode_jpeg
 from druzy.photos.tests.uploads import build_image_bytes, encode_image
 
 RED, BLUE, GREY, WHITE = (255, 0, 0), (0, 0, 255), (128, 128, 128), (255, 255, 255)
+SECOND_FRAME_OPTIONS = {"save_all": True, "append_images": [Image.new("RGB", (8, 8), BLUE)]}
+
+
+def encode_exif(orientation, unit_type=SHORT):
+    """Pack the tags directly, because Pillow cannot write one with the wrong type."""
+    header = b"Exif\0\0II*\0" + struct.pack("<IH", 8, 2)
+    orientation_tag = struct.pack("<HHII", ExifTags.Base.Orientation, SHORT, 1, orientation)
+    unit_tag = struct.pack("<HHII", ExifTags.Base.ResolutionUnit, unit_type, 1, 2)
+    return header + orientation_tag + unit_tag + bytes(4)
 
 
 def decode_bytes(content):
@@ -39,6 +50,37 @@ def test_exif_orientation_comes_out_upright(orientation, sensor_transpose):
     content = encode_image(upright_image.transpose(sensor_transpose), exif=exif)
 
     assert decode_bytes(content).size == (64, 96)
+    assert get_first_pixel(content) == RED
+
+
+@pytest.mark.parametrize(
+    ("exif", "expected_size"),
+    [
+        pytest.param(encode_exif(orientation=1), (80, 60), id="upright"),
+        pytest.param(encode_exif(orientation=0), (80, 60), id="undefined orientation"),
+        pytest.param(encode_exif(orientation=6, unit_type=ASCII), (60, 80), id="mistyped tag"),
+        pytest.param(encode_exif(orientation=6)[:11], (80, 60), id="truncated"),
+        pytest.param(b"Exif\0\0not a TIFF header", (80, 60), id="unreadable"),
+    ],
+)
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
+def test_only_readable_orientation_rotates_image(image_format, exif, expected_size):
+    content = build_image_bytes(image_format, (80, 60), exif=exif, dpi=(72, 72))
+
+    assert decode_bytes(content).size == expected_size
+
+
+@pytest.mark.parametrize(
+    ("image_format", "options"),
+    [
+        pytest.param("JPEG", {"progressive": True}, id="progressive"),
+        pytest.param("MPO", SECOND_FRAME_OPTIONS, id="JPEG with a depth or gain map"),
+        pytest.param("PNG", SECOND_FRAME_OPTIONS, id="animated PNG"),
+    ],
+)
+def test_encoding_variant_gives_its_main_image(image_format, options):
+    content = encode_image(Image.new("RGB", (8, 8), RED), image_format, **options)
+
     assert get_first_pixel(content) == RED
 
 

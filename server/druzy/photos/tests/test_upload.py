@@ -27,11 +27,15 @@ def test_storage_ref_names_stored_file(collector_client, media_directory):
     assert (media_directory / photo["storageRef"]).is_file()
 
 
-def test_upload_stores_thumbnail(collector_client):
-    photo = upload_photo(collector_client, build_image_bytes(size=(1024, 768))).json()
+@pytest.mark.parametrize(
+    ("size", "expected_size"),
+    [((1024, 768), (480, 360)), ((80, 60), (80, 60)), ((1024, 1), (480, 1))],
+)
+def test_upload_stores_thumbnail(collector_client, size, expected_size):
+    photo = upload_photo(collector_client, build_image_bytes(size=size)).json()
 
     thumbnail = Image.open(BytesIO(collector_client.get(photo["thumbnailUrl"]).content))
-    assert thumbnail.size == (480, 360)
+    assert thumbnail.size == expected_size
 
 
 def test_guest_cannot_upload(api_client):
