@@ -1,7 +1,11 @@
-from django.conf import settings
+from typing import Any
+
 from django.db import models
 from django.db.models import Q
+from django.db.models.signals import pre_delete
+from django.dispatch import receiver
 
+from druzy.accounts.models import User
 from druzy.core.models import UUIDModel
 from druzy.guide.models import Crystal
 from druzy.photos.models import Photo
@@ -25,9 +29,7 @@ class Post(UUIDModel):
     PUBLIC_PHOTO_FILTER = Q(status=PostStatus.VISIBLE)
 
     # The composite indexes below also serve the user and crystal foreign keys.
-    user = models.ForeignKey(
-        settings.AUTH_USER_MODEL, models.CASCADE, related_name="posts", db_index=False
-    )
+    user = models.ForeignKey(User, models.CASCADE, related_name="posts", db_index=False)
     crystal = models.ForeignKey(
         Crystal, models.SET_NULL, null=True, related_name="posts", db_index=False
     )
@@ -54,7 +56,7 @@ class Post(UUIDModel):
 
 class Like(UUIDModel):
     post = models.ForeignKey(Post, models.CASCADE, related_name="likes")
-    user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, related_name="likes")
+    user = models.ForeignKey(User, models.CASCADE, related_name="likes")
 
     class Meta:
         constraints = [models.UniqueConstraint(name="like_is_unique", fields=["post", "user"])]
@@ -65,7 +67,7 @@ class Like(UUIDModel):
 
 class Report(UUIDModel):
     post = models.ForeignKey(Post, models.CASCADE, related_name="reports")
-    user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, related_name="reports")
+    user = models.ForeignKey(User, models.CASCADE, related_name="reports")
     reason = models.CharField(choices=ReportReason)
     # A resolved report is kept, so that its user cannot count against the post again.
     is_resolved = models.BooleanField(default=False)
@@ -83,10 +85,8 @@ class Report(UUIDModel):
 class Block(UUIDModel):
     """Keeps the posts of `author` from `user`."""
 
-    user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, related_name="blocks")
-    author = models.ForeignKey(
-        settings.AUTH_USER_MODEL, models.CASCADE, related_name="received_blocks"
-    )
+    user = models.ForeignKey(User, models.CASCADE, related_name="blocks")
+    author = models.ForeignKey(User, models.CASCADE, related_name="received_blocks")
 
     class Meta:
         constraints = [
@@ -98,3 +98,9 @@ class Block(UUIDModel):
 
     def __str__(self) -> str:
         return str(self.id)
+
+
+@receiver(pre_delete, sender=User)
+def lock_posts_of_deleted_user(instance: User, **kwargs: Any) -> None:
+    """Without these locks, a like or a report that arrives during the cascade would fail it."""
+    list(instance.posts.select_for_update().values_list("id"))

@@ -9,13 +9,16 @@ import redis
 from django import db
 from django.core.exceptions import ValidationError as DjangoValidationError
 from django.http import Http404, HttpRequest, JsonResponse
+from psycopg.errors import ForeignKeyViolation
 from rest_framework import exceptions
 from rest_framework.response import Response
 from rest_framework.serializers import as_serializer_error
 from rest_framework.settings import api_settings
 from rest_framework.views import exception_handler
 
+from druzy.core.error_messages import flatten_messages, get_user_message
 from druzy.core.exceptions import (
+    ConcurrentDeletionError,
     MalformedRequestError,
     NotFoundError,
     ServerError,
@@ -34,11 +37,6 @@ OUTAGE_ERRORS = (
     # Raised by file storage and by smtplib.
     OSError,
 )
-# Replaces DRF's wording, which is written for developers.
-MESSAGES_BY_CODE = {
-    "not_authenticated": "Sign in to continue.",
-    "throttled": "That's too many tries for now. Please wait a while and try again.",
-}
 
 
 def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
@@ -74,6 +72,8 @@ def translate_exception(exception: Exception) -> exceptions.APIException | None:
             return exception
         case DjangoValidationError():
             return exceptions.ValidationError(as_serializer_error(exception))
+        case db.IntegrityError() if isinstance(exception.__cause__, ForeignKeyViolation):
+            return ConcurrentDeletionError()
     if isinstance(exception, OUTAGE_ERRORS):
         logger.error("A backing service is unavailable", exc_info=exception)
         return ServiceUnavailableError()
@@ -86,19 +86,8 @@ def build_error_response(error: exceptions.APIException) -> JsonResponse:
 
 def build_envelope(error: exceptions.APIException) -> dict[str, Any]:
     if not isinstance(error, exceptions.ValidationError):
-        code = str(error.get_codes())
-        return {"code": code, "message": MESSAGES_BY_CODE.get(code, error.detail), "fields": {}}
+        return {"code": error.get_codes(), "message": get_user_message(error.detail), "fields": {}}
 
     fields = {name: flatten_messages(detail) for name, detail in as_serializer_error(error).items()}
     messages = fields.pop(api_settings.NON_FIELD_ERRORS_KEY, ["Check what you entered."])
     return {"code": "validation_error", "message": " ".join(messages), "fields": fields}
-
-
-def flatten_messages(detail: object) -> list[str]:
-    """Return the distinct messages of a field and of everything nested in it."""
-    if isinstance(detail, dict):
-        return flatten_messages(list(detail.values()))
-    if isinstance(detail, list):
-        return list(dict.fromkeys(text for child in detail for text in flatten_messages(child)))
-    # A message can quote the input, which may hold a lone surrogate that UTF-8 cannot encode.
-    return [str(detail).encode(errors="replace").decode()]

@@ -20,6 +20,12 @@ class EditConflictError(APIException):
     default_detail = "Someone else changed this while you were editing."
 
 
+class ConcurrentDeletionError(EditConflictError):
+    """One request deleted a row while another added a reference to it."""
+
+    default_detail = "Something changed at the same moment. Please try again."
+
+
 class RequestTooLargeError(APIException):
     status_code = status.HTTP_413_REQUEST_ENTITY_TOO_LARGE
     default_code = "request_too_large"

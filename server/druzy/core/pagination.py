@@ -4,6 +4,7 @@ from urllib.parse import parse_qs, urlsplit
 from django.db import DataError
 from rest_framework import pagination
 from rest_framework.exceptions import NotFound
+from rest_framework.request import Request
 from rest_framework.response import Response
 
 
@@ -21,6 +22,13 @@ class CursorPagination(pagination.CursorPagination):
         except (ValueError, DataError) as error:
             # DRF filters by the cursor's position without checking it against the ordering field.
             raise NotFound from error
+
+    def decode_cursor(self, request: Request) -> pagination.Cursor | None:
+        cursor = super().decode_cursor(request)
+        # No response holds a reverse cursor, and `get_next_cursor` cannot continue from one.
+        if cursor and cursor.reverse:
+            raise NotFound
+        return cursor
 
     def get_paginated_response(self, data: Any) -> Response:
         return Response({"next": self.get_next_cursor(), "results": data})

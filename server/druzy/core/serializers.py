@@ -4,6 +4,8 @@ from uuid import UUID
 from django.db.models import Model, QuerySet
 from rest_framework import serializers
 
+from druzy.core.exceptions import NotFoundError
+
 ModelT = TypeVar("ModelT", bound=Model)
 
 
@@ -15,7 +17,7 @@ def validate_data(serializer_class: type[serializers.Serializer[Any]], data: Any
 
 
 class RelatedIdField(serializers.PrimaryKeyRelatedField[ModelT]):
-    default_error_messages = {"does_not_exist": "We couldn't find that. It may have been removed."}
+    default_error_messages = {"does_not_exist": NotFoundError.default_detail}
 
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(pk_field=serializers.UUIDField(), **kwargs)
@@ -65,5 +67,5 @@ class NestedSerializer(serializers.Serializer[Any]):
             if field.required and name not in data
         }
         if errors:
-            raise serializers.ValidationError(errors)
+            raise serializers.ValidationError(errors, code="required")
         return values

@@ -111,3 +111,18 @@ def test_throttled_message_is_in_users_words(get_error_response):
     message = get_error_response(Throttled(wait=60)).json()["message"]
 
     assert message == "That's too many tries for now. Please wait a while and try again."
+
+
+@pytest.mark.parametrize(
+    ("body", "expected_message"),
+    [
+        ({}, "This can't be empty."),
+        ({"name": " "}, "This can't be empty."),
+        ({"name": None}, "This can't be empty."),
+        ({"name": "a\0"}, "This has a character that we can't save. Try typing it again."),
+    ],
+)
+def test_field_message_is_in_users_words(collector_client, body, expected_message):
+    response = collector_client.post("/categories", body)
+
+    assert response.json()["fields"] == {"name": [expected_message]}

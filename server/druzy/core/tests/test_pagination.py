@@ -33,8 +33,10 @@ def test_cursor_continues_after_page_despite_new_rows(get_page):
     assert get_page(cursor=cursor)["results"] == [oldest_user]
 
 
-@pytest.mark.parametrize(("path", "position"), [("/items", b"text"), ("/horoscopes", b"%00")])
-def test_cursor_with_malformed_position_answers_not_found(collector_client, path, position):
-    response = collector_client.get(path, {"cursor": b64encode(b"p=" + position)})
+@pytest.mark.parametrize(
+    ("path", "cursor"), [("/items", b"p=text"), ("/horoscopes", b"p=%00"), ("/items", b"r=1&o=5")]
+)
+def test_malformed_cursor_answers_not_found(collector_client, path, cursor):
+    response = collector_client.get(path, {"cursor": b64encode(cursor)})
 
     assert response.status_code == 404

@@ -1,0 +1,43 @@
+"""A request references a row while another request deletes it."""
+
+from functools import partial
+
+import pytest
+
+from druzy.community.tests.factories import LikeFactory, PostFactory
+from druzy.core.tests.concurrency import run_before_statement
+from druzy.photos.services import delete_unreferenced_photos
+from druzy.photos.tests.factories import PhotoFactory
+
+pytestmark = pytest.mark.django_db(transaction=True)
+
+
+@pytest.mark.parametrize(
+    ("method", "path"),
+    [
+        ("POST", "/posts/{post.id}/like"),
+        ("DELETE", "/posts/{post.id}"),
+        ("POST", "/authors/{post.user_id}/block"),
+    ],
+)
+def test_other_users_request_does_not_fail_account_deletion(
+    collector, collector_client, editor_client, method, path
+):
+    post = PostFactory(user=collector)
+    LikeFactory(post=post)
+    send_other_request = partial(editor_client.generic, method, path.format(post=post))
+
+    with run_before_statement('DELETE FROM "community_post"', send_other_request):
+        response = collector_client.delete("/account")
+
+    assert response.status_code == 204
+
+
+def test_photo_deleted_while_item_is_saved_answers_conflict(collector, collector_client):
+    photo = PhotoFactory(owner=collector)
+    delete_photo = partial(delete_unreferenced_photos, [photo.id])
+
+    with run_before_statement('INSERT INTO "collection_itemphoto"', delete_photo):
+        response = collector_client.post("/items", {"photoIds": [photo.id]})
+
+    assert (response.status_code, response.json()["code"]) == (409, "edit_conflict")
