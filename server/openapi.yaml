@@ -3269,6 +3269,7 @@ components:
           $ref: '#/components/schemas/ArticleKind'
         sourceOrg:
           type: string
+          nullable: true
           maxLength: 100
         sourceUrl:
           oneOf:
@@ -3344,6 +3345,7 @@ components:
           $ref: '#/components/schemas/ArticleKind'
         sourceOrg:
           type: string
+          nullable: true
           maxLength: 100
         sourceUrl:
           oneOf:
@@ -4256,6 +4258,7 @@ components:
           type: string
           maxLength: 300
         websiteUrl:
+          nullable: true
           oneOf:
           - type: string
             format: uri
@@ -4318,6 +4321,7 @@ components:
           type: string
           maxLength: 300
         websiteUrl:
+          nullable: true
           oneOf:
           - type: string
             format: uri
@@ -4826,7 +4830,7 @@ components:
           items:
             type: string
             format: uuid
-          maxItems: 2000
+          description: At most 1000.
           minItems: 1
         paperSize:
           allOf:
@@ -5068,6 +5072,7 @@ components:
           $ref: '#/components/schemas/ArticleKind'
         sourceOrg:
           type: string
+          nullable: true
           maxLength: 100
         sourceUrl:
           oneOf:
@@ -5352,6 +5357,7 @@ components:
           type: string
           maxLength: 300
         websiteUrl:
+          nullable: true
           oneOf:
           - type: string
             format: uri
@@ -5853,7 +5859,6 @@ components:
           minLength: 3
           maxLength: 30
       required:
-      - displayName
       - email
       - password
     SimilarCrystal:

@@ -9,7 +9,7 @@ from rest_framework.exceptions import ValidationError
 from druzy.accounts.events import get_user_group_name
 from druzy.accounts.models import AuthToken
 from druzy.accounts.serializers import TokenFrameSerializer
-from druzy.accounts.tokens import find_token
+from druzy.accounts.tokens import find_token, is_token_active
 from druzy.core.serializers import validate_data
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
@@ -45,7 +45,7 @@ class UserEventConsumer(AsyncWebsocketConsumer):
         await self.send(json.dumps({"type": "ready"}))
 
     async def forward_event(self, message: dict[str, Any]) -> None:
-        if self.token and await is_token_active(self.token):
+        if self.token and await database_sync_to_async(is_token_active)(self.token):
             await self.send(json.dumps(message["event"]))
         else:
             await self.close(INVALID_TOKEN_CLOSE_CODE)
@@ -59,11 +59,6 @@ class UserEventConsumer(AsyncWebsocketConsumer):
 def authenticate_frame(text: str) -> AuthToken | None:
     try:
         frame = validate_data(TokenFrameSerializer, json.loads(text))
-    except (json.JSONDecodeError, ValidationError):
+    except (RecursionError, ValueError, ValidationError):
         return None
     return find_token(frame["token"])
-
-
-@database_sync_to_async
-def is_token_active(token: AuthToken) -> bool:
-    return AuthToken.objects.filter(id=token.id).exists()

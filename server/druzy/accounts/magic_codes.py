@@ -1,6 +1,5 @@
 """Sign-in by an emailed single-use code, which is also how a password is recovered."""
 
-import secrets
 import string
 from dataclasses import dataclass
 from datetime import timedelta
@@ -15,7 +14,7 @@ from django.utils.crypto import get_random_string, salted_hmac
 
 from druzy.accounts.exceptions import InvalidMagicCodeError
 from druzy.accounts.models import MagicCode, User
-from druzy.accounts.services import Session
+from druzy.accounts.services import Session, generate_display_name
 from druzy.accounts.tokens import issue_token
 
 MAGIC_CODE_LENGTH = 6
@@ -63,9 +62,8 @@ def redeem_magic_code(email: str, code: str) -> MagicSession:
 
 
 def _start_verified_session(email: str) -> MagicSession:
-    # The display name is public, so the default reveals nothing of the address.
-    user, is_created = User.objects.select_for_update().get_or_create(
-        email=email, defaults={"display_name": f"Collector {secrets.randbelow(10_000):04}"}
+    user, is_created = User.objects.select_for_update(no_key=True).get_or_create(
+        email=email, defaults={"display_name": generate_display_name()}
     )
     if not user.is_email_verified:
         # A stranger could have signed up with this address, so their access ends here.

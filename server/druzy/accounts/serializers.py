@@ -61,6 +61,7 @@ class SignUpSerializer(serializers.ModelSerializer[User]):
     class Meta:
         model = User
         fields = ["email", "password", "display_name"]
+        extra_kwargs = {"display_name": {"required": False}}
 
 
 class SignInSerializer(serializers.Serializer[None]):

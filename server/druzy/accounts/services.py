@@ -1,3 +1,4 @@
+import secrets
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -8,7 +9,7 @@ from rest_framework.exceptions import ValidationError
 
 from druzy.accounts.exceptions import InvalidCredentialsError, InvalidTokenError
 from druzy.accounts.models import AuthToken, MagicCode, User
-from druzy.accounts.tokens import issue_token
+from druzy.accounts.tokens import is_token_active, issue_token
 from druzy.photos.services import delete_unreferenced_photos
 
 
@@ -29,10 +30,19 @@ def lock_user(user_id: UUID) -> User:
     return user
 
 
+def generate_display_name() -> str:
+    # The display name is public, so the default reveals nothing of the email address.
+    return f"Collector {secrets.randbelow(10_000):04}"
+
+
 @transaction.atomic
-def sign_up(email: str, password: str, display_name: str) -> Session:
+def sign_up(email: str, password: str, display_name: str = "") -> Session:
     user, is_created = User.objects.get_or_create(
-        email=email, defaults={"display_name": display_name, "password": make_password(password)}
+        email=email,
+        defaults={
+            "display_name": display_name or generate_display_name(),
+            "password": make_password(password),
+        },
     )
     if not is_created:
         raise ValidationError({"email": "This email already has an account. Sign in instead."})
@@ -43,13 +53,22 @@ def sign_in(email: str, password: str) -> Session:
     user = authenticate(email=email, password=password)
     if user is None:
         raise InvalidCredentialsError
-    return Session(issue_token(user), user)
+
+    with transaction.atomic():
+        # A password revoked while its hash was being checked must not start a session.
+        locked_users = User.objects.select_for_update(no_key=True)
+        if not locked_users.filter(id=user.id, password=user.password).exists():
+            raise InvalidCredentialsError
+        return Session(issue_token(user), user)
 
 
 @transaction.atomic
 def set_password(token: AuthToken, new_password: str, current_password: str = "") -> User:
     """Set the password of the token's user, and sign out their other devices."""
     user = lock_user(token.user_id)
+    # A magic code may have revoked both the token and the password since authentication.
+    if not is_token_active(token):
+        raise InvalidTokenError
     needs_current_password = user.has_usable_password() and not token.can_reset_password
     if needs_current_password and not user.check_password(current_password):
         raise ValidationError({"current_password": "That isn't your current password."})
@@ -64,7 +83,10 @@ def set_password(token: AuthToken, new_password: str, current_password: str = ""
 @transaction.atomic
 def delete_account(user_id: UUID) -> None:
     """Delete the user's rows and photos. Photos in editorial content stay, with no owner."""
-    user = lock_user(user_id)
+    # Unlike `lock_user`, this lock also blocks other users' new foreign keys to the row.
+    user = User.objects.select_for_update().filter(id=user_id).first()
+    if user is None:
+        raise InvalidTokenError
     photo_ids = list(user.photos.values_list("id", flat=True))
     MagicCode.objects.filter(email=user.email).delete()
     user.delete()

@@ -18,5 +18,9 @@ def find_token(key: str) -> AuthToken | None:
     return AuthToken.objects.select_related("user").filter(digest=hash_token_key(key)).first()
 
 
+def is_token_active(token: AuthToken) -> bool:
+    return AuthToken.objects.filter(id=token.id).exists()
+
+
 def hash_token_key(key: str) -> str:
     return hashlib.sha256(key.encode()).hexdigest()

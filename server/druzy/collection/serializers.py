@@ -88,9 +88,7 @@ class CollectionItemSerializer(ClientIdModelSerializer[CollectionItem]):
         return photos
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if not any(
-            attrs.get(name, getattr(self.instance, name, None)) for name in DISTINGUISHING_FIELDS
-        ):
+        if not any(self.get_resulting_value(attrs, name) for name in DISTINGUISHING_FIELDS):
             raise serializers.ValidationError({"custom_name": "Add a photo, a crystal or a name."})
         return attrs
 

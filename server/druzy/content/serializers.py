@@ -60,6 +60,10 @@ class ArticleSerializer(EditorContentSerializer[Article]):
             "published_at",
             "updated_at",
         ]
+        extra_kwargs = {"source_org": {"allow_null": True}}
+
+    def validate_source_org(self, source_org: str | None) -> str:
+        return source_org or ""
 
     def to_representation(self, instance: Article) -> dict[str, Any]:
         data = super().to_representation(instance)

@@ -19,6 +19,10 @@ class DirectoryListingSerializer(EditorContentSerializer[DirectoryListing]):
     class Meta:
         model = DirectoryListing
         exclude = ["created_at"]
+        extra_kwargs = {"website_url": {"allow_null": True}}
+
+    def validate_website_url(self, website_url: str | None) -> str:
+        return website_url or ""
 
 
 class OriginQuerySerializer(serializers.Serializer[None]):

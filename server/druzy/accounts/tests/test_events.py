@@ -49,7 +49,16 @@ async def test_revoked_token_closes_socket_instead_of_receiving_event(collector,
     assert await collector_socket.receive_output() == {"type": "websocket.close", "code": 4401}
 
 
-@pytest.mark.parametrize("frame", ['{"token": "unknown"}', '{"token": []}', "[]", "not json"])
+@pytest.mark.parametrize(
+    "frame",
+    [
+        '{"token": "unknown"}',
+        '{"token": []}',
+        "[]",
+        "not json",
+        pytest.param("[" * 100_000, id="deeply nested"),
+    ],
+)
 async def test_bad_first_frame_closes_socket(socket, frame):
     await socket.connect()
 
@@ -64,6 +73,17 @@ async def test_socket_without_token_is_closed_after_timeout(socket, monkeypatch)
     await socket.connect()
 
     assert await socket.receive_output() == {"type": "websocket.close", "code": 4408}
+
+
+async def test_token_in_url_is_ignored(collector):
+    token = await database_sync_to_async(issue_token)(collector)
+    socket = WebsocketCommunicator(application, f"/ws?token={token}")
+    await socket.connect()
+
+    await send_event(collector.id, EVENT)
+
+    assert await socket.receive_nothing()
+    await socket.disconnect()
 
 
 def test_redis_outage_is_logged_instead_of_raised(collector, settings, closed_port, caplog):

@@ -3,9 +3,12 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
+from druzy.accounts import services
+from druzy.accounts.exceptions import InvalidTokenError
 from druzy.accounts.tests.clients import create_client, create_token_client
 from druzy.accounts.tests.factories import PASSWORD, UserFactory
 from druzy.accounts.tests.magic_codes import sign_in_with_code
+from druzy.accounts.tokens import find_token, issue_token
 
 pytestmark = pytest.mark.django_db
 
@@ -72,3 +75,11 @@ def test_reset_expires_15_minutes_after_magic_code(recovery_client, time_machine
     time_machine.move_to(timezone.now() + timedelta(minutes=15))
 
     assert set_password(recovery_client).status_code == 400
+
+
+def test_token_revoked_after_authentication_cannot_set_password(collector):
+    token = find_token(issue_token(collector))
+    sign_in_with_code(collector.email)
+
+    with pytest.raises(InvalidTokenError):
+        services.set_password(token, NEW_PASSWORD)

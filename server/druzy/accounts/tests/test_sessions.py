@@ -1,9 +1,12 @@
 import hashlib
 
 import pytest
+from django.contrib.auth import authenticate
 
+from druzy.accounts import services
 from druzy.accounts.tests.clients import create_client, create_token_client
 from druzy.accounts.tests.factories import PASSWORD, UserFactory
+from druzy.accounts.tests.magic_codes import sign_in_with_code
 from druzy.accounts.tokens import issue_token
 
 
@@ -37,6 +40,19 @@ def test_sign_in_ignores_revoked_token(collector):
     response = client.post("/auth/signin", {"email": collector.email, "password": PASSWORD})
 
     assert response.status_code == 200
+
+
+def test_password_revoked_during_sign_in_starts_no_session(api_client, collector, monkeypatch):
+    def authenticate_then_revoke_password(**credentials):
+        user = authenticate(**credentials)
+        sign_in_with_code(collector.email)
+        return user
+
+    monkeypatch.setattr(services, "authenticate", authenticate_then_revoke_password)
+
+    response = api_client.post("/auth/signin", {"email": collector.email, "password": PASSWORD})
+
+    assert response.json()["code"] == "invalid_credentials"
 
 
 def test_token_is_stored_as_digest(collector):

@@ -1,3 +1,5 @@
+import re
+
 import pytest
 from rest_framework.test import APIClient
 
@@ -24,6 +26,12 @@ def test_sign_up_normalises_email_and_display_name():
     user = sign_up(email=" Ada@Example.com ", displayName=" Ada ").json()["user"]
 
     assert (user["email"], user["displayName"]) == ("ada@example.com", "Ada")
+
+
+def test_sign_up_without_display_name_generates_one(api_client):
+    response = api_client.post("/auth/signup", {"email": "ada@example.com", "password": PASSWORD})
+
+    assert re.fullmatch(r"Collector \d{4}", response.json()["user"]["displayName"])
 
 
 def test_sign_up_ignores_role_and_plan():

@@ -58,6 +58,12 @@ def test_invalid_value_is_reported_at_its_field(editor_client, field_name, value
     assert list(response.json()["fields"]) == [field_name]
 
 
+def test_null_source_organisation_is_stored_as_blank(editor_client):
+    response = editor_client.post("/articles", {**NEW_ARTICLE, "sourceOrg": None})
+
+    assert response.json()["sourceOrg"] == ""
+
+
 def test_industry_article_requires_source(editor_client):
     response = editor_client.post("/articles", {**NEW_ARTICLE, "kind": "industry"})
 

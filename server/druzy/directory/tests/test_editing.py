@@ -100,6 +100,12 @@ def test_editor_lists_without_location(editor_client, query, expected_names):
     assert list_names(editor_client, **query) == expected_names
 
 
+def test_null_website_is_stored_as_blank(editor_client):
+    response = editor_client.post("/listings", {**NEW_LISTING, "websiteUrl": None})
+
+    assert response.json()["websiteUrl"] == ""
+
+
 def test_reactivated_listing_returns_to_directory(api_client, editor_client):
     listing = DirectoryListingFactory(active=False)
 
