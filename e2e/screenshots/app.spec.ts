@@ -1,12 +1,15 @@
-import { findText, openApp, test } from "../support/app";
+// Not the project's `test`, which fails on the error that React logs.
+import { test } from "@playwright/test";
+
+import { findText, openApp } from "../support/app";
 import { captureScreen } from "../support/screenshots";
 
 test("render error", async ({ page }) => {
-  // Home reads the hour for its greeting while it renders.
+  // The Guide tab normalises its search text while it renders.
   await page.addInitScript(() => {
-    Reflect.deleteProperty(Date.prototype, "getHours");
+    Reflect.deleteProperty(String.prototype, "normalize");
   });
-  await openApp(page, "/");
+  await openApp(page, "/guide");
   await findText(page, "Something went wrong").waitFor();
   await captureScreen(page, "app/render-error");
 });
