@@ -21,7 +21,7 @@ class FakeSubscriptionSerializer(serializers.ModelSerializer[FakeSubscription]):
 
 
 class FakeSubscriptionView(APIView):
-    """The checkout behind the app's FakeBilling. Like a real store, it leaves the plan alone."""
+    """The checkout behind the app's FakeBilling. Like a real store, it does not set the plan."""
 
     schema = None
 

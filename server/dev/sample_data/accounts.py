@@ -2,7 +2,8 @@ from functools import cache
 
 from django.contrib.auth.hashers import make_password
 
-from druzy.accounts.models import FREE_MONTHLY_CREDIT_COUNT, Role, User, get_current_month_start
+from druzy.accounts.models import FREE_MONTHLY_CREDIT_COUNT, Role, User
+from druzy.core.months import get_current_month_start
 
 SAMPLE_PASSWORD = "druzy-sample"
 

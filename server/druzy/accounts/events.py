@@ -13,7 +13,7 @@ def get_user_group_name(user_id: UUID) -> str:
 def send_user_event(user_id: UUID, event: dict[str, str]) -> None:
     """Send `event`, as it is, to the user's open WebSockets once the transaction commits.
 
-    Delivery is best effort, and a failure is only logged: the database holds the truth.
+    Delivery is best effort, and a failure is only logged: clients also poll.
     """
 
     def send_event() -> None:

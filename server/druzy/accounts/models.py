@@ -7,15 +7,12 @@ from django.db.models.functions import Lower
 from django.utils import timezone
 
 from druzy.core.models import UUIDModel
+from druzy.core.months import get_current_month_start, get_next_month_start
 
 FREE_MONTHLY_CREDIT_COUNT = 3
 FREE_ITEM_LIMIT = 25
 # How long a plan outlives its renewal date, which leaves the store time to retry a payment.
 PLAN_GRACE_PERIOD = timedelta(days=30)
-
-
-def get_current_month_start() -> date:
-    return timezone.now().date().replace(day=1)
 
 
 class Role(models.TextChoices):
@@ -92,7 +89,7 @@ class User(UUIDModel, AbstractBaseUser):
 
     @property
     def credits_reset_on(self) -> date:
-        return (get_current_month_start() + timedelta(days=31)).replace(day=1)
+        return get_next_month_start()
 
     @property
     def item_limit(self) -> int | None:
@@ -101,7 +98,7 @@ class User(UUIDModel, AbstractBaseUser):
 
 
 class AuthToken(UUIDModel):
-    """One device's session. Only the digest is stored, so a leaked table signs nobody in."""
+    """One device's session. Only the digest is stored, so a leaked table holds no token."""
 
     user = models.ForeignKey(User, models.CASCADE, related_name="tokens")
     digest = models.CharField(max_length=64, unique=True)

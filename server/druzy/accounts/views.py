@@ -19,7 +19,7 @@ from druzy.core.serializers import validate_data
 
 
 class GuestAuthView(APIView):
-    # A revoked token that is still on the device must not get in the way of signing in.
+    # A revoked token that is still on the device must not prevent signing in.
     authentication_classes = []
     permission_classes = [AllowAny]
     throttle_scope = "auth"

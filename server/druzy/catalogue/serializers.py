@@ -9,8 +9,9 @@ from druzy.catalogue.exceptions import FileTooLargeError
 from druzy.catalogue.item_import.columns import Column
 from druzy.catalogue.item_import.plan import ImportPlan, PlannedRow
 from druzy.collection.models import CollectionItem
+from druzy.core.models import Fields
 
-MAX_FILE_BYTES = 5 * 1024 * 1024
+MAX_FILE_BYTE_COUNT = 5 * 1024 * 1024
 MAX_LABEL_COUNT = 1000
 REPEATABLE_FIELDS = {ImportField.NOTES, ImportField.IGNORED}
 
@@ -33,8 +34,8 @@ class ItemImportSerializer(serializers.Serializer[Any]):
     )
 
     def validate_file(self, file: "UploadedFile[bytes]") -> bytes:
-        content = file.read(MAX_FILE_BYTES + 1)
-        if len(content) > MAX_FILE_BYTES:
+        content = file.read(MAX_FILE_BYTE_COUNT + 1)
+        if len(content) > MAX_FILE_BYTE_COUNT:
             raise FileTooLargeError
         return content
 
@@ -114,7 +115,7 @@ class LabelSheetSerializer(serializers.Serializer[Any]):
     )
     paper_size = serializers.ChoiceField(PaperSize.choices, default=PaperSize.A4)
 
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+    def validate(self, attrs: Fields) -> Fields:
         if len(attrs["item_ids"]) > MAX_LABEL_COUNT:
             raise serializers.ValidationError(f"Choose up to {MAX_LABEL_COUNT:,} stones at a time.")
         return attrs

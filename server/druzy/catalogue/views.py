@@ -80,7 +80,4 @@ class CreateLabelSheetView(APIView):
 
 
 def build_download_headers(file_name: str) -> dict[str, str]:
-    return {
-        "Content-Disposition": f'attachment; filename="{file_name}"',
-        "Cache-Control": "no-store",
-    }
+    return {"Content-Disposition": f'attachment; filename="{file_name}"'}

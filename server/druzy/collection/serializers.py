@@ -1,18 +1,17 @@
-from typing import Any
-
 from django.db.models import Value
 from django.db.models.functions import Lower
 from rest_framework import serializers
 
 from druzy.collection.models import MAX_ITEM_PHOTO_COUNT, Category, CollectionItem
 from druzy.collection.services import create_item, save_item
+from druzy.core.models import Fields
 from druzy.core.serializers import ClientIdModelSerializer, OwnedRelatedIdField, RelatedIdField
 from druzy.guide.models import Crystal
 from druzy.identification.models import Identification
 from druzy.photos.models import Photo
 from druzy.photos.serializers import OwnedPhotoIdField, PhotoSerializer
 
-# An item needs at least one of these, or nothing in the grid would tell it from the others.
+# An item needs at least one of these, or nothing in the grid would distinguish it.
 DISTINGUISHING_FIELDS = ("photos", "crystal", "custom_crystal_name", "custom_name")
 
 
@@ -87,13 +86,13 @@ class CollectionItemSerializer(ClientIdModelSerializer[CollectionItem]):
             raise serializers.ValidationError("Add each photo only once.")
         return photos
 
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+    def validate(self, attrs: Fields) -> Fields:
         if not any(self.get_resulting_value(attrs, name) for name in DISTINGUISHING_FIELDS):
             raise serializers.ValidationError({"custom_name": "Add a photo, a crystal or a name."})
         return attrs
 
-    def create(self, validated_data: dict[str, Any]) -> CollectionItem:
+    def create(self, validated_data: Fields) -> CollectionItem:
         return create_item(**validated_data)
 
-    def update(self, instance: CollectionItem, validated_data: dict[str, Any]) -> CollectionItem:
+    def update(self, instance: CollectionItem, validated_data: Fields) -> CollectionItem:
         return save_item(instance, **validated_data)

@@ -7,6 +7,7 @@ from druzy.accounts.models import User
 from druzy.accounts.services import lock_user
 from druzy.collection.exceptions import CollectionLimitExceededError
 from druzy.collection.models import CatalogueCounter, CollectionItem, ItemPhoto
+from druzy.core.models import assign_fields
 from druzy.identification.feedback import record_choice
 from druzy.photos.models import Photo
 from druzy.photos.services import delete_unreferenced_photos
@@ -33,6 +34,13 @@ def admit_items(user_id: UUID, new_item_count: int) -> range:
     return range(first_number, counter.last_number + 1)
 
 
+def advance_catalogue_counter(user: User, number: int) -> None:
+    """Keep `admit_items` from returning `number` or a lower one. Needs the user's lock."""
+    counter, _ = CatalogueCounter.objects.get_or_create(user=user)
+    counter.last_number = max(counter.last_number, number)
+    counter.save(update_fields=["last_number"])
+
+
 @transaction.atomic
 def create_item(user: User, **fields: Any) -> CollectionItem:
     (catalogue_number,) = admit_items(user.id, new_item_count=1)
@@ -44,12 +52,11 @@ def save_item(
     item: CollectionItem, photos: list[Photo] | None = None, **fields: Any
 ) -> CollectionItem:
     """Save `fields`, and record the item's crystal as the choice made for its identification."""
-    for name, value in fields.items():
-        setattr(item, name, value)
+    assign_fields(item, fields)
     item.save()
 
     if photos is not None:
-        _replace_photos(item, photos)
+        _set_photos(item, photos)
     if item.identification is not None:
         record_choice(item.identification, item.crystal)
     return item
@@ -57,11 +64,11 @@ def save_item(
 
 @transaction.atomic
 def delete_item(item: CollectionItem) -> None:
-    _replace_photos(item, [])
+    _set_photos(item, [])
     item.delete()
 
 
-def _replace_photos(item: CollectionItem, photos: list[Photo]) -> None:
+def _set_photos(item: CollectionItem, photos: list[Photo]) -> None:
     item_photos = ItemPhoto.objects.filter(item=item)
     previous_photo_ids = list(item_photos.values_list("photo_id", flat=True))
     item_photos.delete()

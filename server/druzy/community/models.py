@@ -83,7 +83,7 @@ class Report(UUIDModel):
 
 
 class Block(UUIDModel):
-    """Keeps the posts of `author` from `user`."""
+    """Hides the posts of `author` from `user`."""
 
     user = models.ForeignKey(User, models.CASCADE, related_name="blocks")
     author = models.ForeignKey(User, models.CASCADE, related_name="received_blocks")

@@ -22,7 +22,7 @@ class PostSerializer(ClientIdModelSerializer[Post]):
     user_id = serializers.UUIDField(read_only=True)
     author_name = serializers.CharField(source="user.display_name", read_only=True)
     photo_id = OwnedPhotoIdField(source="photo")
-    # A signed URL that the feed handed out would keep working once the post is hidden.
+    # A signed URL that the feed returned would keep working once the post is hidden.
     photo = PublicPhotoSerializer(read_only=True)
     crystal_id = RelatedIdField[Crystal](
         source="crystal", queryset=Crystal.objects.all(), allow_null=True, required=False

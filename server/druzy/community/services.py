@@ -34,7 +34,7 @@ def create_post(user_id: UUID, photo: Photo, **fields: Any) -> Post:
     if not user.has_accepted_guidelines:
         raise PermissionDenied("Agree to the community guidelines before your first post.")
 
-    # The lock keeps a simultaneous deletion of the photo's item from taking the photo with it.
+    # Without the lock, a simultaneous deletion of the photo's item would delete the photo too.
     if not Photo.objects.select_for_update(no_key=True).filter(id=photo.id).exists():
         raise ValidationError({"photo_id": NotFoundError.default_detail})
     # A second post would make the hidden post's photo public again.

@@ -1,19 +1,18 @@
-from django_filters.filters import CharFilter, ChoiceFilter
-from django_filters.rest_framework import FilterSet
+from django_filters.rest_framework import FilterSet, filters
 
-from druzy.content.models import Article, Horoscope, validate_month
+from druzy.content.models import Article, ArticleKind, Horoscope, validate_month
 
 
-class ArticleFilter(FilterSet):
-    exclude_kind = ChoiceFilter("kind", choices=Article.Kind.choices, exclude=True)
+class ArticleFilterSet(FilterSet):
+    exclude_kind = filters.ChoiceFilter("kind", choices=ArticleKind.choices, exclude=True)
 
     class Meta:
         model = Article
         fields = ["kind"]
 
 
-class HoroscopeFilter(FilterSet):
-    month = CharFilter(validators=[validate_month])
+class HoroscopeFilterSet(FilterSet):
+    month = filters.CharFilter(validators=[validate_month])
 
     class Meta:
         model = Horoscope

@@ -1,10 +1,10 @@
 from datetime import UTC, datetime, time
 from functools import partial
 from pathlib import Path
-from typing import Any
 from uuid import UUID
 
-from druzy.content.models import Article, Horoscope
+from druzy.content.models import Article, ArticleKind, Horoscope
+from druzy.core.models import Fields
 from druzy.core.starter_content import Entry, read_yaml, sync_starter_content
 from druzy.guide.models import Crystal
 
@@ -27,7 +27,7 @@ def load_content() -> None:
 def read_article_entries() -> dict[str, Entry]:
     articles = {path.stem: read_yaml(path) for path in DATA_DIRECTORY.glob("articles/*.yaml")}
     tips = {
-        f"tips/{entry['slug']}": {**entry, "kind": Article.Kind.TIP}
+        f"tips/{entry['slug']}": {**entry, "kind": ArticleKind.TIP}
         for entry in read_yaml(DATA_DIRECTORY / "tips.yaml")
     }
     return articles | tips
@@ -41,7 +41,7 @@ def read_horoscope_entries() -> dict[str, Entry]:
     }
 
 
-def build_article_fields(entry: Entry, crystal_ids: dict[str, UUID]) -> dict[str, Any]:
+def build_article_fields(entry: Entry, crystal_ids: dict[str, UUID]) -> Fields:
     return {
         "title": entry["title"],
         "body": entry["body"].strip(),
@@ -54,7 +54,7 @@ def build_article_fields(entry: Entry, crystal_ids: dict[str, UUID]) -> dict[str
     }
 
 
-def build_horoscope_fields(entry: Entry, crystal_ids: dict[str, UUID]) -> dict[str, Any]:
+def build_horoscope_fields(entry: Entry, crystal_ids: dict[str, UUID]) -> Fields:
     return {
         "month": entry["month"],
         "sign": entry["sign"],

@@ -7,8 +7,8 @@ from django.db.models import Q
 from django.db.models.functions import Now, Upper
 from django.utils import timezone
 
-from druzy.content.months import MONTH_PATTERN, get_current_month
 from druzy.core.models import TimestampedModel
+from druzy.core.months import get_current_month
 from druzy.core.validators import validate_http_url
 from druzy.guide.choices import ZodiacSign
 from druzy.guide.models import Crystal
@@ -17,7 +17,13 @@ from druzy.photos.models import Photo
 READING_WORDS_PER_MINUTE = 200
 ARTICLE_SEARCH_FIELDS = ["title", "body", "source_org"]
 
-validate_month = RegexValidator(MONTH_PATTERN, "Enter a month such as 2027-01.")
+validate_month = RegexValidator(r"^[0-9]{4}-(0[1-9]|1[0-2])$", "Enter a month such as 2027-01.")
+
+
+class ArticleKind(models.TextChoices):
+    NEWS = "news"
+    INDUSTRY = "industry"
+    TIP = "tip"
 
 
 class ArticleQuerySet(models.QuerySet["Article"]):
@@ -26,16 +32,11 @@ class ArticleQuerySet(models.QuerySet["Article"]):
 
 
 class Article(TimestampedModel):
-    class Kind(models.TextChoices):
-        NEWS = "news"
-        INDUSTRY = "industry"
-        TIP = "tip"
-
     PUBLIC_PHOTO_FILTER = Q(published_at__lte=Now())
 
     title = models.CharField(max_length=120)
     body = models.TextField(max_length=20_000, help_text="Markdown.")
-    kind = models.CharField(max_length=10, choices=Kind)
+    kind = models.CharField(choices=ArticleKind)
     source_org = models.CharField(max_length=100, blank=True)
     source_url = models.URLField(max_length=500, blank=True, validators=[validate_http_url])
     cover_photo = models.ForeignKey(Photo, models.PROTECT, null=True, related_name="articles")
@@ -46,17 +47,17 @@ class Article(TimestampedModel):
 
     class Meta:
         indexes = [
-            models.Index(fields=["published_at", "id"], name="article_publication_order"),
+            models.Index(name="article_published_at_index", fields=["published_at", "id"]),
             # Serves `icontains`, which compares upper case and would otherwise read every body.
             GinIndex(
                 *(OpClass(Upper(name), "gin_trgm_ops") for name in ARTICLE_SEARCH_FIELDS),
-                name="article_search",
+                name="article_search_index",
             ),
         ]
         constraints = [
             models.CheckConstraint(
                 name="industry_article_has_source",
-                condition=~Q(kind="industry") | (~Q(source_org="") & ~Q(source_url="")),
+                condition=~Q(kind=ArticleKind.INDUSTRY) | (~Q(source_org="") & ~Q(source_url="")),
             )
         ]
 
@@ -79,7 +80,7 @@ class HoroscopeQuerySet(models.QuerySet["Horoscope"]):
 
 class Horoscope(TimestampedModel):
     month = models.CharField(max_length=7, validators=[validate_month])
-    sign = models.CharField(max_length=11, choices=ZodiacSign)
+    sign = models.CharField(choices=ZodiacSign)
     text = models.TextField(max_length=1000)
     crystal = models.ForeignKey(Crystal, models.SET_NULL, null=True, related_name="horoscopes")
 
@@ -87,7 +88,7 @@ class Horoscope(TimestampedModel):
 
     class Meta:
         constraints = [
-            models.UniqueConstraint(fields=["month", "sign"], name="one_horoscope_per_sign_a_month")
+            models.UniqueConstraint(name="horoscope_is_unique", fields=["month", "sign"])
         ]
 
     def __str__(self) -> str:

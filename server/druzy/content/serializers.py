@@ -2,10 +2,11 @@ from typing import Any
 
 from rest_framework import serializers
 
-from druzy.content.models import Article, Horoscope
-from druzy.content.services import HoroscopeMonth
+from druzy.content.models import Article, ArticleKind, Horoscope
+from druzy.content.services import HoroscopeMonth, save_article
 from druzy.core.exceptions import EditConflictError
 from druzy.core.locks import acquire_transaction_lock
+from druzy.core.models import Fields
 from druzy.core.serializers import EditorContentSerializer, RelatedIdField
 from druzy.guide.choices import ZodiacSign
 from druzy.guide.models import Crystal
@@ -73,15 +74,21 @@ class ArticleSerializer(EditorContentSerializer[Article]):
             data["cover_url"] = data["cover_photo"]["url"]
         return data
 
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+    def validate(self, attrs: Fields) -> Fields:
         errors = {
             field_name: message
             for field_name, message in MISSING_SOURCE_MESSAGES.items()
             if not self.get_resulting_value(attrs, field_name)
         }
-        if errors and self.get_resulting_value(attrs, "kind") == Article.Kind.INDUSTRY:
+        if errors and self.get_resulting_value(attrs, "kind") == ArticleKind.INDUSTRY:
             raise serializers.ValidationError(errors)
         return attrs
+
+    def create(self, validated_data: Fields) -> Article:
+        return save_article(Article(), **validated_data)
+
+    def update(self, instance: Article, validated_data: Fields) -> Article:
+        return save_article(instance, **validated_data)
 
 
 class DailyTipSerializer(serializers.Serializer[dict[str, Article | None]]):
@@ -99,7 +106,7 @@ class HoroscopeSerializer(EditorContentSerializer[Horoscope]):
         # `validate` replaces DRF's uniqueness check, which two simultaneous saves can both pass.
         validators: list[Any] = []
 
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+    def validate(self, attrs: Fields) -> Fields:
         month = self.get_resulting_value(attrs, "month")
         sign = self.get_resulting_value(attrs, "sign")
         acquire_transaction_lock(f"horoscope:{month}:{sign}")

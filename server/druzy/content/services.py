@@ -1,12 +1,16 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
+from typing import Any
 
 from django.contrib.postgres.aggregates import ArrayAgg
+from django.db import transaction
 from django.db.models import QuerySet, Subquery
 from django.utils import timezone
 
-from druzy.content.models import Article, Horoscope
+from druzy.content.models import Article, ArticleKind, Horoscope
+from druzy.core.models import assign_fields
 from druzy.guide.choices import ZodiacSign
+from druzy.photos.services import delete_unreferenced_photos
 
 
 @dataclass(frozen=True)
@@ -15,11 +19,28 @@ class HoroscopeMonth:
     missing_signs: list[ZodiacSign]
 
 
+@transaction.atomic
+def save_article(article: Article, **fields: Any) -> Article:
+    previous_photo_id = article.cover_photo_id
+    assign_fields(article, fields)
+    article.save()
+    if previous_photo_id:
+        delete_unreferenced_photos([previous_photo_id])
+    return article
+
+
+@transaction.atomic
+def delete_article(article: Article) -> None:
+    article.delete()
+    if article.cover_photo_id:
+        delete_unreferenced_photos([article.cover_photo_id])
+
+
 def select_daily_tip() -> Article | None:
-    """Return today's tip. The tips take turns in publication order, one for each UTC day."""
+    """Return today's tip. The tips rotate in publication order, one for each UTC day."""
     day_start = timezone.now().replace(hour=0, minute=0, second=0, microsecond=0)
     # A tip published during the day joins tomorrow; today it would shift the index.
-    tips = Article.objects.filter(kind=Article.Kind.TIP, published_at__lte=day_start)
+    tips = Article.objects.filter(kind=ArticleKind.TIP, published_at__lte=day_start)
     tip_ids = list(tips.order_by("published_at", "id").values_list("id", flat=True))
     if not tip_ids:
         return None

@@ -5,11 +5,9 @@ from rest_framework.decorators import action
 from rest_framework.filters import SearchFilter
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.serializers import BaseSerializer
 
-from druzy.content.filters import ArticleFilter, HoroscopeFilter
+from druzy.content.filters import ArticleFilterSet, HoroscopeFilterSet
 from druzy.content.models import ARTICLE_SEARCH_FIELDS, Article, Horoscope
-from druzy.content.months import get_current_month, get_next_month
 from druzy.content.serializers import (
     ArticleSerializer,
     DailyTipSerializer,
@@ -17,12 +15,17 @@ from druzy.content.serializers import (
     HoroscopeSerializer,
     ScheduleQuerySerializer,
 )
-from druzy.content.services import find_latest_horoscopes, select_daily_tip, summarise_months
+from druzy.content.services import (
+    delete_article,
+    find_latest_horoscopes,
+    select_daily_tip,
+    summarise_months,
+)
+from druzy.core.months import get_current_month, get_next_month
 from druzy.core.pagination import CursorPagination
 from druzy.core.permissions import is_editor_request
 from druzy.core.serializers import validate_data
 from druzy.core.viewsets import ContentT, EditorContentViewSet
-from druzy.photos.services import delete_unreferenced_photos
 
 
 class ArticlePagination(CursorPagination):
@@ -50,23 +53,15 @@ class ScheduledContentViewSet(EditorContentViewSet[ContentT]):
 class ArticleViewSet(ScheduledContentViewSet[Article]):
     serializer_class = ArticleSerializer
     pagination_class = ArticlePagination
-    filterset_class = ArticleFilter
+    filterset_class = ArticleFilterSet
     search_fields = ARTICLE_SEARCH_FIELDS
 
     def get_queryset(self) -> QuerySet[Article]:
         articles = Article.objects.select_related("cover_photo")
         return articles if self.should_include_scheduled() else articles.filter_published()
 
-    def perform_update(self, serializer: BaseSerializer[Article]) -> None:
-        previous_photo_id = self.get_object().cover_photo_id
-        serializer.save()
-        if previous_photo_id:
-            delete_unreferenced_photos([previous_photo_id])
-
     def perform_destroy(self, instance: Article) -> None:
-        instance.delete()
-        if instance.cover_photo_id:
-            delete_unreferenced_photos([instance.cover_photo_id])
+        delete_article(instance)
 
     @action(detail=False, url_path="daily-tip", serializer_class=DailyTipSerializer)
     def get_daily_tip(self, request: Request) -> Response:
@@ -77,7 +72,7 @@ class ArticleViewSet(ScheduledContentViewSet[Article]):
 class HoroscopeViewSet(ScheduledContentViewSet[Horoscope]):
     serializer_class = HoroscopeSerializer
     pagination_class = HoroscopePagination
-    filterset_class = HoroscopeFilter
+    filterset_class = HoroscopeFilterSet
     search_fields = ["text", "sign", "month", "crystal__name"]
 
     def get_queryset(self) -> QuerySet[Horoscope]:

@@ -1,7 +1,11 @@
 import uuid
+from typing import Any
 
 from django.db import models
 from django.utils import timezone
+
+# A row's values by field name.
+Fields = dict[str, Any]
 
 
 class UUIDModel(models.Model):
@@ -28,3 +32,8 @@ class StarterContentRecord(models.Model):
 
     def __str__(self) -> str:
         return str(self.row_id)
+
+
+def assign_fields(row: models.Model, fields: Fields) -> None:
+    for name, value in fields.items():
+        setattr(row, name, value)

@@ -7,9 +7,9 @@ from druzy.core import serializers, viewsets
 
 
 def get_enums_by_name() -> dict[str, type[TextChoices]]:
-    """Name each enum after its choices class: `Chakra`, or `PostStatus` for `Post.Status`."""
+    """Name each enum after its choices class, instead of after a field that uses it."""
     return {
-        choices.__qualname__.replace(".", ""): choices
+        choices.__name__: choices
         for choices in TextChoices.__subclasses__()
         if choices.__module__.startswith("druzy.")
     }

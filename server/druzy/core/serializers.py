@@ -5,6 +5,7 @@ from django.db.models import Model, QuerySet
 from rest_framework import serializers
 
 from druzy.core.exceptions import NotFoundError
+from druzy.core.models import Fields
 
 ModelT = TypeVar("ModelT", bound=Model)
 
@@ -43,7 +44,7 @@ class ClientIdModelSerializer(serializers.ModelSerializer[ModelT]):
             raise serializers.ValidationError("This can't be changed.")
         return value
 
-    def get_resulting_value(self, attrs: dict[str, Any], field_name: str) -> Any:
+    def get_resulting_value(self, attrs: Fields, field_name: str) -> Any:
         """Return the value that `field_name` will have once saved. A PATCH may leave it out."""
         return attrs.get(field_name, getattr(self.instance, field_name, None))
 

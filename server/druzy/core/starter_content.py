@@ -12,7 +12,7 @@ from django.core.serializers.json import DjangoJSONEncoder
 from django.db import IntegrityError, transaction
 from psycopg.errors import UniqueViolation
 
-from druzy.core.models import StarterContentRecord, TimestampedModel
+from druzy.core.models import Fields, StarterContentRecord, TimestampedModel, assign_fields
 
 ContentT = TypeVar("ContentT", bound=TimestampedModel)
 Entry = dict[str, Any]
@@ -25,7 +25,7 @@ def read_yaml(path: Path) -> Any:
 def sync_starter_content(
     model: type[ContentT],
     entries: Mapping[str, Entry],
-    build_fields: Callable[[Entry], dict[str, Any]],
+    build_fields: Callable[[Entry], Fields],
 ) -> dict[str, ContentT]:
     """Create a row for each new entry, and update the row of each changed entry.
 
@@ -72,10 +72,9 @@ def calculate_checksum(entry: Entry) -> str:
     return hashlib.sha256(text.encode()).hexdigest()
 
 
-def write_row(row: TimestampedModel, fields: dict[str, Any]) -> bool:
+def write_row(row: TimestampedModel, fields: Fields) -> bool:
     """Save `fields`. Return False if an editor's own row already has one of their unique values."""
-    for name, value in fields.items():
-        setattr(row, name, value)
+    assign_fields(row, fields)
     try:
         with transaction.atomic():
             row.save()

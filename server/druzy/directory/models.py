@@ -31,8 +31,10 @@ class DirectoryListing(TimestampedModel):
 
     class Meta:
         indexes = [
-            models.Index(name="listing_position", fields=["lat", "lng"], condition=Q(active=True)),
-            models.Index(name="listing_newest_first", fields=["-created_at", "-id"]),
+            models.Index(
+                name="listing_position_index", fields=["lat", "lng"], condition=Q(active=True)
+            ),
+            models.Index(name="listing_created_at_index", fields=["-created_at", "-id"]),
         ]
         constraints = [
             models.CheckConstraint(

@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from druzy.core.models import Fields
 from druzy.core.serializers import EditorContentSerializer
 from druzy.directory.models import DirectoryListing
 
@@ -29,7 +30,7 @@ class OriginQuerySerializer(serializers.Serializer[None]):
     lat = serializers.FloatField(min_value=-90, max_value=90, required=False)
     lng = serializers.FloatField(min_value=-180, max_value=180, required=False)
 
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+    def validate(self, attrs: Fields) -> Fields:
         if ("lat" in attrs) != ("lng" in attrs):
             raise serializers.ValidationError("Give both a latitude and a longitude.")
         return attrs

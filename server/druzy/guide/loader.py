@@ -1,8 +1,9 @@
 from pathlib import Path
 
+from druzy.core.models import Fields
 from druzy.core.starter_content import Entry, read_yaml, sync_starter_content
 from druzy.guide.models import Crystal
-from druzy.guide.services import Fields, set_similar_crystals
+from druzy.guide.services import set_similar_crystals
 
 CRYSTAL_DIRECTORY = Path(__file__).parent / "data" / "crystals"
 

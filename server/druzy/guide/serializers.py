@@ -2,11 +2,12 @@ from functools import partial
 
 from rest_framework import serializers
 
+from druzy.core.models import Fields
 from druzy.core.serializers import EditorContentSerializer, NestedSerializer, RelatedIdField
 from druzy.core.validators import validate_http_url
 from druzy.guide.choices import ArtworkPattern, ArtworkShape, ToxicityRating
 from druzy.guide.models import Crystal, CrystalPhoto, SimilarCrystal
-from druzy.guide.services import Fields, save_crystal
+from druzy.guide.services import save_crystal
 from druzy.photos.serializers import EditorialPhotoIdField, PhotoUrlField, ThumbnailUrlField
 
 MAX_PHOTO_COUNT = 10

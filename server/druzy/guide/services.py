@@ -6,12 +6,11 @@ from django.utils.text import slugify
 from rest_framework.exceptions import ValidationError
 
 from druzy.core.locks import acquire_transaction_lock
+from druzy.core.models import Fields, assign_fields
 from druzy.guide.exceptions import CrystalInUseError
 from druzy.guide.models import Crystal, CrystalPhoto, SimilarCrystal
 from druzy.guide.names import match_crystals, normalise_name
 from druzy.photos.services import delete_unreferenced_photos
-
-Fields = dict[str, Any]
 
 
 @transaction.atomic
@@ -24,8 +23,7 @@ def save_crystal(
     """Apply an editor's changes to a new or existing entry. A relation given as None is kept."""
     # A renamed entry keeps its previous name as an alias, so searches and imports still find it.
     previous_names = [crystal.name] if crystal.name else []
-    for field_name, value in fields.items():
-        setattr(crystal, field_name, value)
+    assign_fields(crystal, fields)
     crystal.aliases = _deduplicate_aliases(crystal.name, [*crystal.aliases, *previous_names])
 
     # No constraint spans names and aliases, so writers check them one at a time.

@@ -1,6 +1,7 @@
 """The credit rules. Each function needs the row that `lock_user` returns."""
 
-from druzy.accounts.models import User, get_current_month_start
+from druzy.accounts.models import User
+from druzy.core.months import get_current_month_start
 from druzy.identification.exceptions import IdentificationInProgressError, NoCreditsError
 from druzy.identification.models import Identification
 

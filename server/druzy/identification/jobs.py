@@ -56,7 +56,7 @@ def process_angle(angle_id: UUID) -> None:
 
 @contextmanager
 def report_outcome(job: PhotoJobQuerySet[Any], identification: Identification) -> Iterator[None]:
-    """Fail `job` if the block raises, and tell the user's devices either way."""
+    """Fail `job` if the block raises, and notify the user's devices either way."""
     try:
         # lock_user raises this when the account, and the job with it, was deleted meanwhile.
         with suppress(InvalidTokenError):

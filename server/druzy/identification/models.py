@@ -52,7 +52,7 @@ class Identification(PhotoJob):
     user = models.ForeignKey(User, models.CASCADE, related_name="identifications")
     tip = models.TextField(blank=True)
     chosen_crystal = models.ForeignKey(Crystal, models.SET_NULL, null=True, related_name="+")
-    # Tells "None of these" from a result that was never saved. Neither has a chosen_crystal.
+    # Distinguishes "None of these" from an unsaved result. Neither has a chosen_crystal.
     has_choice = models.BooleanField(default=False)
 
     # The model's output for every label. Answers re-rank it, even after the model has changed.
@@ -63,9 +63,11 @@ class Identification(PhotoJob):
 
     class Meta:
         indexes = [
-            models.Index(name="identification_history", fields=["user", "-created_at", "-id"]),
             models.Index(
-                name="identification_pending",
+                name="identification_history_index", fields=["user", "-created_at", "-id"]
+            ),
+            models.Index(
+                name="identification_pending_index",
                 fields=["user"],
                 condition=Q(status=JobStatus.PENDING),
             ),
@@ -97,7 +99,7 @@ class Angle(PhotoJob):
         ordering = ["created_at"]
         indexes = [
             models.Index(
-                name="angle_pending",
+                name="angle_pending_index",
                 fields=["identification"],
                 condition=Q(status=JobStatus.PENDING),
             ),

@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from druzy.core.models import Fields
 from druzy.core.serializers import ClientIdModelSerializer, RelatedIdField
 from druzy.guide.models import Crystal
 from druzy.identification.choices import Observation, PhysicalTest
@@ -101,7 +102,7 @@ class NewIdentificationSerializer(ClientIdModelSerializer[Identification]):
         model = Identification
         fields = ["id", "photo_id"]
 
-    def create(self, validated_data: dict[str, Any]) -> Identification:
+    def create(self, validated_data: Fields) -> Identification:
         user_id = self.context["request"].user.id
         return create_identification(user_id, validated_data["photo"], validated_data.get("id"))
 
@@ -125,7 +126,7 @@ class ReferencePhotoSerializer(serializers.ModelSerializer[ReferencePhoto]):
         """False until a worker has processed the photo with the current model."""
         return reference.model_version == load_model().version
 
-    def create(self, validated_data: dict[str, Any]) -> ReferencePhoto:
+    def create(self, validated_data: Fields) -> ReferencePhoto:
         return add_reference_photo(**validated_data)
 
 

@@ -1,4 +1,3 @@
-import django_filters
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import mixins, viewsets
@@ -14,6 +13,7 @@ from druzy.core.serializers import validate_data
 from druzy.core.viewsets import IdempotentCreateMixin
 from druzy.identification import serializers, services
 from druzy.identification.feedback import calculate_statistics
+from druzy.identification.filters import ReferencePhotoFilterSet
 from druzy.identification.models import Identification, ReferencePhoto
 
 
@@ -65,10 +65,6 @@ class IdentificationViewSet(
         return self.retrieve(request)
 
 
-class ReferencePhotoFilter(django_filters.FilterSet):
-    crystal_id = django_filters.UUIDFilter()
-
-
 class ReferencePhotoViewSet(
     mixins.CreateModelMixin,
     mixins.ListModelMixin,
@@ -78,7 +74,7 @@ class ReferencePhotoViewSet(
     queryset = ReferencePhoto.objects.defer("embedding").select_related("photo")
     serializer_class = serializers.ReferencePhotoSerializer
     permission_classes = [IsEditor]
-    filterset_class = ReferencePhotoFilter
+    filterset_class = ReferencePhotoFilterSet
     pagination_class = None
 
     def perform_destroy(self, instance: ReferencePhoto) -> None:

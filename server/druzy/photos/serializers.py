@@ -5,6 +5,7 @@ from django.db.models import Q, QuerySet
 from rest_framework import serializers
 from rest_framework.reverse import reverse
 
+from druzy.core.models import Fields
 from druzy.core.serializers import OwnedRelatedIdField, RelatedIdField
 from druzy.photos.models import Photo
 from druzy.photos.services import create_photo, decode_upload
@@ -64,7 +65,7 @@ class PhotoUploadSerializer(PhotoSerializer):
     class Meta(PhotoSerializer.Meta):
         fields = [*PhotoSerializer.Meta.fields, "storage_ref", "file"]
 
-    def create(self, validated_data: dict[str, Any]) -> Photo:
+    def create(self, validated_data: Fields) -> Photo:
         image = decode_upload(validated_data["file"])
         return create_photo(image, self.context["request"].user.id, validated_data.get("id"))
 

@@ -1,9 +1,10 @@
 from pathlib import Path
 
+from druzy.core.models import Fields
 from druzy.core.starter_content import Entry, read_yaml, sync_starter_content
 from druzy.guide.models import Crystal
 from druzy.vendors.models import Vendor
-from druzy.vendors.services import Fields, set_claims
+from druzy.vendors.services import set_claims
 
 VENDORS_PATH = Path(__file__).parent / "data" / "vendors.yaml"
 

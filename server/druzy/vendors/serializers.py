@@ -3,10 +3,11 @@ from datetime import date, timedelta
 from django.utils import timezone
 from rest_framework import serializers
 
+from druzy.core.models import Fields
 from druzy.core.serializers import EditorContentSerializer, NestedSerializer, RelatedIdField
 from druzy.guide.models import Crystal
 from druzy.vendors.models import Vendor, VendorClaim
-from druzy.vendors.services import Fields, set_claims
+from druzy.vendors.services import save_vendor
 
 
 class VendorClaimSerializer(NestedSerializer, serializers.ModelSerializer[VendorClaim]):
@@ -57,12 +58,7 @@ class VendorSerializer(EditorContentSerializer[Vendor]):
         return claims
 
     def create(self, validated_data: Fields) -> Vendor:
-        claims = validated_data.pop("claims", [])
-        vendor = super().create(validated_data)
-        set_claims(vendor, claims)
-        return vendor
+        return save_vendor(Vendor(), **validated_data)
 
     def update(self, instance: Vendor, validated_data: Fields) -> Vendor:
-        if "claims" in validated_data:
-            set_claims(instance, validated_data.pop("claims"))
-        return super().update(instance, validated_data)
+        return save_vendor(instance, **validated_data)

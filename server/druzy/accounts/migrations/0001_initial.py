@@ -2,7 +2,7 @@ import django.core.validators
 import django.db.models.deletion
 import django.db.models.functions.text
 import django.utils.timezone
-import druzy.accounts.models
+import druzy.core.months
 import uuid
 from django.conf import settings
 from django.db import migrations, models
@@ -47,7 +47,7 @@ class Migration(migrations.Migration):
                 ('plan_status', models.CharField(choices=[('none', 'None'), ('active', 'Active'), ('past_due', 'Past Due'), ('canceled', 'Canceled')], default='none')),
                 ('plan_renews_at', models.DateTimeField(blank=True, null=True)),
                 ('credits_used', models.PositiveIntegerField(default=0)),
-                ('credits_period_start', models.DateField(default=druzy.accounts.models.get_current_month_start)),
+                ('credits_period_start', models.DateField(default=druzy.core.months.get_current_month_start)),
             ],
             options={
                 'constraints': [models.CheckConstraint(condition=models.Q(('email', django.db.models.functions.text.Lower('email'))), name='user_email_is_lowercase')],

@@ -100,8 +100,8 @@ def build_columns(table: CsvTable, column_fields: list[ImportField]) -> list[Col
 
 def match_fields(headers: list[str]) -> list[ImportField]:
     fields = [ImportField.IGNORED] * len(headers)
-    spelt_headers = [header.replace("#", "no") for header in headers]
-    for field, index in match_columns(spelt_headers, HEADER_ALIASES).items():
+    expanded_headers = [header.replace("#", "no") for header in headers]
+    for field, index in match_columns(expanded_headers, HEADER_ALIASES).items():
         fields[index] = ImportField(field)
     return fields
 

@@ -1,4 +1,4 @@
-"""Works out what an import would do, without writing anything."""
+"""Computes what an import would do, without writing anything."""
 
 from dataclasses import dataclass
 
@@ -76,7 +76,7 @@ def plan_import(user: User, spreadsheet: Spreadsheet) -> ImportPlan:
         item = build_item(row, crystals.get(row.values.get(name_field, "")))
         rows[status].append(PlannedRow(row, status, item, fingerprints))
 
-    drop_taken_numbers(user, rows[ImportRowStatus.NEW])
+    drop_conflicting_numbers(user, rows[ImportRowStatus.NEW])
     return ImportPlan(
         columns=spreadsheet.columns,
         new_rows=rows[ImportRowStatus.NEW],
@@ -86,16 +86,16 @@ def plan_import(user: User, spreadsheet: Spreadsheet) -> ImportPlan:
     )
 
 
-def drop_taken_numbers(user: User, rows: list[PlannedRow]) -> None:
+def drop_conflicting_numbers(user: User, rows: list[PlannedRow]) -> None:
     """A row keeps its catalogue number unless an item or an earlier row has it."""
-    taken_numbers = set(user.items.values_list("catalogue_number", flat=True))
+    used_numbers = set(user.items.values_list("catalogue_number", flat=True))
     for row in rows:
         number = row.catalogue_number
-        if number in taken_numbers:
+        if number in used_numbers:
             del row.parsed.values[ImportField.CATALOGUE_NUMBER]
             row.parsed.warnings.append(f"No. {number} is taken, so it gets a new number.")
         elif number is not None:
-            taken_numbers.add(number)
+            used_numbers.add(number)
 
 
 def get_remaining_capacity(user: User) -> int | None:

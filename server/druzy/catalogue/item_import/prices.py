@@ -54,7 +54,7 @@ def parse_price(text: str, mark: DecimalMark | None, default_currency: str) -> t
 
 
 def parse_currency(text: str, preferred_code: str = "") -> str:
-    """Return the ISO 4217 code. `preferred_code` settles a symbol that currencies share."""
+    """Return the ISO 4217 code. `preferred_code` resolves a symbol that currencies share."""
     symbol = text.upper()
     codes = CODES_BY_SYMBOL.get(symbol)
     if codes is None:

@@ -49,7 +49,7 @@ class Conventions:
 def parse_rows(
     rows_by_number: dict[int, list[str]], columns: list[Column], fallback: Conventions
 ) -> list[ParsedRow]:
-    """`fallback` applies to a column whose own cells do not settle its convention."""
+    """`fallback` applies to a column whose own cells do not determine its convention."""
     rows = {number: ParsedRow(number, cells) for number, cells in rows_by_number.items()}
     # Units come first, because prices and weights are read with them.
     for column in sorted(columns, key=lambda column: column.field not in UNIT_FIELDS):

@@ -14,8 +14,8 @@ from druzy.catalogue.item_import.plan import (
 )
 from druzy.catalogue.item_import.spreadsheet import Spreadsheet
 from druzy.catalogue.models import ImportRecord
-from druzy.collection.models import CatalogueCounter, Category, CollectionItem
-from druzy.collection.services import admit_items, check_item_limit
+from druzy.collection.models import Category, CollectionItem
+from druzy.collection.services import admit_items, advance_catalogue_counter, check_item_limit
 
 INSERT_BATCH_SIZE = 1000
 
@@ -59,12 +59,6 @@ def create_items(user: User, rows: list[PlannedRow]) -> None:
         (ImportRecord(item=row.item, fingerprints=row.fingerprints) for row in rows),
         INSERT_BATCH_SIZE,
     )
-
-
-def advance_catalogue_counter(user: User, number: int) -> None:
-    counter, _ = CatalogueCounter.objects.get_or_create(user=user)
-    counter.last_number = max(counter.last_number, number)
-    counter.save(update_fields=["last_number"])
 
 
 def get_or_create_categories(user: User, names: Iterable[str]) -> dict[str, Category]:

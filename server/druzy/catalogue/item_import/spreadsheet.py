@@ -1,4 +1,4 @@
-"""Reads an uploaded file into checked rows. Nothing here touches the database."""
+"""Reads an uploaded file into checked rows. Nothing here queries the database."""
 
 import re
 from dataclasses import dataclass

@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 import factory
 from django.utils import timezone
 
-from druzy.content.models import Article, Horoscope
+from druzy.content.models import Article, ArticleKind, Horoscope
 from druzy.guide.choices import ZodiacSign
 
 
@@ -18,18 +18,18 @@ class ArticleFactory(factory.django.DjangoModelFactory):
 
     title = factory.Sequence(lambda index: f"Article {index}")
     body = "A geode starts as a bubble in lava."
-    kind = Article.Kind.NEWS
+    kind = ArticleKind.NEWS
     published_at = datetime(2020, 1, 1, tzinfo=UTC)
 
 
 class IndustryArticleFactory(ArticleFactory):
-    kind = Article.Kind.INDUSTRY
+    kind = ArticleKind.INDUSTRY
     source_org = "Example Institute"
     source_url = "https://example.com/report"
 
 
 class TipFactory(ArticleFactory):
-    kind = Article.Kind.TIP
+    kind = ArticleKind.TIP
 
 
 class HoroscopeFactory(factory.django.DjangoModelFactory):

@@ -30,7 +30,7 @@ class Migration(migrations.Migration):
                 ('attribution', models.CharField(blank=True, editable=False, help_text="The credit that an imported listing's licence requires.", max_length=100)),
             ],
             options={
-                'indexes': [models.Index(condition=models.Q(('active', True)), fields=['lat', 'lng'], name='listing_position'), models.Index(fields=['-created_at', '-id'], name='listing_newest_first')],
+                'indexes': [models.Index(condition=models.Q(('active', True)), fields=['lat', 'lng'], name='listing_position_index'), models.Index(fields=['-created_at', '-id'], name='listing_created_at_index')],
                 'constraints': [models.CheckConstraint(condition=models.Q(('lat__range', (-90, 90)), ('lng__range', (-180, 180))), name='listing_coordinates_are_in_range')],
             },
         ),

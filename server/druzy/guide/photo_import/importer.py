@@ -1,10 +1,10 @@
 from io import BytesIO
 from pathlib import Path
 
+from druzy.core.models import Fields
 from druzy.core.starter_content import Entry, read_yaml, sync_starter_content
 from druzy.guide.models import Crystal, CrystalPhoto
 from druzy.guide.photo_import.sources import PhotoSource
-from druzy.guide.services import Fields
 from druzy.photos.images import decode_image
 from druzy.photos.services import create_photo
 

@@ -77,19 +77,19 @@ class Migration(migrations.Migration):
         ),
         migrations.AddIndex(
             model_name='identification',
-            index=models.Index(fields=['user', '-created_at', '-id'], name='identification_history'),
+            index=models.Index(fields=['user', '-created_at', '-id'], name='identification_history_index'),
         ),
         migrations.AddIndex(
             model_name='identification',
-            index=models.Index(condition=models.Q(('status', 'pending')), fields=['user'], name='identification_pending'),
-        ),
-        migrations.AddIndex(
-            model_name='angle',
-            index=models.Index(condition=models.Q(('status', 'pending')), fields=['identification'], name='angle_pending'),
+            index=models.Index(condition=models.Q(('status', 'pending')), fields=['user'], name='identification_pending_index'),
         ),
         migrations.AddConstraint(
             model_name='candidate',
             constraint=models.UniqueConstraint(fields=('identification', 'position'), name='candidate_position_is_unique'),
+        ),
+        migrations.AddIndex(
+            model_name='angle',
+            index=models.Index(condition=models.Q(('status', 'pending')), fields=['identification'], name='angle_pending_index'),
         ),
         migrations.AddConstraint(
             model_name='referencephoto',

@@ -14,7 +14,7 @@ from druzy.directory.models import DirectoryListing
 class Command(BaseCommand):
     help = (
         "Load directory listings and name each bad row. Idempotent; a listing that an editor has "
-        "changed or deleted is left alone."
+        "changed or deleted is skipped."
     )
 
     def add_arguments(self, parser: CommandParser) -> None:
