@@ -44,6 +44,11 @@ def test_deployment_checks_pass():
             "from django.conf import settings; assert not settings.ENTITLEMENT_PROVIDER",
             id="entitlement provider",
         ),
+        pytest.param(
+            "from rest_framework.throttling import SimpleRateThrottle as throttle;"
+            "assert throttle.THROTTLE_RATES['auth'] == '20/minute'",
+            id="throttle rates",
+        ),
     ],
 )
 def test_production_has_no_stand_ins(script):

@@ -13,3 +13,11 @@ def test_large_city_has_each_type_at_each_distance(api_client):
         for distance_km in (3, 15, 40)
         for listing_type in ("shop", "reader", "healer", "other")
     ]
+
+
+def test_every_listing_is_marked_as_sample():
+    listings = directory.build_listings({"name": "Perth", "latitude": -32, "longitude": 116})
+
+    assert {(listing.name.split()[0], listing.website_url) for listing in listings} == {
+        ("Sample", "https://example.com/sample-listing")
+    }

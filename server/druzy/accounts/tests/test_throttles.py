@@ -16,14 +16,14 @@ def test_email_is_throttled_across_ip_addresses(api_client, monkeypatch, path, s
     assert (response.status_code, response.json()["code"]) == (429, "throttled")
 
 
-def test_email_throttle_leaves_other_addresses_alone(api_client, monkeypatch):
+def test_email_throttle_does_not_affect_other_addresses(api_client, monkeypatch):
     monkeypatch.setitem(SimpleRateThrottle.THROTTLE_RATES, "magic_code_email", "1/hour")
     api_client.post("/auth/magic", {"email": "ada@example.com"})
 
     assert api_client.post("/auth/magic", {"email": "mary@example.com"}).status_code == 202
 
 
-def test_forwarded_header_does_not_lift_ip_throttle(api_client, monkeypatch):
+def test_forwarded_header_does_not_bypass_ip_throttle(api_client, monkeypatch):
     monkeypatch.setitem(SimpleRateThrottle.THROTTLE_RATES, "auth", "1/hour")
     api_client.post("/auth/signin", CREDENTIALS)
 

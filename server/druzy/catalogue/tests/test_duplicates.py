@@ -11,7 +11,7 @@ HEADER = "Name,Date,Price,Size\n"
 ROW = "Agate,2024-03-25,4.50,3 cm\n"
 
 
-def test_identical_rows_are_separate_stones(collector, collector_client):
+def test_identical_rows_are_separate_items(collector, collector_client):
     import_csv(collector_client, HEADER + ROW * 2)
 
     assert collector.items.count() == 2
@@ -37,14 +37,14 @@ def test_longer_file_adds_only_its_extra_rows(collector_client):
     assert import_csv(collector_client, HEADER + ROW * 3).json()["newCount"] == 1
 
 
-def test_edited_stone_is_still_recognised(collector, collector_client):
+def test_edited_item_is_still_recognised(collector, collector_client):
     import_csv(collector_client, HEADER + ROW)
     collector.items.update(custom_name="Renamed")
 
     assert import_csv(collector_client, HEADER + ROW).json()["newCount"] == 0
 
 
-def test_deleted_stone_can_be_imported_again(collector, collector_client):
+def test_deleted_item_can_be_imported_again(collector, collector_client):
     import_csv(collector_client, HEADER + ROW)
     collector_client.delete(f"/items/{collector.items.get().id}")
 

@@ -87,7 +87,7 @@ def test_inconclusive_column_leaves_date_ambiguous(collector_client, other_rows)
     assert preview_csv(collector_client, f"Name,Date\nA,01/02/2024\n{other_rows}")["needsDateOrder"]
 
 
-def test_options_settle_ambiguous_values(collector_client):
+def test_options_resolve_ambiguous_values(collector_client):
     text = "Name,Date,Price\nA,01/02/2024,1.234"
 
     (row,) = preview_csv(collector_client, text, dateOrder="month_first", decimalMark="comma")[
@@ -101,7 +101,7 @@ def test_symbol_that_contradicts_currency_column_is_an_error(collector_client):
     assert preview_csv(collector_client, "Name,Price,Currency\nA,$5,GBP")["invalidCount"] == 1
 
 
-def test_total_row_is_not_a_stone(collector_client):
+def test_total_row_is_not_imported(collector_client):
     assert preview_csv(collector_client, "Name,Price\nA,1\nB,2\nTotal,3")["newCount"] == 2
 
 

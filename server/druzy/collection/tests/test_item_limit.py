@@ -58,7 +58,7 @@ def test_items_over_the_limit_stay_editable(collector, collector_client):
     assert response.json()["notes"] == "Chipped."
 
 
-def test_deleting_an_item_makes_room(collector, collector_client):
+def test_deleting_an_item_at_the_limit_allows_a_new_one(collector, collector_client):
     first_item, *_ = CollectionItemFactory.create_batch(FREE_ITEM_LIMIT, user=collector)
 
     collector_client.delete(f"/items/{first_item.id}")

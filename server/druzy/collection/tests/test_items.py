@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 import pytest
+from django.utils import timezone
 
 from druzy.collection.models import CollectionItem
 from druzy.collection.tests.factories import CategoryFactory, CollectionItemFactory
@@ -68,6 +69,20 @@ def test_update_keeps_the_fields_that_it_omits(collector, collector_client):
     assert response.json().items() >= {"intention": "calm", "notes": "Chipped."}.items()
 
 
+@pytest.mark.parametrize("time_zone", ["Pacific/Honolulu", "Pacific/Tongatapu"])
+def test_acquired_date_does_not_shift_with_time_zone(collector_client, time_zone):
+    with timezone.override(time_zone):
+        collector_client.post("/items", {"customName": "Beach find", "acquiredOn": "2026-03-01"})
+
+    assert collector_client.get("/items").json()["results"][0]["acquiredOn"] == "2026-03-01"
+
+
+def test_length_limit_counts_an_emoji_as_one_character(collector_client):
+    response = collector_client.post("/items", {"customName": "Geode", "intention": "💎" * 280})
+
+    assert response.json()["intention"] == "💎" * 280
+
+
 def test_text_is_trimmed(collector_client):
     response = collector_client.post("/items", {"customName": "  Beach find "})
 
@@ -91,6 +106,7 @@ def test_null_source_is_stored_as_blank(collector_client):
         ("price", "-1"),
         ("price", "1.005"),
         ("price", "NaN"),
+        ("price", "1e400"),
         ("currency", "£"),
         ("weightGrams", "-0.5"),
         ("crystalId", "00000000-0000-4000-8000-000000000000"),

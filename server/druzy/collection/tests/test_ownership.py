@@ -32,7 +32,7 @@ def test_row_of_another_user_is_not_found(collector_client, path, create_row, me
 
 
 @for_each_resource
-def test_create_cannot_take_over_a_row_of_another_user(collector_client, path, create_row):
+def test_create_cannot_reuse_an_id_of_another_user(collector_client, path, create_row):
     fields = {"id": create_row().id, "name": "Mine", "customName": "Mine"}
 
     assert list(collector_client.post(path, fields).json()["fields"]) == ["id"]

@@ -83,3 +83,7 @@ def test_deleting_account_deletes_shared_photo(author_client, shared_item):
     author_client.delete("/account")
 
     assert not Photo.objects.exists()
+
+
+def test_collector_cannot_delete_another_users_post(collector_client, post):
+    assert collector_client.delete(f"/posts/{post.id}").json()["code"] == "permission_denied"

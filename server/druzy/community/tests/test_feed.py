@@ -1,5 +1,7 @@
+import pytest
 from django.utils import timezone
 
+from druzy.collection.tests.factories import CollectionItemFactory, ItemPhotoFactory
 from druzy.community.services import delete_post
 from druzy.community.tests.factories import PostFactory
 from druzy.community.tests.requests import get_post, list_ids
@@ -22,6 +24,22 @@ def test_post_names_its_author(api_client, post):
 
 def test_feed_does_not_expose_email(api_client, post):
     assert post.user.email not in api_client.get("/posts").text
+
+
+@pytest.mark.parametrize(
+    ("field_name", "value"),
+    [
+        ("notes", "Insured separately"),
+        ("intention", "Letting go"),
+        ("storage_location", "Under the bed"),
+        ("price", "1234.56"),
+    ],
+)
+def test_feed_does_not_expose_private_field_of_shared_item(api_client, post, field_name, value):
+    item = CollectionItemFactory(user=post.user, **{field_name: value})
+    ItemPhotoFactory(item=item, photo=post.photo)
+
+    assert value not in api_client.get("/posts").text
 
 
 def test_new_post_does_not_repeat_one_on_next_page(api_client):

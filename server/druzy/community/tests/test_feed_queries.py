@@ -1,10 +1,10 @@
-from uuid import uuid4
+from uuid import UUID
 
 import pytest
 from django.db import connection, transaction
-from django.test.utils import CaptureQueriesContext
 
 from druzy.community.tests.factories import BlockFactory, LikeFactory, ReportFactory
+from druzy.core.tests.queries import capture_queries, explain_last_query
 from druzy.guide.tests.factories import CrystalFactory
 
 INSERT_POSTS_SQL = """
@@ -14,21 +14,8 @@ INSERT_POSTS_SQL = """
 """
 
 
-def capture_queries(client, path, **query):
-    with CaptureQueriesContext(connection) as context:
-        client.get(path, query)
-    return [entry["sql"] for entry in context.captured_queries]
-
-
-def explain_feed(client, **query):
-    *_, page_sql = capture_queries(client, "/posts", **query)
-    with connection.cursor() as cursor:
-        cursor.execute(f"EXPLAIN {page_sql}")
-        return "\n".join(line for (line,) in cursor.fetchall())
-
-
 @pytest.fixture
-def _large_feed(collector, post):
+def _insert_100_000_posts(collector, post):
     BlockFactory(user=collector)
     ReportFactory(user=collector)
     with transaction.atomic(), connection.cursor() as cursor:
@@ -39,17 +26,29 @@ def _large_feed(collector, post):
         transaction.set_rollback(True)
 
 
-@pytest.mark.usefixtures("_large_feed")
-def test_every_feed_of_100_000_posts_uses_its_index(api_client, collector_client):
+@pytest.mark.usefixtures("_insert_100_000_posts")
+@pytest.mark.parametrize(
+    ("client_fixture", "query", "expected_index"),
+    [
+        ("api_client", {}, "post_status_feed_index"),
+        ("collector_client", {"crystalId": UUID(int=1)}, "post_crystal_feed_index"),
+        ("collector_client", {"mine": True}, "post_user_feed_index"),
+    ],
+)
+def test_feed_of_100_000_posts_uses_its_index(request, client_fixture, query, expected_index):
+    client = request.getfixturevalue(client_fixture)
+
+    assert expected_index in explain_last_query(client, "/posts", **query)
+
+
+@pytest.mark.usefixtures("_insert_100_000_posts")
+def test_later_page_of_100_000_posts_uses_index(collector_client):
     cursor = collector_client.get("/posts").json()["next"]
 
-    assert "post_status_feed_index" in explain_feed(api_client)
-    assert "post_status_feed_index" in explain_feed(collector_client, cursor=cursor)
-    assert "post_crystal_feed_index" in explain_feed(collector_client, crystalId=uuid4())
-    assert "post_user_feed_index" in explain_feed(collector_client, mine=True)
+    assert "post_status_feed_index" in explain_last_query(collector_client, "/posts", cursor=cursor)
 
 
-@pytest.mark.usefixtures("_large_feed")
+@pytest.mark.usefixtures("_insert_100_000_posts")
 def test_page_of_100_000_posts_takes_one_query(api_client):
     assert len(capture_queries(api_client, "/posts")) == 1
 

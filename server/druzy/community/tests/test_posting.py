@@ -16,7 +16,7 @@ def photo(author):
 
 
 @pytest.fixture
-def _one_write_an_hour(monkeypatch):
+def _limit_writes_to_one_per_hour(monkeypatch):
     monkeypatch.setitem(ScopedRateThrottle.THROTTLE_RATES, "community_write", "1/hour")
 
 
@@ -58,7 +58,7 @@ def test_repeated_create_yields_one_post(author_client, photo):
     assert list_ids(author_client) == [post_id]
 
 
-def test_repeated_create_does_not_revive_deleted_post(author_client, post, photo):
+def test_repeated_create_does_not_recreate_deleted_post(author_client, post, photo):
     author_client.delete(f"/posts/{post.id}")
 
     send_post(author_client, photo, id=post.id)
@@ -86,14 +86,14 @@ def test_hidden_posts_photo_cannot_be_posted_again(author_client, hidden_post):
     assert send_post(author_client, hidden_post.photo).json()["code"] == "validation_error"
 
 
-@pytest.mark.usefixtures("_one_write_an_hour")
+@pytest.mark.usefixtures("_limit_writes_to_one_per_hour")
 def test_posting_is_throttled(author_client, photo):
     send_post(author_client, photo)
 
     assert send_post(author_client, photo).json()["code"] == "throttled"
 
 
-@pytest.mark.usefixtures("_one_write_an_hour")
+@pytest.mark.usefixtures("_limit_writes_to_one_per_hour")
 def test_like_does_not_count_against_posting_rate(author_client, post, photo):
     author_client.post(f"/posts/{post.id}/like")
 

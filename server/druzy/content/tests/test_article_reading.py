@@ -27,11 +27,11 @@ def test_next_page_continues_among_articles_of_one_date(api_client):
     assert list_titles(api_client, pageSize=2, cursor=cursor) == list_titles(api_client)[2:]
 
 
-@pytest.mark.parametrize("client_name", ["api_client", "collector_client", "editor_client"])
-def test_scheduled_article_is_not_listed(request, client_name):
+@pytest.mark.parametrize("client_fixture", ["api_client", "collector_client", "editor_client"])
+def test_scheduled_article_is_not_listed(request, client_fixture):
     ArticleFactory(is_scheduled=True)
 
-    assert list_titles(request.getfixturevalue(client_name)) == []
+    assert list_titles(request.getfixturevalue(client_fixture)) == []
 
 
 def test_scheduled_article_appears_when_due(api_client, time_machine):
@@ -43,23 +43,23 @@ def test_scheduled_article_appears_when_due(api_client, time_machine):
 
 
 @pytest.mark.parametrize(
-    ("client_name", "expected_titles"),
+    ("client_fixture", "expected_titles"),
     [("api_client", []), ("collector_client", []), ("editor_client", ["Tomorrow"])],
 )
-def test_only_editor_can_ask_for_scheduled_articles(request, client_name, expected_titles):
+def test_only_editor_can_ask_for_scheduled_articles(request, client_fixture, expected_titles):
     ArticleFactory(title="Tomorrow", is_scheduled=True)
-    client = request.getfixturevalue(client_name)
+    client = request.getfixturevalue(client_fixture)
 
     assert list_titles(client, includeScheduled=True) == expected_titles
 
 
 @pytest.mark.parametrize(
-    ("client_name", "expected_status"),
+    ("client_fixture", "expected_status"),
     [("api_client", 404), ("collector_client", 404), ("editor_client", 200)],
 )
-def test_only_editor_gets_scheduled_article_by_id(request, client_name, expected_status):
+def test_only_editor_gets_scheduled_article_by_id(request, client_fixture, expected_status):
     article = ArticleFactory(is_scheduled=True)
-    client = request.getfixturevalue(client_name)
+    client = request.getfixturevalue(client_fixture)
 
     assert client.get(f"/articles/{article.id}").status_code == expected_status
 

@@ -14,13 +14,13 @@ def get_tip_id(api_client, time_machine):
     return get_tip_id_at
 
 
-def test_each_tip_gets_a_day(get_tip_id):
+def test_tips_rotate_daily(get_tip_id):
     expected_ids = {str(tip.id) for tip in TipFactory.create_batch(3)}
 
     assert {get_tip_id(day=1), get_tip_id(day=2), get_tip_id(day=3)} == expected_ids
 
 
-def test_tip_stays_all_day(get_tip_id):
+def test_tip_is_constant_within_a_day(get_tip_id):
     TipFactory.create_batch(3)
 
     assert get_tip_id(day=1, hour=0) == get_tip_id(day=1, hour=23)

@@ -34,7 +34,7 @@ def test_malformed_month_filter_is_refused(api_client):
 
 
 @pytest.mark.parametrize(
-    ("client_name", "include_scheduled", "expected_months"),
+    ("client_fixture", "include_scheduled", "expected_months"),
     [
         ("api_client", True, []),
         ("collector_client", True, []),
@@ -42,11 +42,11 @@ def test_malformed_month_filter_is_refused(api_client):
         ("editor_client", True, ["2027-02"]),
     ],
 )
-def test_future_month_is_only_for_editor_who_asks(
-    request, client_name, include_scheduled, expected_months
+def test_future_month_requires_editor_and_include_scheduled(
+    request, client_fixture, include_scheduled, expected_months
 ):
     HoroscopeFactory(month="2027-02")
-    client = request.getfixturevalue(client_name)
+    client = request.getfixturevalue(client_fixture)
 
     horoscopes = list_horoscopes(client, month="2027-02", includeScheduled=include_scheduled)
 

@@ -15,6 +15,7 @@ from druzy.content.tests.factories import HoroscopeFactory
 from druzy.guide.choices import ZodiacSign
 from druzy.guide.loader import CRYSTAL_DIRECTORY
 from druzy.guide.tests.factories import CrystalFactory
+from druzy.guide.tests.health_claims import HEALTH_CLAIM_PATTERN
 
 ARTICLE_ENTRIES = read_article_entries()
 HOROSCOPE_ENTRIES = read_horoscope_entries()
@@ -33,6 +34,15 @@ def test_article_passes_editors_validation(key):
     assert serializer.is_valid(), serializer.errors
 
 
+@pytest.mark.parametrize(
+    ("entries", "field_name"), [(ARTICLE_ENTRIES, "body"), (HOROSCOPE_ENTRIES, "text")]
+)
+def test_text_makes_no_health_claim(entries, field_name):
+    texts = [entry[field_name] for entry in entries.values()]
+
+    assert list(filter(HEALTH_CLAIM_PATTERN.search, texts)) == []
+
+
 def test_every_sign_ships_from_november_2026_to_december_2027():
     months = ["2026-11", "2026-12", *(f"2027-{number:02}" for number in range(1, 13))]
     expected_keys = {f"{month}/{sign}" for month in months for sign in ZodiacSign}
@@ -43,14 +53,14 @@ def test_every_sign_ships_from_november_2026_to_december_2027():
 @pytest.mark.parametrize(
     ("entries", "field_name"), [(ARTICLE_ENTRIES, "cover_crystal"), (HOROSCOPE_ENTRIES, "crystal")]
 )
-def test_every_stone_is_in_the_guide(entries, field_name):
+def test_every_linked_crystal_is_in_the_guide(entries, field_name):
     guide_slugs = {path.stem for path in CRYSTAL_DIRECTORY.glob("*.yaml")}
 
     assert {entry[field_name] for entry in entries.values()} - guide_slugs == set()
 
 
 @pytest.mark.django_db
-def test_loaded_content_links_to_its_stones():
+def test_loaded_content_links_to_its_crystals():
     amethyst = CrystalFactory(name="Amethyst")
 
     load_content()

@@ -3,7 +3,7 @@ import pytest
 from druzy.directory.cities import MAX_RESULT_COUNT
 
 
-def search_places(client, query):
+def search_cities(client, query):
     cities = client.get("/cities", {"q": query}).json()
     return [(city["name"], city["region"], city["country"]) for city in cities]
 
@@ -42,7 +42,7 @@ def test_name_matches_however_it_is_written(api_client, query, expected_name):
 
 
 def test_largest_city_comes_first(api_client):
-    assert search_places(api_client, "london")[:2] == [
+    assert search_cities(api_client, "london")[:2] == [
         ("London", "England", "United Kingdom"),
         ("London", "Ontario", "Canada"),
     ]
@@ -54,7 +54,7 @@ def test_main_name_outranks_alternate_name_of_larger_city(api_client, name):
 
 
 @pytest.mark.parametrize(
-    ("query", "expected_place"),
+    ("query", "expected_city"),
     [
         ("salem, massachusetts", ("Salem", "Massachusetts", "United States")),
         ("Salem, MA, USA", ("Salem", "Massachusetts", "United States")),
@@ -64,17 +64,17 @@ def test_main_name_outranks_alternate_name_of_larger_city(api_client, name):
         ("amsterdam, netherlands", ("Amsterdam", "", "Netherlands")),
     ],
 )
-def test_region_or_country_follows_comma(api_client, query, expected_place):
-    assert search_places(api_client, query)[0] == expected_place
+def test_region_or_country_follows_comma(api_client, query, expected_city):
+    assert search_cities(api_client, query)[0] == expected_city
 
 
 @pytest.mark.parametrize("query", ["zzzzzz", "...", ", france", "paris, atlantis"])
 def test_query_without_match_finds_nothing(api_client, query):
-    assert search_places(api_client, query) == []
+    assert search_cities(api_client, query) == []
 
 
 def test_result_count_is_limited(api_client):
-    assert len(search_places(api_client, "s")) == MAX_RESULT_COUNT
+    assert len(search_cities(api_client, "s")) == MAX_RESULT_COUNT
 
 
 def test_query_is_required(api_client):

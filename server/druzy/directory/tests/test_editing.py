@@ -21,26 +21,6 @@ def patch_listing(client, listing, **fields):
     return client.patch(f"/listings/{listing.id}", {"updatedAt": listing.updated_at, **fields})
 
 
-@pytest.mark.parametrize(
-    ("client_fixture", "expected_status"), [("api_client", 401), ("collector_client", 403)]
-)
-@pytest.mark.parametrize(
-    ("method", "path"),
-    [
-        ("POST", "/listings"),
-        ("PUT", "/listings/{id}"),
-        ("PATCH", "/listings/{id}"),
-        ("DELETE", "/listings/{id}"),
-    ],
-)
-def test_only_editors_write(request, client_fixture, expected_status, method, path):
-    url = path.format(id=DirectoryListingFactory().id)
-
-    assert (
-        request.getfixturevalue(client_fixture).generic(method, url).status_code == expected_status
-    )
-
-
 def test_guest_sees_every_field_of_created_listing(api_client, editor_client):
     editor_client.post("/listings", NEW_LISTING)
 

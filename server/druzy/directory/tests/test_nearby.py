@@ -1,6 +1,7 @@
 import pytest
 from django.db import connection
 
+from druzy.core.tests.queries import capture_queries, explain_last_query
 from druzy.directory.tests.factories import ORIGIN, DirectoryListingFactory
 from druzy.directory.tests.queries import list_names
 
@@ -115,13 +116,18 @@ def test_list_takes_one_query(api_client, django_assert_num_queries):
         api_client.get("/listings", ORIGIN)
 
 
-def test_query_over_100_000_listings_uses_index(api_client, django_assert_num_queries):
+def test_search_coordinates_are_not_stored(collector_client):
+    statements = capture_queries(collector_client, "/listings", **ORIGIN)
+
+    assert {statement.split()[0] for statement in statements} == {"SELECT"}
+
+
+def test_query_over_100_000_listings_uses_index(api_client):
     insert_listing_grid(100_000)
 
-    with django_assert_num_queries(1) as queries:
-        api_client.get("/listings", {**ORIGIN, "radiusKm": 100})
+    query_plan = explain_last_query(api_client, "/listings", **ORIGIN, radiusKm=100)
 
-    assert "listing_position" in explain_query(queries[0]["sql"])
+    assert "listing_position_index" in query_plan
 
 
 def insert_listing_grid(row_count):
@@ -139,9 +145,3 @@ def insert_listing_grid(row_count):
             [row_count],
         )
         cursor.execute("ANALYZE directory_directorylisting")
-
-
-def explain_query(sql):
-    with connection.cursor() as cursor:
-        cursor.execute(f"EXPLAIN {sql}")
-        return "\n".join(line for (line,) in cursor.fetchall())

@@ -1,6 +1,5 @@
 """Checks the guide's data files. Each test lists the entries that break its rule."""
 
-import re
 from collections import Counter
 
 import pytest
@@ -12,11 +11,10 @@ from druzy.guide.models import Crystal, CrystalPhoto
 from druzy.guide.names import normalise_name
 from druzy.guide.photo_import.importer import PHOTO_CREDITS_PATH, list_photo_credits
 from druzy.guide.serializers import CrystalPhotoSerializer, CrystalSerializer
+from druzy.guide.tests.health_claims import HEALTH_CLAIM_PATTERN
 from druzy.photos.models import Photo
 
 MAX_GUIDE_BYTE_COUNT = 300_000
-# "Tradition treats it as a stone of…" is not a claim.
-HEALTH_CLAIM_PATTERN = re.compile(r"\b(cures|heals|treats(?!.* as )|detoxifies)\b", re.IGNORECASE)
 
 
 @pytest.fixture(scope="module")
@@ -34,7 +32,9 @@ def find_duplicates(values):
 
 
 def find_violations(entries, get_violation):
-    return {slug: found for slug, entry in entries.items() if (found := get_violation(entry))}
+    return {
+        slug: violation for slug, entry in entries.items() if (violation := get_violation(entry))
+    }
 
 
 def get_entry_errors(entry):
@@ -95,10 +95,9 @@ def test_text_is_not_shared_between_entries(entries, field_name):
     assert find_duplicates(entry[field_name] for entry in entries.values()) == []
 
 
-def test_properties_make_no_health_claim(entries):
-    claims = find_violations(
-        entries, lambda entry: HEALTH_CLAIM_PATTERN.search(entry["properties"])
-    )
+@pytest.mark.parametrize("field_name", ["description", "properties"])
+def test_text_makes_no_health_claim(entries, field_name):
+    claims = find_violations(entries, lambda entry: HEALTH_CLAIM_PATTERN.search(entry[field_name]))
 
     assert claims == {}
 

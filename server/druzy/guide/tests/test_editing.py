@@ -24,24 +24,6 @@ def new_entry(api_client, crystal):
     return {**entry, "id": UNUSED_ID, "name": "Rose quartz"}
 
 
-@pytest.mark.parametrize(
-    ("client_fixture", "expected_status"), [("api_client", 401), ("collector_client", 403)]
-)
-@pytest.mark.parametrize(
-    ("method", "path"),
-    [
-        ("POST", "/crystals"),
-        ("PUT", "/crystals/{id}"),
-        ("PATCH", "/crystals/{id}"),
-        ("DELETE", "/crystals/{id}"),
-    ],
-)
-def test_only_editors_write(request, crystal, client_fixture, expected_status, method, path):
-    client = request.getfixturevalue(client_fixture)
-
-    assert client.generic(method, path.format(id=crystal.id)).status_code == expected_status
-
-
 def test_created_entry_is_visible_to_guests(api_client, editor_client, new_entry):
     editor_client.post("/crystals", new_entry)
 

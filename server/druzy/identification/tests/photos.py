@@ -1,10 +1,8 @@
 import numpy as np
 from PIL import Image, ImageDraw
 
-from config.environment import SERVER_DIRECTORY
+from dev.sample_data.sample_photos import SAMPLE_IMAGE_DIRECTORY
 from druzy.photos.services import create_photo
-
-SAMPLE_IMAGE_DIRECTORY = SERVER_DIRECTORY.parent / "dev" / "images"
 
 
 def read_sample_image(slug):

@@ -81,6 +81,16 @@ def test_subscriber_has_no_limit(collector, identify_photo, amethyst_photo, plan
     assert identify_photo(amethyst_photo)["status"] == "done"
 
 
+def test_canceled_subscriber_without_credits_is_refused(
+    collector, collector_client, amethyst_photo
+):
+    update_user(collector, credits_used=3, plan="monthly", plan_status="canceled")
+
+    response = collector_client.post("/identifications", {"photoId": amethyst_photo.id})
+
+    assert response.json()["code"] == "no_credits"
+
+
 def test_subscriber_keeps_free_credits(collector, identify_photo, amethyst_photo):
     update_user(collector, plan="monthly", plan_status="active")
 

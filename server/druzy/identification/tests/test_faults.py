@@ -2,12 +2,14 @@ from functools import partial
 from unittest.mock import Mock
 
 import pytest
+from django.db import OperationalError, transaction
 from kombu import Connection
 
 from druzy.accounts.models import User
 from druzy.accounts.services import delete_account
 from druzy.identification import jobs
 from druzy.identification.models import Identification
+from druzy.identification.services import create_identification
 from druzy.identification.tasks import run_identification
 from druzy.identification.tests.factories import IdentificationFactory, expire_identifications
 
@@ -69,7 +71,7 @@ def test_account_deleted_during_job_leaves_no_rows(collector, amethyst_photo, mo
 
 
 @pytest.fixture
-def _unreachable_broker(settings, monkeypatch, closed_port):
+def _disconnect_broker(settings, monkeypatch, closed_port):
     settings.CELERY_TASK_ALWAYS_EAGER = False
     with Connection(f"redis://127.0.0.1:{closed_port}") as connection:
         send_task = partial(run_identification.apply_async, connection=connection)
@@ -77,8 +79,28 @@ def _unreachable_broker(settings, monkeypatch, closed_port):
         yield
 
 
-@pytest.mark.usefixtures("_unreachable_broker")
+@pytest.mark.usefixtures("_disconnect_broker")
 def test_broker_outage_fails_without_charge(identify_photo, amethyst_photo):
     result = identify_photo(amethyst_photo)
 
     assert (result["status"], User.objects.get().credits_used) == ("failed", 0)
+
+
+def test_failed_charge_rolls_back_result(identify_photo, amethyst_photo, monkeypatch):
+    monkeypatch.setattr(jobs, "charge_credit", Mock(side_effect=OperationalError))
+
+    result = identify_photo(amethyst_photo)
+
+    assert (result["status"], result["candidates"]) == ("failed", [])
+
+
+def test_rolled_back_identification_enqueues_no_task(
+    collector, amethyst_photo, run_tasks, monkeypatch
+):
+    monkeypatch.setattr(run_identification, "apply_async", Mock())
+
+    with run_tasks(), transaction.atomic():
+        create_identification(collector.id, amethyst_photo)
+        transaction.set_rollback(True)
+
+    run_identification.apply_async.assert_not_called()

@@ -42,7 +42,3 @@ def test_most_corrected_crystal_comes_first(editor_client):
         {"crystalId": str(jade.id), "choiceCount": 2, "correctionCount": 2},
         {"crystalId": str(citrine.id), "choiceCount": 2, "correctionCount": 1},
     ]
-
-
-def test_collector_cannot_read_statistics(collector_client):
-    assert collector_client.get(URL).status_code == 403

@@ -26,7 +26,7 @@ def test_signed_url_expires_after_a_day(api_client, photo, time_machine):
     assert api_client.get(photo["url"]).status_code == 404
 
 
-def test_signature_does_not_open_another_photo(api_client, photo):
+def test_signature_is_invalid_for_another_photo(api_client, photo):
     signature = create_signature(PhotoFactory().id)
 
     assert api_client.get(f"/photos/{photo['id']}", {"signature": signature}).status_code == 404

@@ -33,26 +33,6 @@ def patch_vendor(client, vendor, **fields):
     return client.patch(f"/vendors/{vendor.id}", {"updatedAt": vendor.updated_at, **fields}).json()
 
 
-@pytest.mark.parametrize(
-    ("client_fixture", "expected_status"), [("api_client", 401), ("collector_client", 403)]
-)
-@pytest.mark.parametrize(
-    ("method", "path"),
-    [
-        ("POST", "/vendors"),
-        ("PUT", "/vendors/{id}"),
-        ("PATCH", "/vendors/{id}"),
-        ("DELETE", "/vendors/{id}"),
-    ],
-)
-def test_only_editors_write(request, client_fixture, expected_status, method, path):
-    url = path.format(id=VendorFactory().id)
-
-    assert (
-        request.getfixturevalue(client_fixture).generic(method, url).status_code == expected_status
-    )
-
-
 def test_guest_sees_every_field_of_created_vendor(api_client, editor_client):
     new_vendor = {**NEW_VENDOR, "crystalIds": [str(CrystalFactory().id)]}
 

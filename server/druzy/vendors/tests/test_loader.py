@@ -27,6 +27,10 @@ def test_starter_vendors_link_only_guide_entries():
     assert linked_slugs <= {path.stem for path in CRYSTAL_DIRECTORY.iterdir()}
 
 
+def test_no_starter_vendor_is_a_sample():
+    assert [entry["slug"] for entry in ENTRIES if "example.com" in entry["website_url"]] == []
+
+
 def test_every_starter_claim_is_loaded():
     load_content()
 
