@@ -14,10 +14,8 @@ const UNTRANSPILED_PACKAGES = [
   "marked",
 ];
 
-module.exports = {
-  // A file's first test includes transpiling the app when the cache is cold.
-  testTimeout: 120_000,
-  projects: ["ios", "android"].map((platform) => ({
+function buildProject(platform) {
+  return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: "react-native-worklets/jest/resolver",
@@ -28,5 +26,17 @@ module.exports = {
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
       "/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/",
     ],
-  })),
+  };
+}
+
+module.exports = {
+  // The default leaves one core idle, which on two cores doubles the duration.
+  maxWorkers: "100%",
+  // A file's first test includes transpiling the app when the cache is cold.
+  testTimeout: 120_000,
+  projects: [
+    buildProject("ios"),
+    // Only components and services differ between the platforms, so the other tests run once.
+    { ...buildProject("android"), testMatch: ["**/*.test.tsx", "<rootDir>/services/**/*.test.ts"] },
+  ],
 };

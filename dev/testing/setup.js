@@ -37,6 +37,11 @@ jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock
 
 globalThis.WebSocket = FakeWebSocket;
 
+// React's development build captures a stack for each element and reads the clock for each render.
+// Jest's 100 frames and the preset's mock of the clock, which records its calls, make both slow.
+Error.stackTraceLimit = 10;
+performance.now = Date.now;
+
 // @react-navigation/stack reads InteractionManager on import, which React Native warns about.
 const printWarning = console.warn;
 console.warn = (message, ...details) => {
