@@ -43,3 +43,8 @@ export function toApiError(error: unknown): ApiError {
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
+
+/** Catches a deletion's error. After a lost response, its repeat finds the record already gone. */
+export function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, "not_found")) throw error;
+}

@@ -3,7 +3,12 @@ import { z } from "zod";
 import { defineOfflineQuery, persistOfflineQueries } from "./offlineQuery";
 import { createQueryClient } from "./queryClient";
 
-import { readStoredValue, subscribeToStoredValues, writeStoredValue } from "@/utils/deviceStorage";
+import {
+  clearStoredValues,
+  readStoredValue,
+  subscribeToStoredValues,
+  writeStoredValue,
+} from "@/utils/deviceStorage";
 
 const schema = z.array(z.string());
 
@@ -30,4 +35,16 @@ it("does not store unchanged data again", async () => {
   unsubscribe();
 
   expect(onChange).not.toHaveBeenCalled();
+});
+
+it("does not store the data of a query that was created before the subscription", async () => {
+  writeStoredValue("names", ["Agate"]);
+  const queryClient = createQueryClient();
+  await queryClient.ensureQueryData(defineOfflineQuery("names", schema, jest.fn()));
+  persistOfflineQueries(queryClient);
+  clearStoredValues();
+
+  await queryClient.invalidateQueries();
+
+  expect(readStoredValue("names", schema)).toBeUndefined();
 });

@@ -34,16 +34,19 @@ export function defineOfflineQuery<Data>(
 
 /** Stores each offline query's data when it changes. Returns the unsubscribe function. */
 export function persistOfflineQueries(queryClient: QueryClient): () => void {
-  const storedData = new Map<string, unknown>();
+  const queryCache = queryClient.getQueryCache();
+  const storedData = new Map(
+    queryCache.getAll().map((query) => [query.queryHash, query.state.data]),
+  );
 
-  return queryClient.getQueryCache().subscribe(({ type, query }) => {
+  return queryCache.subscribe(({ type, query }) => {
     const [prefix, storageKey] = query.queryKey;
     const { data } = query.state;
+    if (prefix !== OFFLINE_KEY_PREFIX || data === undefined) return;
     // A refetch that changes nothing keeps the same object, and the guide is a megabyte to write.
-    if (prefix !== OFFLINE_KEY_PREFIX || data === undefined || data === storedData.get(storageKey))
-      return;
+    if (data === storedData.get(query.queryHash)) return;
 
-    storedData.set(storageKey, data);
+    storedData.set(query.queryHash, data);
     // A query is added with the data that it read from the device.
     if (type !== "added") writeStoredValue(storageKey, data);
   });

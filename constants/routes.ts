@@ -35,7 +35,7 @@ export type RootStackParamList = {
   ItemDetail: { itemId: string };
   /** Without `itemId` it creates an item. The other parameters prefill the form. */
   ItemEdit:
-    | { itemId?: string; crystalId?: string; customName?: string; identificationId?: string }
+    | { itemId?: string; crystalId?: string; customCrystalName?: string; identificationId?: string }
     | undefined;
   Categories: undefined;
 

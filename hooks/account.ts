@@ -16,6 +16,7 @@ import {
 } from "@/api/generated";
 import { zUser } from "@/api/generated/zod.gen";
 import { defineOfflineQuery } from "@/api/offlineQuery";
+import { refreshPostLists } from "@/api/postCache";
 import { useIsSignedIn } from "@/stores/session";
 
 export const accountQuery = defineOfflineQuery<User>(
@@ -46,7 +47,14 @@ export function useAccountMutation<Input = void>(
 }
 
 export function useUpdateAccount(): UseMutationResult<User, Error, PatchedUserRequest> {
-  return useAccountMutation((body) => updateAccount({ body }));
+  const queryClient = useQueryClient();
+
+  return useAccountMutation(async (body) => {
+    const response = await updateAccount({ body });
+    // Each post carries its author's name.
+    if (body.displayName) refreshPostLists(queryClient);
+    return response;
+  });
 }
 
 export function useSetPassword(): UseMutationResult<User, Error, SetPasswordRequest> {

@@ -9,6 +9,7 @@ import { z } from "zod";
 
 import { itemsQuery } from "./items";
 
+import { ignoreNotFound } from "@/api/ApiError";
 import {
   type Category,
   createCategory,
@@ -65,7 +66,7 @@ export function useDeleteCategory(): UseMutationResult<unknown, Error, string> {
   const queryClient = useQueryClient();
 
   return useMutation({
-    mutationFn: (id) => deleteCategory({ path: { id } }),
+    mutationFn: (id) => deleteCategory({ path: { id } }).catch(ignoreNotFound),
     onSuccess: async (_response, categoryId) => {
       await updateCachedRows(queryClient, categoriesQuery.queryKey, (categories) =>
         categories.filter(({ id }) => id !== categoryId),

@@ -9,7 +9,7 @@ import { z } from "zod";
 
 import { accountQuery } from "./account";
 
-import { hasErrorCode } from "@/api/ApiError";
+import { hasErrorCode, ignoreNotFound } from "@/api/ApiError";
 import {
   type CollectionItem,
   type CollectionItemRequest,
@@ -81,7 +81,7 @@ export function useDeleteItem(): UseMutationResult<unknown, Error, string> {
   const queryClient = useQueryClient();
 
   return useMutation({
-    mutationFn: (id) => deleteItem({ path: { id } }),
+    mutationFn: (id) => deleteItem({ path: { id } }).catch(ignoreNotFound),
     onSuccess: (_response, itemId) =>
       updateCachedRows(queryClient, itemsQuery.queryKey, (items) =>
         items.filter(({ id }) => id !== itemId),

@@ -7,7 +7,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
-import { hasErrorCode, toApiError } from "@/api/ApiError";
+import { hasErrorCode, ignoreNotFound, toApiError } from "@/api/ApiError";
 import {
   createPost,
   deletePost,
@@ -97,13 +97,14 @@ export function usePostLike(post: Post): PostLike {
   };
 }
 
-export function useCreatePost(): (body: PostRequest) => Promise<void> {
+export function useCreatePost(): (body: PostRequest) => Promise<Post> {
   const queryClient = useQueryClient();
 
   return async (body) => {
-    await createPost({ body });
+    const { data: post } = await createPost({ body });
     // A reset also returns each list to its top, where the new post is.
     void queryClient.resetQueries({ queryKey: POST_LIST_KEY });
+    return post;
   };
 }
 
@@ -111,7 +112,7 @@ export function useDeletePost(): (postId: string) => Promise<void> {
   const queryClient = useQueryClient();
 
   return async (id) => {
-    await deletePost({ path: { id } });
+    await deletePost({ path: { id } }).catch(ignoreNotFound);
     removeCachedPosts(queryClient, (post) => post.id === id);
     await refreshModeration(queryClient);
   };

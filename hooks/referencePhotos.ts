@@ -10,6 +10,7 @@ import {
 import { guideQuery, updateCachedCrystal } from "./crystals";
 import { useUploadPhoto } from "./photos";
 
+import { ignoreNotFound } from "@/api/ApiError";
 import {
   createReferencePhoto,
   type Crystal,
@@ -83,7 +84,7 @@ export function useDeleteReferencePhoto(): UseMutationResult<unknown, Error, str
   const queryClient = useQueryClient();
 
   return useMutation({
-    mutationFn: (id) => deleteReferencePhoto({ path: { id } }),
+    mutationFn: (id) => deleteReferencePhoto({ path: { id } }).catch(ignoreNotFound),
     onSettled: () => queryClient.invalidateQueries({ queryKey: REFERENCES_KEY }),
   });
 }

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import {
   type DefaultValues,
@@ -10,12 +11,15 @@ import {
 import type { ZodType } from "zod";
 
 import { type ApiError, toApiError } from "@/api/ApiError";
+import { showToast } from "@/stores/toast";
 import { describeValidationIssue } from "@/utils/validationMessages";
 
 interface ApiFormOptions<Values extends FieldValues, Output> {
   /** The request's generated schema, or one derived from it. */
   schema: ZodType<Output, Values>;
   defaultValues: DefaultValues<Values>;
+  /** The form field that shows a request field's error, where their names differ. */
+  formFieldNames?: Record<string, keyof NoInfer<Values>>;
   onSubmit: (output: Output) => Promise<unknown>;
 }
 
@@ -48,8 +52,10 @@ function trimStrings<Values extends FieldValues>(values: Values): Values {
 export function useApiForm<Values extends FieldValues, Output>({
   schema,
   defaultValues,
+  formFieldNames = {},
   onSubmit,
 }: ApiFormOptions<Values, Output>): ApiForm<Values, Output> {
+  const navigation = useNavigation();
   const validate = zodResolver(schema, { error: describeValidationIssue });
   const form = useForm<Values, unknown, Output>({
     defaultValues,
@@ -61,9 +67,12 @@ export function useApiForm<Values extends FieldValues, Output>({
 
   function showError(error: ApiError): void {
     setSubmitError(error);
+    // A user who left during the request cannot see the form's errors.
+    if (!navigation.isFocused()) showToast(`That didn't go through. ${error.message}`);
+
     Object.entries(error.fields).forEach(([name, messages], index) => {
-      const message = messages.join(" ");
-      form.setError(name as Path<Values>, { message }, { shouldFocus: index === 0 });
+      const fieldName = (formFieldNames[name] ?? name) as Path<Values>;
+      form.setError(fieldName, { message: messages.join(" ") }, { shouldFocus: index === 0 });
     });
   }
 

@@ -1,16 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import * as Haptics from "expo-haptics";
 
+import { playSuccessHaptic } from "@/services/playSuccessHaptic";
 import { showToast } from "@/stores/toast";
 
 /** Returns a function that confirms a screen's task with `message`, and closes the screen. */
-export function useFinishScreen(): (message: string) => void {
+export function useFinishScreen(): (message: string, closeScreen?: () => void) => void {
   const navigation = useNavigation();
 
-  return (message) => {
-    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+  return (message, closeScreen = navigation.goBack) => {
+    playSuccessHaptic();
     showToast(message);
-    // If the user left during the request, going back would close another screen.
-    if (navigation.isFocused()) navigation.goBack();
+    // A user who left during the request must stay on the screen that they are on now.
+    if (navigation.isFocused()) closeScreen();
   };
 }

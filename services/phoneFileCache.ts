@@ -4,8 +4,8 @@ import { shareAsync } from "expo-sharing";
 import type { FileCache } from "./FileCache";
 
 const DOWNLOAD_DIRECTORY = "Downloads";
-/** Where expo-document-picker copies a chosen file. */
-const PICKER_DIRECTORY = "DocumentPicker";
+/** Where Expo's modules leave the files that the user picks, photographs and resizes. */
+const EXPO_DIRECTORIES = ["Camera", "DocumentPicker", "ImageManipulator", "ImagePicker"];
 
 export const phoneFileCache: FileCache = {
   createFile(name, mimeType) {
@@ -22,7 +22,7 @@ export const phoneFileCache: FileCache = {
   },
 
   deleteFiles() {
-    for (const name of [DOWNLOAD_DIRECTORY, PICKER_DIRECTORY]) {
+    for (const name of [DOWNLOAD_DIRECTORY, ...EXPO_DIRECTORIES]) {
       const directory = new Directory(Paths.cache, name);
       if (directory.exists) directory.delete();
     }

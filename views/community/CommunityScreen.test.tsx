@@ -3,7 +3,7 @@ import * as Haptics from "expo-haptics";
 
 import { FakeApi } from "@/dev/api/FakeApi";
 import { buildPost } from "@/dev/api/community";
-import { pressControl } from "@/dev/testing/actions";
+import { fillField, openDeepLink, pressAlertButton, pressControl } from "@/dev/testing/actions";
 import { renderApp } from "@/dev/testing/renderApp";
 
 let api;
@@ -112,6 +112,44 @@ describe("reading", () => {
   });
 });
 
+describe("after a change in Profile", () => {
+  async function openProfileFromFeed() {
+    const post = api.posts.add({ userId: api.user.id, authorName: "Mara" });
+    const { services } = await openFeed();
+    await screen.findByText(post.caption);
+    await openDeepLink("profile");
+    return { post, services };
+  }
+
+  it("shows the new display name on the user's posts", async () => {
+    const { post } = await openProfileFromFeed();
+    await pressControl("Change display name");
+    await fillField("Display name", "Mara Quartz");
+    post.authorName = "Mara Quartz";
+
+    await pressControl("Save");
+    await screen.findByText("Your display name is saved.");
+    await pressControl("Back");
+
+    expect(
+      await screen.findByRole("button", { name: "Open post by Mara Quartz" }),
+    ).toBeOnTheScreen();
+  });
+
+  it("acceptance check 12: shows no cached post of the deleted account", async () => {
+    const { post, services } = await openProfileFromFeed();
+    await pressControl("Delete account");
+    await pressControl("Delete my account");
+    api.posts.delete(post.id);
+
+    await pressAlertButton(services, "Delete");
+    await screen.findByText("Your account has been deleted.");
+    await openDeepLink("community");
+
+    expect(await screen.findByText("No posts yet")).toBeOnTheScreen();
+  });
+});
+
 describe("filters", () => {
   it("narrows the feed to a chosen crystal", async () => {
     api.crystals.add({ name: "Amethyst" });
@@ -156,7 +194,7 @@ describe("likes", () => {
     expect(await screen.findByLabelText("Unlike, 5 likes")).toBeOnTheScreen();
   });
 
-  it("holds an unlike back until the like has been answered", async () => {
+  it("queues an unlike until the like has a response", async () => {
     api.posts.add();
     await openFeed({ services: { fetch: stallLikeRequests } });
 

@@ -114,6 +114,21 @@ it("repeats a failed post with the same ID", async () => {
   expect(secondRequest.body).toEqual(firstRequest.body);
 });
 
+it("publishes only the latest draft when an earlier response was lost", async () => {
+  api.refuseRoute("POST /posts");
+  await writeDraft();
+  await pressControl("Share");
+  await screen.findByText("Your draft is still here.");
+  const storedPost = api.posts.add(api.getRequests("POST /posts")[0].body);
+  jest.spyOn(api.posts, "add").mockReturnValueOnce(storedPost);
+  api.restoreRoute("POST /posts");
+
+  await fillField("Caption", "Green flash");
+  await sharePost();
+
+  expect(api.posts.rows).toMatchObject([{ caption: "Green flash" }]);
+});
+
 it("asks before discarding a draft", async () => {
   const services = await writeDraft();
 

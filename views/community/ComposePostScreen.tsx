@@ -18,8 +18,7 @@ export function ComposePostScreen({ navigation, route }: ScreenProps<"ComposePos
   const item = useItems().data?.find(({ id }) => id === itemId);
 
   function openFeed(): void {
-    // A user who left during the request stays where they are.
-    if (navigation.isFocused()) navigation.popTo("Tabs", { screen: "Community", params: {} });
+    navigation.popTo("Tabs", { screen: "Community", params: {} });
   }
 
   return (

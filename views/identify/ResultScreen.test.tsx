@@ -85,13 +85,13 @@ it("adds the selected candidate to the collection", async () => {
   });
 });
 
-it("adds an unmatched candidate under its name", async () => {
+it("adds an unmatched candidate as free text", async () => {
   const { api } = await openResult();
 
   await pressControl("Violane, 20%", "radio");
   await pressControl("Add to collection");
 
-  expect(await saveNewItem(api)).toMatchObject({ crystalId: null, customName: "Violane" });
+  expect(await saveNewItem(api)).toMatchObject({ crystalId: null, customCrystalName: "Violane" });
 });
 
 it("saves the stone as unidentified when none of the candidates fit", async () => {

@@ -1,4 +1,3 @@
-import * as Haptics from "expo-haptics";
 import type { ReactNode } from "react";
 import { YStack } from "tamagui";
 
@@ -10,6 +9,7 @@ import { TextField } from "@/components/form/TextField";
 import { useApiForm } from "@/hooks/useApiForm";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useIsOffline } from "@/hooks/useIsOffline";
+import { playSuccessHaptic } from "@/services/playSuccessHaptic";
 
 const categoryNameSchema = zCategoryRequest.pick({ name: true });
 
@@ -36,7 +36,7 @@ export function CategoryNameForm({
     defaultValues: { name: initialName },
     onSubmit: async ({ name }) => {
       await onSubmit(name);
-      void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+      playSuccessHaptic();
     },
   });
   useDiscardPrompt(form.formState);

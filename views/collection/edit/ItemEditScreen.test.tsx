@@ -29,15 +29,19 @@ async function enterCustomCrystal(name: string) {
   await pressControl(`Use “${name}”`);
 }
 
+async function enterNewCategory(name: string) {
+  await pressControl(/^Category:/);
+  await fillField("Find or create a category", name);
+  await pressControl(`Create “${name}”`);
+}
+
 describe("a new item", () => {
   it("acceptance check 5: shows in the grid, under its new category and in Detail", async () => {
     await openNamedItemForm();
     await fillField("Notes", "From the spring show");
     await fillField("Intention", "calm");
     await fillField("Storage location", "bedroom shelf");
-    await pressControl(/^Category:/);
-    await fillField("Find or create a category", "Quartz");
-    await pressControl("Create “Quartz”");
+    await enterNewCategory("Quartz");
 
     await saveNewItem();
     await pressControl("Quartz", "checkbox");
@@ -138,6 +142,26 @@ describe("a failed save", () => {
     expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Beach find");
   });
 
+  it("shows a refused category name at the Category field", async () => {
+    const { api } = await openNamedItemForm();
+    api.refuseRoute("POST /categories", { status: 400, fields: { name: ["Already in use."] } });
+    await enterNewCategory("Quartz");
+
+    await pressControl("Save");
+
+    expect(await screen.findByText("Already in use.")).toBeOnTheScreen();
+  });
+
+  it("is reported to a user who closed the form during the request", async () => {
+    const { services } = await openNamedItemForm();
+    services.fetch = () => new Promise((_resolve, reject) => setTimeout(reject, 1000));
+    await pressControl("Save");
+
+    await pressControl("Close");
+
+    expect(await screen.findByText("That didn't go through. You're offline")).toBeOnTheScreen();
+  });
+
   it("keeps a photo that could not be uploaded", async () => {
     const { api } = await openNewItemForm();
     api.refuseRoute("POST /photos");
@@ -193,6 +217,16 @@ describe("an existing item", () => {
     await screen.findByText("Saved");
 
     expect(api.items.rows).toMatchObject([{ photoIds: [photos[1].id, photos[0].id] }]);
+  });
+
+  it("leaves the grid when the server has already deleted it", async () => {
+    const { api, services } = await openExistingItemForm();
+    api.items.rows = [];
+
+    await pressControl("Delete stone");
+    await pressAlertButton(services, "Delete");
+
+    expect(await screen.findByText("No crystals yet. Identify or add one.")).toBeOnTheScreen();
   });
 
   it("leaves the grid after a confirmed deletion, even with unsaved changes", async () => {

@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import * as Haptics from "expo-haptics";
 import { type ReactNode, useEffect, useState } from "react";
 
 import { ItemFields } from "./ItemFields";
@@ -17,6 +16,7 @@ import { useDeleteItem } from "@/hooks/items";
 import { useApiForm } from "@/hooks/useApiForm";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
+import { useFinishScreen } from "@/hooks/useFinishScreen";
 import { showToast } from "@/stores/toast";
 
 const SHOW_COLLECTION_ACTION = StackActions.popTo("Tabs", { screen: "Collection" });
@@ -30,6 +30,7 @@ interface ItemFormProps {
 export function ItemForm({ initialItem, prefill }: ItemFormProps): ReactNode {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
+  const finishScreen = useFinishScreen();
   // A deletion or a sync can take the item out of the cache while its form is still on screen.
   const [item] = useState(initialItem);
   const saveItem = useSaveItem(item?.id);
@@ -37,6 +38,7 @@ export function ItemForm({ initialItem, prefill }: ItemFormProps): ReactNode {
   const form = useApiForm({
     schema: itemFormSchema,
     defaultValues: buildDefaultValues(item, prefill),
+    formFieldNames: { name: "newCategoryName" },
     onSubmit: submitItem,
   });
   const isDeleting = deletion.isPending || deletion.isSuccess;
@@ -50,18 +52,15 @@ export function ItemForm({ initialItem, prefill }: ItemFormProps): ReactNode {
   }, [deletion.isSuccess, navigation]);
 
   async function submitItem(output: ItemFormOutput): Promise<void> {
+    deletion.reset();
     try {
       await saveItem(output);
+      finishScreen(item ? "Saved" : "Added to your collection", leaveAfterSave);
     } catch (error) {
-      if (!hasErrorCode(error, "collection_limit_exceeded")) throw error;
+      if (!hasErrorCode(error, "collection_limit_exceeded") || !navigation.isFocused()) throw error;
       showToast("Not saved yet, but your changes are still here.");
       navigation.navigate("Paywall", { reason: "collection" });
-      return;
     }
-    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-    showToast(item ? "Saved" : "Added to your collection");
-    // The user can leave during a slow save, and must then stay where they are.
-    if (navigation.isFocused()) leaveAfterSave();
   }
 
   function leaveAfterSave(): void {

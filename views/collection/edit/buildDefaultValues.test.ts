@@ -11,10 +11,12 @@ it("replaces free text with the identified crystal", () => {
   expect(values).toMatchObject({ crystalId: "amethyst-id", customCrystalName: "" });
 });
 
-it("keeps the item's own name", () => {
+it("gives a named item a candidate that is not in the guide", () => {
   const item = buildItem({ customName: "Lake pebble" });
 
-  expect(buildDefaultValues(item, { customName: "Basalt" }).customName).toBe("Lake pebble");
+  const values = buildDefaultValues(item, { customCrystalName: "Basalt" });
+
+  expect(values).toMatchObject({ customName: "Lake pebble", customCrystalName: "Basalt" });
 });
 
 it("adds the identification's other photos after the item's", () => {

@@ -6,7 +6,7 @@ import type { StoredPhoto } from "@/utils/photos";
 /** What the screen that opened the form already knows about the stone. */
 export interface Prefill {
   crystalId?: string;
-  customName?: string;
+  customCrystalName?: string;
   identificationId?: string;
   photos?: StoredPhoto[];
   currency?: string;
@@ -22,12 +22,14 @@ export function buildDefaultValues(
   item: CollectionItem | undefined,
   prefill: Prefill,
 ): ItemFormValues {
+  const crystalFields = prefill.crystalId || prefill.customCrystalName ? prefill : item;
+
   return {
     photos: mergePhotos(item?.photos ?? [], prefill.photos ?? []),
     identificationId: prefill.identificationId ?? item?.identificationId ?? null,
-    crystalId: prefill.crystalId ?? item?.crystalId ?? null,
-    customCrystalName: prefill.crystalId ? "" : (item?.customCrystalName ?? ""),
-    customName: item?.customName || prefill.customName || "",
+    crystalId: crystalFields?.crystalId ?? null,
+    customCrystalName: crystalFields?.customCrystalName ?? "",
+    customName: item?.customName ?? "",
     categoryId: item?.categoryId ?? null,
     newCategoryName: "",
     intention: item?.intention ?? "",

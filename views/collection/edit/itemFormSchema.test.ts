@@ -1,7 +1,7 @@
 import { buildDefaultValues } from "./buildDefaultValues";
 import { itemFormSchema } from "./itemFormSchema";
 
-const validValues = buildDefaultValues(undefined, { customName: "Beach find" });
+const validValues = buildDefaultValues(undefined, { customCrystalName: "Beach flint" });
 
 describe.each(["price", "weightGrams"] as const)("%s", (fieldName) => {
   it.each([

@@ -17,13 +17,14 @@ export function useSaveItem(existingItemId?: string): (output: ItemFormOutput) =
   const { mutateAsync: createItem } = useCreateItem();
   const { mutateAsync: updateItem } = useUpdateItem();
   const [itemId] = useState(() => existingItemId ?? randomUUID());
-  const createAttemptCountRef = useRef(0);
+  const hasSentCreateRef = useRef(false);
 
   async function saveNewItem(input: ItemInput): Promise<void> {
-    createAttemptCountRef.current += 1;
+    const isRepeat = hasSentCreateRef.current;
+    hasSentCreateRef.current = true;
     await createItem(input);
     // If only the response to an earlier attempt was lost, the server has kept that attempt's fields.
-    if (createAttemptCountRef.current > 1) await updateItem(input);
+    if (isRepeat) await updateItem(input);
   }
 
   return async ({ photos, newCategoryName, ...fields }) => {

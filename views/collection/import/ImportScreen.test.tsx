@@ -70,6 +70,20 @@ it("goes back from the preview to the columns", async () => {
   expect(await screen.findByText("Match the columns")).toBeOnTheScreen();
 });
 
+it("keeps the matched columns when their check fails", async () => {
+  const api = createApi();
+  await chooseFile(api);
+  await pressControl("Size: Leave out");
+  await pressControl(/^Notes/, "option");
+  api.refuseRoute(ROUTE);
+  await pressControl("Preview stones");
+  await screen.findByText("This didn't load");
+
+  await pressControl("Back");
+
+  expect(await screen.findByRole("button", { name: "Size: Notes" })).toBeOnTheScreen();
+});
+
 it("checks again with the chosen date order", async () => {
   const api = createApi({ needsDateOrder: true });
   await openPreview(api);

@@ -1,6 +1,5 @@
 import { usePreventRemove } from "@react-navigation/native";
 import type { DocumentPickerAsset } from "expo-document-picker";
-import * as Haptics from "expo-haptics";
 import { type ReactNode, useState } from "react";
 
 import { ColumnsStep } from "./ColumnsStep";
@@ -11,6 +10,7 @@ import { PreviewStep } from "./PreviewStep";
 
 import { QueryView } from "@/components/QueryView";
 import { type ImportOptions, useImportItems, useImportPreview } from "@/hooks/itemImport";
+import { playSuccessHaptic } from "@/services/playSuccessHaptic";
 
 interface ImportStepsProps {
   file: DocumentPickerAsset;
@@ -21,6 +21,8 @@ interface ImportStepsProps {
 export function ImportSteps({ file, onPickFile }: ImportStepsProps): ReactNode {
   const [step, setStep] = useState<"columns" | "preview">("columns");
   const [options, setOptions] = useState<ImportOptions>({});
+  // The columns come from the first report, which stays cached when a later check fails.
+  const firstPreview = useImportPreview(file.uri, {});
   const preview = useImportPreview(file.uri, options);
   const importItems = useImportItems(file.uri);
 
@@ -30,18 +32,16 @@ export function ImportSteps({ file, onPickFile }: ImportStepsProps): ReactNode {
   });
 
   function confirmImport(): void {
-    importItems.mutate(options, {
-      onSuccess: () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
-    });
+    importItems.mutate(options, { onSuccess: playSuccessHaptic });
   }
 
   if (importItems.data) return <ImportResult report={importItems.data} />;
 
   if (step === "columns") {
-    return preview.data ? (
+    return firstPreview.data ? (
       <ColumnsStep
         fileName={file.name}
-        columns={preview.data.columns}
+        columns={firstPreview.data.columns}
         chosenFields={options.columnFields}
         onContinue={(columnFields) => {
           setOptions({ ...options, columnFields });
@@ -49,7 +49,11 @@ export function ImportSteps({ file, onPickFile }: ImportStepsProps): ReactNode {
         }}
       />
     ) : (
-      <FileStep error={preview.error} isLoading={preview.isFetching} onPickFile={onPickFile} />
+      <FileStep
+        error={firstPreview.error}
+        isLoading={firstPreview.isFetching}
+        onPickFile={onPickFile}
+      />
     );
   }
 

@@ -1,9 +1,8 @@
-import { randomUUID } from "expo-crypto";
-import * as Haptics from "expo-haptics";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
 import { PostPhotoField } from "./PostPhotoField";
 import { postFormSchema } from "./postFormSchema";
+import { useSavePost } from "./useSavePost";
 
 import { Button } from "@/components/Button";
 import { InlineError } from "@/components/InlineError";
@@ -12,11 +11,10 @@ import { OfflineBanner } from "@/components/OfflineBanner";
 import { ScreenBody } from "@/components/ScreenBody";
 import { SelectField } from "@/components/form/SelectField";
 import { TextField } from "@/components/form/TextField";
-import { useUploadPhoto } from "@/hooks/photos";
-import { useCreatePost } from "@/hooks/posts";
 import { useApiForm } from "@/hooks/useApiForm";
 import { useCrystalOptions } from "@/hooks/useCrystalOptions";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
+import { useFinishScreen } from "@/hooks/useFinishScreen";
 import type { AnyPhoto } from "@/utils/photos";
 
 const MAX_CAPTION_LENGTH = postFormSchema.shape.caption.unwrap().maxLength ?? undefined;
@@ -28,17 +26,15 @@ interface PostFormProps {
 }
 
 export function PostForm({ initialPhoto, initialCrystalId, onPosted }: PostFormProps): ReactNode {
-  const [postId] = useState(randomUUID);
   const crystalOptions = useCrystalOptions();
-  const uploadPhoto = useUploadPhoto();
-  const createPost = useCreatePost();
+  const savePost = useSavePost();
+  const finishScreen = useFinishScreen();
   const form = useApiForm({
     schema: postFormSchema,
     defaultValues: { photo: initialPhoto, caption: "", crystalId: initialCrystalId },
-    onSubmit: async ({ photo, ...fields }) => {
-      await createPost({ ...fields, id: postId, photoId: await uploadPhoto(photo) });
-      void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-      onPosted();
+    onSubmit: async (output) => {
+      await savePost(output);
+      finishScreen("Your post is shared", onPosted);
     },
   });
   useDiscardPrompt(form.formState);

@@ -8,3 +8,4 @@ export const postFormSchema = zPostRequest.omit({ photoId: true }).extend({
 });
 
 export type PostFormValues = z.input<typeof postFormSchema>;
+export type PostFormOutput = z.output<typeof postFormSchema>;

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { noop, useQueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import * as Haptics from "expo-haptics";
 import type { ImageResult } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { useRef, useState } from "react";
@@ -10,6 +9,7 @@ import { hasErrorCode } from "@/api/ApiError";
 import type { Identification } from "@/api/generated";
 import { accountQuery } from "@/hooks/account";
 import type { PhotoJob, PhotoJobInput } from "@/hooks/photoJobs";
+import { playSuccessHaptic } from "@/services/playSuccessHaptic";
 import { showToast } from "@/stores/toast";
 import { type AnyPhoto, isLocalPhoto, renderJpeg } from "@/utils/photos";
 
@@ -78,7 +78,7 @@ export function useCaptureFlow({ job, usesCredit, onDone }: CaptureOptions): Cap
     // React Query skips these callbacks once the screen has closed.
     const outcome = job.mutateAsync(input, {
       onSuccess: (identification) => {
-        void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+        playSuccessHaptic();
         onDone(identification);
         discardPhoto();
       },

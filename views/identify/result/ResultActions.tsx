@@ -27,7 +27,8 @@ export function ResultActions({
   }
 
   function saveCandidate({ crystalId, name }: Candidate): void {
-    addItem({ itemId, identificationId, ...(crystalId ? { crystalId } : { customName: name }) });
+    const crystal = crystalId ? { crystalId } : { customCrystalName: name };
+    addItem({ itemId, identificationId, ...crystal });
   }
 
   if (!candidate) {

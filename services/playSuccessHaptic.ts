@@ -1,0 +1,5 @@
+import * as Haptics from "expo-haptics";
+
+export function playSuccessHaptic(): void {
+  void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+}
