@@ -6,6 +6,7 @@ import { useThemeName } from "tamagui";
 import { buildArtworkSvg } from "@/utils/artwork/buildArtworkSvg";
 import { createPalette } from "@/utils/artwork/palette";
 import type { NamedArtwork } from "@/utils/artwork/types";
+import { buildSvgSource } from "@/utils/buildSvgSource";
 
 type CrystalArtworkProps = NamedArtwork & {
   /** When false, only the stone and its shadow are drawn. */
@@ -20,11 +21,10 @@ export function CrystalArtwork({
 }: CrystalArtworkProps): ReactElement {
   // Not useColorScheme: a listener for each drawing in a list exceeds React's nested update limit.
   const colourScheme = useThemeName() === "dark" ? "dark" : "light";
-  const source = useMemo(() => {
-    const svg = buildArtworkSvg({ name, artwork, colourScheme, hasBackdrop });
-    // On Android, expo-image decodes every data URI as Base64.
-    return { uri: `data:image/svg+xml;base64,${btoa(svg)}` };
-  }, [name, artwork, colourScheme, hasBackdrop]);
+  const source = useMemo(
+    () => buildSvgSource(buildArtworkSvg({ name, artwork, colourScheme, hasBackdrop })),
+    [name, artwork, colourScheme, hasBackdrop],
+  );
   const backgroundColor = hasBackdrop
     ? createPalette(artwork, colourScheme).backdrop
     : "transparent";

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { View, XStack, YStack } from "tamagui";
+import { XStack, YStack } from "tamagui";
 
 import { Text } from "./Text";
+import { Thumbnail } from "./Thumbnail";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 type ListRowProps = TouchableProps & {
@@ -42,11 +43,7 @@ export function ListRow({
           </Text>
         ) : null}
       </YStack>
-      {thumbnail && (
-        <View width={48} height={48} borderRadius="$photo" overflow="hidden">
-          {thumbnail}
-        </View>
-      )}
+      {thumbnail && <Thumbnail size={48}>{thumbnail}</Thumbnail>}
     </Touchable>
   );
 }

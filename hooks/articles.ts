@@ -25,6 +25,7 @@ import { defineOfflineQuery } from "@/api/offlineQuery";
 import { CURSOR_PAGINATION, flattenPages } from "@/api/pagination";
 
 const LATEST_ARTICLE_COUNT = 6;
+const DETAIL_KEY = ["articles", "detail"];
 
 export type ArticleFilters = Omit<NonNullable<ListArticlesData["query"]>, "cursor" | "pageSize">;
 
@@ -42,10 +43,6 @@ const dailyTipQuery = defineOfflineQuery<Article | null>(
   zArticle.nullable(),
   async () => (await getDailyTip()).data.tip,
 );
-
-function buildArticleKey(articleId: string): string[] {
-  return ["articles", "detail", articleId];
-}
 
 /** The newest few articles, without the tips. */
 export function useLatestArticles(): UseQueryResult<Article[]> {
@@ -69,7 +66,7 @@ export function useArticles(filters: ArticleFilters): UseInfiniteQueryResult<Art
 
 export function useArticle(articleId: string): UseQueryResult<Article> {
   return useQuery({
-    queryKey: buildArticleKey(articleId),
+    queryKey: [...DETAIL_KEY, articleId],
     queryFn: async () => (await getArticle({ path: { id: articleId } })).data,
   });
 }
@@ -81,7 +78,7 @@ export function useOpenArticle(): (article: Article) => void {
 
   return (article) => {
     // `updatedAt: 0` marks the copy as stale, so the reader still refreshes it.
-    queryClient.setQueryData(buildArticleKey(article.id), article, { updatedAt: 0 });
+    queryClient.setQueryData([...DETAIL_KEY, article.id], article, { updatedAt: 0 });
     navigation.navigate("Article", { articleId: article.id });
   };
 }

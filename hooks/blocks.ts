@@ -14,8 +14,8 @@ export function useBlockedAuthors(): UseInfiniteQueryResult<Author[]> {
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
     queryKey: BLOCKED_AUTHORS_KEY,
-    queryFn: async ({ pageParam }) =>
-      (await listBlockedAuthors({ query: { cursor: pageParam } })).data,
+    queryFn: async ({ pageParam: cursor, signal }) =>
+      (await listBlockedAuthors({ query: { cursor }, signal })).data,
     select: flattenPages,
   });
 }

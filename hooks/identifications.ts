@@ -21,7 +21,8 @@ import { CURSOR_PAGINATION, flattenPages } from "@/api/pagination";
 
 export const POLL_INTERVAL_MS = 1000;
 
-const HISTORY_KEY = ["identificationHistory"];
+const LIST_KEY = ["identifications", "list"];
+const DETAIL_KEY = ["identifications", "detail"];
 
 export async function fetchIdentification(id: string): Promise<Identification> {
   return (await getIdentification({ path: { id } })).data;
@@ -31,13 +32,13 @@ export function cacheIdentification(
   queryClient: QueryClient,
   identification: Identification,
 ): void {
-  queryClient.setQueryData(["identification", identification.id], identification);
-  void queryClient.invalidateQueries({ queryKey: HISTORY_KEY });
+  queryClient.setQueryData([...DETAIL_KEY, identification.id], identification);
+  void queryClient.invalidateQueries({ queryKey: LIST_KEY });
 }
 
 export function useIdentification(id: string): UseQueryResult<Identification> {
   return useQuery({
-    queryKey: ["identification", id],
+    queryKey: [...DETAIL_KEY, id],
     queryFn: () => fetchIdentification(id),
     refetchInterval: ({ state }) => state.data?.status === "pending" && POLL_INTERVAL_MS,
   });
@@ -47,9 +48,9 @@ export function useIdentification(id: string): UseQueryResult<Identification> {
 export function useIdentificationHistory(): UseInfiniteQueryResult<IdentificationSummary[]> {
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
-    queryKey: HISTORY_KEY,
-    queryFn: async ({ pageParam: cursor }) =>
-      (await listIdentifications({ query: { status: "done", cursor } })).data,
+    queryKey: LIST_KEY,
+    queryFn: async ({ pageParam: cursor, signal }) =>
+      (await listIdentifications({ query: { status: "done", cursor }, signal })).data,
     select: flattenPages,
     // A job can finish after the app has lost its connection, and this is where to find it.
     staleTime: 0,

@@ -16,7 +16,7 @@ import { importItems, type ImportReport, type ItemImportRequest } from "@/api/ge
 import { serializeMultipartBody } from "@/api/multipart";
 import { useServices } from "@/services/Services";
 
-const PREVIEW_KEY = "importPreview";
+const PREVIEW_KEY = ["importPreview"];
 
 export type ImportOptions = Omit<ItemImportRequest, "file" | "dryRun">;
 
@@ -40,7 +40,7 @@ export function useImportPreview(
   const itemLimit = useAccount().data?.itemLimit;
 
   return useQuery({
-    queryKey: [PREVIEW_KEY, fileUri, options, itemLimit],
+    queryKey: [...PREVIEW_KEY, fileUri, options, itemLimit],
     queryFn: () => sendRequest({ ...options, dryRun: true }),
     placeholderData: keepPreviousData,
     // Each check uploads the file, so returning to the app does not repeat it.
@@ -62,7 +62,7 @@ export function useImportItems(
       ]),
     onError: (error) => {
       if (hasErrorCode(error, "collection_limit_exceeded")) {
-        void queryClient.invalidateQueries({ queryKey: [PREVIEW_KEY] });
+        void queryClient.invalidateQueries({ queryKey: PREVIEW_KEY });
       }
     },
   });

@@ -29,8 +29,8 @@ export function useModerationQueue(): UseInfiniteQueryResult<QueuedPost[]> {
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
     queryKey: [...MODERATION_KEY, "queue"],
-    queryFn: async ({ pageParam }) =>
-      (await listQueuedPosts({ query: { cursor: pageParam } })).data,
+    queryFn: async ({ pageParam: cursor, signal }) =>
+      (await listQueuedPosts({ query: { cursor }, signal })).data,
     select: flattenPages,
     // Other editors work on the same queue.
     staleTime: 0,
@@ -49,8 +49,8 @@ export function useSuspendedAuthors(): UseInfiniteQueryResult<Author[]> {
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
     queryKey: [...MODERATION_KEY, "suspendedAuthors"],
-    queryFn: async ({ pageParam }) =>
-      (await listSuspendedAuthors({ query: { cursor: pageParam } })).data,
+    queryFn: async ({ pageParam: cursor, signal }) =>
+      (await listSuspendedAuthors({ query: { cursor }, signal })).data,
     select: flattenPages,
   });
 }

@@ -44,8 +44,8 @@ export function usePosts(filter: PostFilter): UseInfiniteQueryResult<Post[]> {
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
     queryKey: [...POST_LIST_KEY, filter],
-    queryFn: async ({ pageParam }) =>
-      (await listPosts({ query: { ...filter, cursor: pageParam } })).data,
+    queryFn: async ({ pageParam: cursor, signal }) =>
+      (await listPosts({ query: { ...filter, cursor }, signal })).data,
     select: flattenPages,
   });
 }

@@ -1,16 +1,12 @@
-import { useSyncExternalStore } from "react";
-
 import type { ZodiacSign } from "@/api/generated";
 import { zZodiacSign } from "@/api/generated/zod.gen";
-import { readStoredValue, subscribeToStoredValues, writeStoredValue } from "@/utils/deviceStorage";
+import { useStoredValue, writeStoredValue } from "@/utils/deviceStorage";
 
 const STORAGE_KEY = "userSign";
 
 /** The zodiac sign that the user chose on this device, if any. */
 export function useUserSign(): ZodiacSign | undefined {
-  return useSyncExternalStore(subscribeToStoredValues, () =>
-    readStoredValue(STORAGE_KEY, zZodiacSign),
-  );
+  return useStoredValue(STORAGE_KEY, zZodiacSign);
 }
 
 export function setUserSign(sign: ZodiacSign): void {

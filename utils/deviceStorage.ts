@@ -1,12 +1,22 @@
+import { useMemo, useSyncExternalStore } from "react";
 import { createMMKV } from "react-native-mmkv";
 import type { ZodType } from "zod";
 
 const storage = createMMKV({ id: "druzy" });
 
+function parseJson<Value>(json: string | undefined, schema: ZodType<Value>): Value | undefined {
+  return json === undefined ? undefined : schema.safeParse(JSON.parse(json)).data;
+}
+
 /** Returns undefined when `key` is absent or its value does not match `schema`. */
 export function readStoredValue<Value>(key: string, schema: ZodType<Value>): Value | undefined {
-  const json = storage.getString(key);
-  return json === undefined ? undefined : schema.safeParse(JSON.parse(json)).data;
+  return parseJson(storage.getString(key), schema);
+}
+
+/** Like `readStoredValue`, and renders again when the value changes. */
+export function useStoredValue<Value>(key: string, schema: ZodType<Value>): Value | undefined {
+  const json = useSyncExternalStore(subscribeToStoredValues, () => storage.getString(key));
+  return useMemo(() => parseJson(json, schema), [json, schema]);
 }
 
 export function writeStoredValue(key: string, value: unknown): void {

@@ -10,7 +10,7 @@ import { FieldFrame } from "./FieldFrame";
 export interface TextFieldProps<Values extends FieldValues>
   extends ControlledFieldProps<Values, string | null>, TextInputProps {
   /** Shows a counter. Unlike `maxLength`, it never cuts pasted text. */
-  characterLimit?: number;
+  characterLimit?: number | null;
   accessory?: ReactNode;
 }
 
@@ -36,7 +36,7 @@ export function TextField<Values extends FieldValues>({
       ref={ref}
       label={label}
       hint={hint}
-      counter={characterLimit === undefined ? undefined : `${text.length}/${characterLimit}`}
+      counter={characterLimit ? `${text.length}/${characterLimit}` : undefined}
       errorMessage={fieldState.error?.message}
       onFocusRequest={() => inputRef.current?.focus()}
     >

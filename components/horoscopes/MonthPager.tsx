@@ -1,9 +1,8 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { XStack } from "tamagui";
 
 import { IconButton } from "../IconButton";
-import { ScopePill } from "../ScopePill";
-import { SelectSheet } from "../SelectSheet";
+import { SelectPill } from "../SelectPill";
 
 import { formatMonth } from "@/utils/dates";
 
@@ -15,17 +14,18 @@ interface MonthPagerProps {
 }
 
 export function MonthPager({ months, month, onChange }: MonthPagerProps): ReactNode {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const previousMonth = months.find((candidate) => candidate < month);
   const nextMonth = months.findLast((candidate) => candidate > month);
 
   return (
     <XStack alignItems="center" paddingLeft="$screen" paddingRight={15} paddingBottom={6}>
-      <ScopePill
+      <SelectPill
         label="Month"
+        sheetTitle="Choose a month"
         icon="moon"
-        value={formatMonth(month)}
-        onPress={() => setIsSheetOpen(true)}
+        options={months.map((value) => ({ value, label: formatMonth(value) }))}
+        value={month}
+        onChange={onChange}
       />
       <IconButton
         icon="chevron-back"
@@ -39,14 +39,6 @@ export function MonthPager({ months, month, onChange }: MonthPagerProps): ReactN
         label="Next month"
         disabled={!nextMonth}
         onPress={() => nextMonth && onChange(nextMonth)}
-      />
-      <SelectSheet
-        title="Choose a month"
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        options={months.map((value) => ({ value, label: formatMonth(value) }))}
-        selectedValues={[month]}
-        onSelect={onChange}
       />
     </XStack>
   );

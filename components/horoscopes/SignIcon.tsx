@@ -5,6 +5,7 @@ import { View } from "tamagui";
 import type { ZodiacSign } from "@/api/generated";
 import { useThemeColour } from "@/hooks/useThemeColour";
 import type { ThemeColour } from "@/tamagui.config";
+import { buildSvgSource } from "@/utils/buildSvgSource";
 
 const LETTER_M_PATH =
   "M3 5c1.5 0 2 1 2 2.5V16M5 7.5a2.25 2.5 0 0 1 4.5 0V16M9.5 7.5a2.25 2.5 0 0 1 4.5 0V15";
@@ -50,7 +51,7 @@ export function SignIcon({
       <Image
         accessibilityLabel=""
         cachePolicy="memory"
-        source={{ uri: `data:image/svg+xml;base64,${btoa(svg)}` }}
+        source={buildSvgSource(svg)}
         style={{ width: size, height: size }}
       />
     </View>

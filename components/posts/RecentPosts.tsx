@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { View } from "tamagui";
 
 import { HorizontalList } from "../HorizontalList";
 import { PhotoImage } from "../PhotoImage";
 import { Section } from "../Section";
 import { Text } from "../Text";
+import { Thumbnail } from "../Thumbnail";
 import { Touchable } from "../Touchable";
 
 import { usePosts } from "@/hooks/posts";
@@ -34,9 +34,9 @@ export function RecentPosts({ crystalId }: { crystalId: string }): ReactNode {
             width={THUMBNAIL_SIZE}
             gap={4}
           >
-            <View height={THUMBNAIL_SIZE} borderRadius="$photo" overflow="hidden">
+            <Thumbnail size={THUMBNAIL_SIZE}>
               <PhotoImage photo={post.photo} />
-            </View>
+            </Thumbnail>
             <Text variant="small" numberOfLines={1}>
               {post.authorName}
             </Text>

@@ -7,7 +7,9 @@ import { drawGeode, drawSlice } from "./shapes/nodules";
 import { drawBlade, drawCluster, drawColumn, drawPoint } from "./shapes/prisms";
 import { drawTumbled } from "./shapes/tumbled";
 import { buildElement } from "./svg";
-import type { ArtworkShape, ColourScheme, DrawingContext, NamedArtwork } from "./types";
+import type { ColourScheme, DrawingContext, NamedArtwork } from "./types";
+
+import type { ArtworkShape } from "@/api/generated";
 
 type ArtworkSvgOptions = NamedArtwork & { colourScheme: ColourScheme; hasBackdrop: boolean };
 

@@ -11,7 +11,9 @@ import {
   formatPolyline,
   strokePath,
 } from "./svg";
-import type { ArtworkPattern, DrawingContext } from "./types";
+import type { DrawingContext } from "./types";
+
+import type { ArtworkPattern } from "@/api/generated";
 
 /** Draws elements that cover an ellipse around the origin, whose radii are `extent`. */
 type PatternRenderer = (context: DrawingContext, extent: Point) => string[];

@@ -1,10 +1,7 @@
 import type { Palette } from "./palette";
 import type { RandomGenerator } from "./random";
 
-export type ArtworkShape =
-  "cluster" | "point" | "column" | "blade" | "cubes" | "tumbled" | "slice" | "geode" | "botryoidal";
-
-export type ArtworkPattern = "plain" | "cloudy" | "striped" | "speckled" | "veined";
+import type { ArtworkPattern, ArtworkShape } from "@/api/generated";
 
 export type Artwork = {
   shape: ArtworkShape;

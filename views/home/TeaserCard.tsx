@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { View, YStack } from "tamagui";
+import { YStack } from "tamagui";
 
 import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Thumbnail } from "@/components/Thumbnail";
+import { TouchableCard } from "@/components/TouchableCard";
 
 interface TeaserCardProps {
   icon: ReactNode;
@@ -15,15 +16,7 @@ interface TeaserCardProps {
 
 export function TeaserCard({ icon, title, text, thumbnail, onPress }: TeaserCardProps): ReactNode {
   return (
-    <Touchable
-      aria-label={`${title}. ${text}`}
-      onPress={onPress}
-      flexDirection="row"
-      gap={12}
-      padding={14}
-      borderRadius="$card"
-      backgroundColor="$surface"
-    >
+    <TouchableCard aria-label={`${title}. ${text}`} onPress={onPress}>
       {icon}
       <YStack flex={1}>
         <Text bold>{title}</Text>
@@ -31,11 +24,7 @@ export function TeaserCard({ icon, title, text, thumbnail, onPress }: TeaserCard
           {text}
         </Text>
       </YStack>
-      {thumbnail && (
-        <View width={44} height={44} borderRadius="$photo" overflow="hidden">
-          {thumbnail}
-        </View>
-      )}
-    </Touchable>
+      {thumbnail && <Thumbnail size={44}>{thumbnail}</Thumbnail>}
+    </TouchableCard>
   );
 }

@@ -3,9 +3,9 @@ import { XStack, YStack } from "tamagui";
 
 import { BILLING_PERIODS } from "./planWording";
 
-import { Icon } from "@/components/Icon";
+import { SelectableCard } from "@/components/SelectableCard";
+import { SelectionIcon } from "@/components/SelectionIcon";
 import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
 import { PLAN_LABELS } from "@/constants/plans";
 import type { BillingPlan } from "@/services/billing/Billing";
 
@@ -18,25 +18,15 @@ interface PlanOptionProps {
 
 export function PlanOption({ plan, saving, isSelected, onPress }: PlanOptionProps): ReactNode {
   return (
-    <Touchable
+    <SelectableCard
       role="radio"
-      aria-checked={isSelected}
+      isSelected={isSelected}
       onPress={onPress}
-      flexDirection="row"
-      alignItems="center"
       gap={10}
       paddingHorizontal={12}
       paddingVertical={10}
-      borderWidth={2}
-      borderRadius="$card"
-      borderColor={isSelected ? "$selectedBorder" : "$surface"}
-      backgroundColor={isSelected ? "$selectedBackground" : "$surface"}
     >
-      <Icon
-        name={isSelected ? "checkmark-circle" : "ellipse-outline"}
-        size={24}
-        colour={isSelected ? "$selectedBorder" : "$textSecondary"}
-      />
+      <SelectionIcon isSelected={isSelected} />
       <YStack flex={1}>
         <XStack flexWrap="wrap" alignItems="center" columnGap={8}>
           <Text bold>{PLAN_LABELS[plan.id]}</Text>
@@ -51,6 +41,6 @@ export function PlanOption({ plan, saving, isSelected, onPress }: PlanOptionProp
         </Text>
       </YStack>
       <Text bold>{plan.formattedPrice}</Text>
-    </Touchable>
+    </SelectableCard>
   );
 }

@@ -1,6 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { YStack } from "tamagui";
 
 import { DeletedDataList } from "./DeletedDataList";
 import { SubscriptionWarning } from "./SubscriptionWarning";
@@ -9,12 +8,12 @@ import { deleteAccountAndSignOut } from "@/api/auth";
 import { Button } from "@/components/Button";
 import { InlineError } from "@/components/InlineError";
 import { MenuRow } from "@/components/MenuRow";
+import { PageHeading } from "@/components/PageHeading";
 import { RowGroup } from "@/components/RowGroup";
 import { Screen } from "@/components/Screen";
 import { ScreenBody } from "@/components/ScreenBody";
 import { Section } from "@/components/Section";
 import { StackHeader } from "@/components/StackHeader";
-import { Text } from "@/components/Text";
 import type { ScreenProps } from "@/constants/routes";
 import { useItems } from "@/hooks/items";
 import { useConfirmation } from "@/hooks/useConfirmation";
@@ -54,12 +53,10 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">
           </>
         }
       >
-        <YStack gap={4}>
-          <Text role="heading" variant="pageTitle">
-            This can&apos;t be undone
-          </Text>
-          <Text secondary>Deletion is immediate, and signs you out on every device.</Text>
-        </YStack>
+        <PageHeading
+          title="This can't be undone"
+          message="Deletion is immediate, and signs you out on every device."
+        />
         <SubscriptionWarning />
         <Section title="What we delete">
           <DeletedDataList itemCount={itemCount} />

@@ -13,7 +13,7 @@ import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFinishScreen } from "@/hooks/useFinishScreen";
 
 const displayNameSchema = zPatchedUserRequest.pick({ displayName: true });
-const MAX_DISPLAY_NAME_LENGTH = displayNameSchema.shape.displayName.unwrap().maxLength ?? undefined;
+const MAX_DISPLAY_NAME_LENGTH = displayNameSchema.shape.displayName.unwrap().maxLength;
 
 export function EditDisplayNameScreen(): ReactNode {
   const { data: user } = useAccount();

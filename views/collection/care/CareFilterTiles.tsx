@@ -5,8 +5,8 @@ import { type CareEntry, type CareFilter, filterCareEntries } from "./careGroups
 
 import type { IconName } from "@/components/Icon";
 import { IconCircle } from "@/components/IconCircle";
+import { SelectableCard } from "@/components/SelectableCard";
 import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
 import type { ThemeColour } from "@/tamagui.config";
 import { formatCount } from "@/utils/formatCount";
 
@@ -35,20 +35,18 @@ export function CareFilterTiles({
         const isSelected = filter === selectedFilter;
 
         return (
-          <Touchable
+          <SelectableCard
             key={filter}
             role="checkbox"
             aria-label={`${label}: ${formatCount(count, "stone")}`}
-            aria-checked={isSelected}
+            isSelected={isSelected}
             disabled={count === 0}
             onPress={() => onChange(isSelected ? null : filter)}
             flex={1}
-            alignItems="center"
+            flexDirection="column"
+            gap={0}
+            paddingHorizontal={0}
             paddingVertical={10}
-            borderWidth={2}
-            borderRadius="$card"
-            borderColor={isSelected ? "$selectedBorder" : "$surface"}
-            backgroundColor={isSelected ? "$selectedBackground" : "$surface"}
           >
             <IconCircle icon={icon} size={34} fill={fill} />
             <Text variant="cardTitle" marginTop={6}>
@@ -57,7 +55,7 @@ export function CareFilterTiles({
             <Text variant="small" secondary numberOfLines={1} adjustsFontSizeToFit>
               {label}
             </Text>
-          </Touchable>
+          </SelectableCard>
         );
       })}
     </XStack>

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { View, YStack } from "tamagui";
+import { YStack } from "tamagui";
 
 import type { CareEntry } from "./careGroups";
 
 import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Thumbnail } from "@/components/Thumbnail";
+import { TouchableCard } from "@/components/TouchableCard";
 import { CareBadges } from "@/components/crystals/CareBadges";
 import { ItemImage } from "@/components/items/ItemImage";
 import { getItemName } from "@/components/items/itemNames";
@@ -15,20 +16,16 @@ export function CareRow({ item, crystal, warnings, risks }: CareEntry): ReactNod
   const isAtRisk = risks.length > 0;
 
   return (
-    <Touchable
+    <TouchableCard
       onPress={() => navigation.navigate("ItemDetail", { itemId: item.id })}
-      flexDirection="row"
-      gap={12}
       marginBottom="$grid"
       padding={10}
       borderWidth={1}
-      borderRadius="$card"
       borderColor={isAtRisk ? "$dangerText" : "$surface"}
-      backgroundColor="$surface"
     >
-      <View width={54} height={54} borderRadius="$photo" overflow="hidden">
+      <Thumbnail size={54}>
         <ItemImage item={item} crystal={crystal} />
-      </View>
+      </Thumbnail>
       <YStack flex={1} gap={5}>
         <YStack>
           <Text bold>{getItemName(item, crystal)}</Text>
@@ -40,6 +37,6 @@ export function CareRow({ item, crystal, warnings, risks }: CareEntry): ReactNod
         </YStack>
         <CareBadges notes={warnings} isCompact />
       </YStack>
-    </Touchable>
+    </TouchableCard>
   );
 }

@@ -3,10 +3,9 @@ import type { ReactNode } from "react";
 import type { Crystal } from "@/api/generated";
 import { Card } from "@/components/Card";
 import { Notice } from "@/components/Notice";
-import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
-import { CrystalRow } from "@/components/crystals/CrystalRow";
+import { GuideLinkSection } from "@/components/crystals/GuideLinkSection";
 
 /** What the guide says about caring for an item's crystal, and the link to its entry. */
 export function CrystalSections({ crystal }: { crystal: Crystal }): ReactNode {
@@ -20,11 +19,7 @@ export function CrystalSections({ crystal }: { crystal: Crystal }): ReactNode {
           )}
         </Card>
       </Section>
-      <Section title="In the guide">
-        <RowGroup>
-          <CrystalRow crystal={crystal} />
-        </RowGroup>
-      </Section>
+      <GuideLinkSection crystal={crystal} />
     </>
   );
 }

@@ -38,6 +38,6 @@ export type ItemFormValues = z.input<typeof itemFormSchema>;
 export type ItemFormOutput = z.output<typeof itemFormSchema>;
 export type ItemFormControl = Control<ItemFormValues, unknown, ItemFormOutput>;
 
-export function getCharacterLimit(fieldName: "intention" | "notes"): number | undefined {
-  return requestSchema.shape[fieldName].unwrap().unwrap().maxLength ?? undefined;
+export function getCharacterLimit(fieldName: "intention" | "notes"): number | null {
+  return requestSchema.shape[fieldName].unwrap().unwrap().maxLength;
 }

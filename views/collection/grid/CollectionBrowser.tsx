@@ -4,15 +4,18 @@ import { View, XStack, YStack } from "tamagui";
 import { CategoryChips } from "./CategoryChips";
 import { ItemGrid } from "./ItemGrid";
 import { NoMatchingItems } from "./NoMatchingItems";
-import { SortOrderPill } from "./SortOrderPill";
 import { ALL_ITEMS_FILTER, buildCategoryFilters } from "./categoryFilters";
 import { createItemSearch, type SortOrder } from "./itemSearch";
 
 import type { CollectionItem } from "@/api/generated";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { SearchField } from "@/components/SearchField";
+import { SelectPill } from "@/components/SelectPill";
 import { useCategories } from "@/hooks/categories";
 import { useCrystalsById } from "@/hooks/crystals";
+import { buildSelectOptions } from "@/utils/buildSelectOptions";
+
+const SORT_OPTIONS = buildSelectOptions<SortOrder>({ newest: "Newest", name: "Name" });
 
 /** The grid, under the controls that search, sort and filter it on the device. */
 export function CollectionBrowser({ items }: { items: CollectionItem[] }): ReactNode {
@@ -53,7 +56,12 @@ export function CollectionBrowser({ items }: { items: CollectionItem[] }): React
               onChangeText={setSearchText}
             />
           </View>
-          <SortOrderPill sortOrder={sortOrder} onChange={setSortOrder} />
+          <SelectPill
+            label="Sort by"
+            options={SORT_OPTIONS}
+            value={sortOrder}
+            onChange={setSortOrder}
+          />
         </XStack>
       </YStack>
       <View paddingHorizontal="$screen" paddingVertical={5}>

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from "react";
 
 import { ColumnRow } from "./ColumnRow";
-import { StepHeading } from "./StepHeading";
 import { assignField, FIELD_OPTIONS, hasNamingField } from "./columnFields";
 
 import type { ImportColumn, ImportField } from "@/api/generated";
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
+import { PageHeading } from "@/components/PageHeading";
 import { RowGroup } from "@/components/RowGroup";
 import { ScreenBody } from "@/components/ScreenBody";
 import { SelectSheet } from "@/components/SelectSheet";
@@ -59,7 +59,7 @@ export function ColumnsStep({
 
   return (
     <ScreenBody footer={footer}>
-      <StepHeading
+      <PageHeading
         title="Match the columns"
         message={`This is how we read ${fileName}. Tap a column to change it.`}
       />

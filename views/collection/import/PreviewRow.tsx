@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View, XStack, YStack } from "tamagui";
+import { XStack, YStack } from "tamagui";
 
 import { formatPrice, formatWeight } from "../detail/itemFacts";
 
@@ -7,6 +7,7 @@ import type { Crystal, ImportRow } from "@/api/generated";
 import { CrystalImage } from "@/components/CrystalImage";
 import { Notice } from "@/components/Notice";
 import { Text } from "@/components/Text";
+import { Thumbnail } from "@/components/Thumbnail";
 import { formatShortDate } from "@/utils/dates";
 
 interface PreviewRowProps {
@@ -41,9 +42,9 @@ export function PreviewRow({ row, crystal }: PreviewRowProps): ReactNode {
           </Text>
         </YStack>
         {crystal && (
-          <View width={48} height={48} borderRadius="$photo" overflow="hidden">
+          <Thumbnail size={48}>
             <CrystalImage crystal={crystal} />
-          </View>
+          </Thumbnail>
         )}
       </XStack>
       {row.messages.map((message) => (

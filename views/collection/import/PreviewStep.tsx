@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 
 import { ConventionQuestion } from "./ConventionQuestion";
 import { PreviewRows } from "./PreviewRows";
-import { StepHeading } from "./StepHeading";
 import { describeImportOutcome, exceedsCapacity } from "./importOutcome";
 
 import type { DateOrder, DecimalMark, ImportReport } from "@/api/generated";
 import { ListSkeleton } from "@/components/ListSkeleton";
 import { Notice } from "@/components/Notice";
+import { PageHeading } from "@/components/PageHeading";
 import { ScreenBody } from "@/components/ScreenBody";
 import type { ImportOptions } from "@/hooks/itemImport";
 import { formatCount } from "@/utils/formatCount";
@@ -40,7 +40,7 @@ export function PreviewStep({
 }: PreviewStepProps): ReactNode {
   return (
     <ScreenBody footer={footer}>
-      <StepHeading {...(isChecking ? CHECKING_HEADING : describeImportOutcome(report))} />
+      <PageHeading {...(isChecking ? CHECKING_HEADING : describeImportOutcome(report))} />
       {exceedsCapacity(report) && (
         <Notice
           icon="albums-outline"

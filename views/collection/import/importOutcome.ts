@@ -1,6 +1,5 @@
-import type { StepHeadingProps } from "./StepHeading";
-
 import type { ImportReport } from "@/api/generated";
+import type { PageHeadingProps } from "@/components/PageHeading";
 import { formatCount } from "@/utils/formatCount";
 
 type ImportOutcome = "ambiguous" | "invalid" | "nothingNew" | "overLimit" | "ready";
@@ -22,7 +21,7 @@ export function getImportOutcome(report: ImportReport): ImportOutcome {
   return exceedsCapacity(report) ? "overLimit" : "ready";
 }
 
-export function describeImportOutcome(report: ImportReport): StepHeadingProps {
+export function describeImportOutcome(report: ImportReport): PageHeadingProps {
   const stones = formatCount(report.newCount, "stone");
 
   switch (getImportOutcome(report)) {

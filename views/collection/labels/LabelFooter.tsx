@@ -1,34 +1,26 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { XStack } from "tamagui";
 
 import { createLabelSheet, type PaperSize } from "@/api/generated";
 import { zPaperSize } from "@/api/generated/zod.gen";
 import { Button } from "@/components/Button";
 import { InlineError } from "@/components/InlineError";
-import { ScopePill } from "@/components/ScopePill";
+import type { SelectOption } from "@/components/OptionList";
 import { ScreenFooter } from "@/components/ScreenFooter";
-import { SelectSheet } from "@/components/SelectSheet";
+import { SelectPill } from "@/components/SelectPill";
 import { useSharedDownload } from "@/hooks/useSharedDownload";
-import { readStoredValue, writeStoredValue } from "@/utils/deviceStorage";
+import { useStoredValue, writeStoredValue } from "@/utils/deviceStorage";
 import { formatCount } from "@/utils/formatCount";
 
 const PAPER_SIZE_STORAGE_KEY = "labelPaperSize";
-const PAPERS: Record<PaperSize, { label: string; description: string }> = {
-  a4: { label: "A4", description: "21 labels a page, on card or Avery L7160" },
-  letter: { label: "Letter", description: "30 labels a page, on card or Avery 5160" },
-};
+const PAPER_OPTIONS: SelectOption<PaperSize>[] = [
+  { value: "a4", label: "A4", description: "21 labels a page, on card or Avery L7160" },
+  { value: "letter", label: "Letter", description: "30 labels a page, on card or Avery 5160" },
+];
 
 export function LabelFooter({ itemIds }: { itemIds: string[] }): ReactNode {
   const download = useSharedDownload();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [paperSize, setPaperSize] = useState(
-    () => readStoredValue(PAPER_SIZE_STORAGE_KEY, zPaperSize) ?? "a4",
-  );
-
-  function selectPaperSize(size: PaperSize): void {
-    setPaperSize(size);
-    writeStoredValue(PAPER_SIZE_STORAGE_KEY, size);
-  }
+  const paperSize = useStoredValue(PAPER_SIZE_STORAGE_KEY, zPaperSize) ?? "a4";
 
   function shareLabels(): void {
     download.start({
@@ -42,10 +34,11 @@ export function LabelFooter({ itemIds }: { itemIds: string[] }): ReactNode {
     <ScreenFooter>
       <InlineError error={download.error} />
       <XStack gap={8}>
-        <ScopePill
+        <SelectPill
           label="Paper"
-          value={PAPERS[paperSize].label}
-          onPress={() => setIsSheetOpen(true)}
+          options={PAPER_OPTIONS}
+          value={paperSize}
+          onChange={(size) => writeStoredValue(PAPER_SIZE_STORAGE_KEY, size)}
         />
         <Button
           flex={1}
@@ -58,14 +51,6 @@ export function LabelFooter({ itemIds }: { itemIds: string[] }): ReactNode {
           onPress={shareLabels}
         />
       </XStack>
-      <SelectSheet
-        title="Paper"
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        options={zPaperSize.options.map((value) => ({ value, ...PAPERS[value] }))}
-        selectedValues={[paperSize]}
-        onSelect={selectPaperSize}
-      />
     </ScreenFooter>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
-import { View, YStack } from "tamagui";
+import { YStack } from "tamagui";
 
 import type { CollectionItem, Crystal } from "@/api/generated";
-import { Icon } from "@/components/Icon";
+import { SelectableCard } from "@/components/SelectableCard";
+import { SelectionIcon } from "@/components/SelectionIcon";
 import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Thumbnail } from "@/components/Thumbnail";
 import { ItemImage } from "@/components/items/ItemImage";
 import { formatCatalogueNumber, getItemName } from "@/components/items/itemNames";
 
@@ -20,26 +21,15 @@ export function LabelRow({ item, crystal, isSelected, onPress }: LabelRowProps):
   const catalogueNumber = formatCatalogueNumber(item);
 
   return (
-    <Touchable
+    <SelectableCard
       role="checkbox"
       aria-label={`${name}, ${catalogueNumber}`}
-      aria-checked={isSelected}
+      isSelected={isSelected}
       onPress={onPress}
-      flexDirection="row"
-      alignItems="center"
       gap={10}
       marginBottom="$grid"
-      padding={8}
-      borderWidth={2}
-      borderRadius="$card"
-      borderColor={isSelected ? "$selectedBorder" : "$surface"}
-      backgroundColor={isSelected ? "$selectedBackground" : "$surface"}
     >
-      <Icon
-        name={isSelected ? "checkmark-circle" : "ellipse-outline"}
-        size={24}
-        colour={isSelected ? "$selectedBorder" : "$textSecondary"}
-      />
+      <SelectionIcon isSelected={isSelected} />
       <YStack flex={1}>
         <Text bold numberOfLines={2}>
           {name}
@@ -48,9 +38,9 @@ export function LabelRow({ item, crystal, isSelected, onPress }: LabelRowProps):
           {[catalogueNumber, item.locality].filter(Boolean).join(" · ")}
         </Text>
       </YStack>
-      <View width={44} height={44} borderRadius="$photo" overflow="hidden">
+      <Thumbnail size={44}>
         <ItemImage item={item} crystal={crystal} />
-      </View>
-    </Touchable>
+      </Thumbnail>
+    </SelectableCard>
   );
 }

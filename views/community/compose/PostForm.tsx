@@ -17,7 +17,7 @@ import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFinishScreen } from "@/hooks/useFinishScreen";
 import type { AnyPhoto } from "@/utils/photos";
 
-const MAX_CAPTION_LENGTH = postFormSchema.shape.caption.unwrap().maxLength ?? undefined;
+const MAX_CAPTION_LENGTH = postFormSchema.shape.caption.unwrap().maxLength;
 
 interface PostFormProps {
   initialPhoto: AnyPhoto | null;

@@ -5,18 +5,17 @@ import { GUIDELINES } from "./guidelines";
 
 import { Card } from "@/components/Card";
 import { IconCircle } from "@/components/IconCircle";
+import { PageHeading } from "@/components/PageHeading";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
 
 export function GuidelineList({ title }: { title: string }): ReactNode {
   return (
     <>
-      <YStack gap={2} paddingTop={4}>
-        <Text role="heading" variant="pageTitle">
-          {title}
-        </Text>
-        <Text secondary>A few guidelines keep Druzy welcoming for every collector.</Text>
-      </YStack>
+      <PageHeading
+        title={title}
+        message="A few guidelines keep Druzy welcoming for every collector."
+      />
       <Card gap={16}>
         {GUIDELINES.map((guideline) => (
           <XStack key={guideline.title} gap={12}>

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { View, XStack, YStack } from "tamagui";
+import { XStack, YStack } from "tamagui";
 
 import { REPORT_REASONS } from "../actions/reportReasons";
 import { formatPostAge } from "../post/formatPostAge";
@@ -9,6 +9,7 @@ import type { QueuedPost } from "@/api/generated";
 import { Badge } from "@/components/Badge";
 import { PhotoImage } from "@/components/PhotoImage";
 import { Text } from "@/components/Text";
+import { Thumbnail } from "@/components/Thumbnail";
 import { Touchable } from "@/components/Touchable";
 import { formatCount } from "@/utils/formatCount";
 
@@ -24,14 +25,9 @@ export function QueuedPostSummary({ post }: { post: QueuedPost }): ReactNode {
         flexDirection="row"
         gap={12}
       >
-        <View
-          width={THUMBNAIL_SIZE}
-          height={THUMBNAIL_SIZE}
-          borderRadius="$photo"
-          overflow="hidden"
-        >
+        <Thumbnail size={THUMBNAIL_SIZE}>
           <PhotoImage photo={post.photo} />
-        </View>
+        </Thumbnail>
         <YStack flex={1}>
           <Text bold>{post.authorName}</Text>
           <Text variant="small" secondary>

@@ -10,12 +10,10 @@ import { Card } from "@/components/Card";
 import { Notice } from "@/components/Notice";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { PhotoGallery } from "@/components/PhotoGallery";
-import { RowGroup } from "@/components/RowGroup";
 import { ScreenBody } from "@/components/ScreenBody";
-import { Section } from "@/components/Section";
 import { SelectableText } from "@/components/SelectableText";
 import { Text } from "@/components/Text";
-import { CrystalRow } from "@/components/crystals/CrystalRow";
+import { GuideLinkSection } from "@/components/crystals/GuideLinkSection";
 import { useCrystalsById } from "@/hooks/crystals";
 import { formatDate } from "@/utils/dates";
 
@@ -50,13 +48,7 @@ export function PostDetail({ post }: { post: Post }): ReactNode {
           {post.caption ? <SelectableText>{post.caption}</SelectableText> : null}
         </YStack>
       </Card>
-      {crystal && (
-        <Section title="In the guide">
-          <RowGroup>
-            <CrystalRow crystal={crystal} />
-          </RowGroup>
-        </Section>
-      )}
+      {crystal && <GuideLinkSection crystal={crystal} />}
     </ScreenBody>
   );
 }

@@ -2,17 +2,11 @@ import type { ReactElement, ReactNode } from "react";
 
 import { ArticleRow } from "./ArticleRow";
 
+import { CardListSkeleton } from "@/components/CardListSkeleton";
 import { PagedList } from "@/components/PagedList";
-import { Skeleton, SkeletonBlock } from "@/components/Skeleton";
 import { type ArticleFilters, useArticles } from "@/hooks/articles";
 
-const skeleton = (
-  <Skeleton>
-    {Array.from({ length: 4 }, (_, index) => (
-      <SkeletonBlock key={index} height={108} borderRadius="$card" />
-    ))}
-  </Skeleton>
-);
+const skeleton = <CardListSkeleton cardCount={4} cardHeight={108} />;
 
 interface ArticleListProps {
   filters: ArticleFilters;

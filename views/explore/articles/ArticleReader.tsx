@@ -5,7 +5,6 @@ import { ArticleSource } from "./ArticleSource";
 
 import type { Article } from "@/api/generated";
 import { Notice } from "@/components/Notice";
-import { RowGroup } from "@/components/RowGroup";
 import { ScreenBody } from "@/components/ScreenBody";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
@@ -13,7 +12,7 @@ import { ArticleCarousel } from "@/components/articles/ArticleCarousel";
 import { ArticleCover } from "@/components/articles/ArticleCover";
 import { Markdown } from "@/components/articles/Markdown";
 import { formatArticleFacts } from "@/components/articles/articleLabels";
-import { CrystalRow } from "@/components/crystals/CrystalRow";
+import { GuideLinkSection } from "@/components/crystals/GuideLinkSection";
 import { useLatestArticles } from "@/hooks/articles";
 import { useCrystalsById } from "@/hooks/crystals";
 import { formatDate } from "@/utils/dates";
@@ -45,13 +44,7 @@ export function ArticleReader({ article }: { article: Article }): ReactNode {
       )}
       <Markdown source={article.body} />
       <ArticleSource article={article} />
-      {crystal && (
-        <Section title="In the guide">
-          <RowGroup>
-            <CrystalRow crystal={crystal} />
-          </RowGroup>
-        </Section>
-      )}
+      {crystal && <GuideLinkSection crystal={crystal} />}
       {otherArticles.length > 0 && (
         <Section title="Keep reading">
           <ArticleCarousel articles={otherArticles} />

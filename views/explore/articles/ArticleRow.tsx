@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { View, YStack } from "tamagui";
+import { YStack } from "tamagui";
 
 import type { Article } from "@/api/generated";
 import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Thumbnail } from "@/components/Thumbnail";
+import { TouchableCard } from "@/components/TouchableCard";
 import { ArticleCover } from "@/components/articles/ArticleCover";
 import { ARTICLE_KIND_LABELS } from "@/components/articles/articleLabels";
 import { getExcerpt } from "@/components/articles/markdownTokens";
@@ -18,14 +19,7 @@ export function ArticleRow({ article }: { article: Article }): ReactNode {
     article.kind === "industry" ? `Source: ${article.sourceOrg}` : getExcerpt(article.body);
 
   return (
-    <Touchable
-      onPress={() => openArticle(article)}
-      flexDirection="row"
-      gap={12}
-      padding={14}
-      borderRadius="$card"
-      backgroundColor="$surface"
-    >
+    <TouchableCard onPress={() => openArticle(article)}>
       <YStack flex={1} gap={3}>
         <Text variant="small" secondary>
           {ARTICLE_KIND_LABELS[article.kind]} · {formatShortDate(article.publishedAt)}
@@ -35,9 +29,9 @@ export function ArticleRow({ article }: { article: Article }): ReactNode {
           {description}
         </Text>
       </YStack>
-      <View width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} borderRadius="$photo" overflow="hidden">
+      <Thumbnail size={THUMBNAIL_SIZE}>
         <ArticleCover article={article} />
-      </View>
-    </Touchable>
+      </Thumbnail>
+    </TouchableCard>
   );
 }

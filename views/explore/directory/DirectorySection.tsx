@@ -1,27 +1,30 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
-import { XStack, YStack } from "tamagui";
+import { View, XStack, YStack } from "tamagui";
 
 import { CityPrompt } from "./CityPrompt";
 import { ListingList } from "./ListingList";
 import { ListingSkeleton } from "./ListingSkeleton";
 import { OriginPicker } from "./OriginPicker";
-import { RadiusPicker } from "./RadiusPicker";
 import { TypeChips } from "./TypeChips";
-import { DEFAULT_RADIUS_KM } from "./radius";
-import { useChosenCity } from "./useChosenCity";
+import { setChosenCity, useChosenCity } from "./chosenCity";
+import { formatDistance } from "./distance";
+import { DEFAULT_RADIUS_KM, RADII_KM } from "./radius";
 
 import { Notice } from "@/components/Notice";
 import { ScreenBody } from "@/components/ScreenBody";
+import { SelectPill } from "@/components/SelectPill";
 import type { ListingFilters } from "@/hooks/listings";
 import { useCurrentPosition, usePositionRequest } from "@/hooks/position";
 
+const RADIUS_OPTIONS = RADII_KM.map((value) => ({ value, label: formatDistance(value) }));
+
 export function DirectorySection(): ReactNode {
   const isFocused = useIsFocused();
-  const [city, chooseCity] = useChosenCity();
+  const city = useChosenCity();
   const [filters, setFilters] = useState<ListingFilters>({ radiusKm: DEFAULT_RADIUS_KM });
   const position = useCurrentPosition({ isEnabled: isFocused && city === null });
-  const { requestPosition, isRequesting } = usePositionRequest(() => chooseCity(null));
+  const { requestPosition, isRequesting } = usePositionRequest(() => setChosenCity(null));
   const origin = city ?? position?.coordinates;
 
   if (!origin && position?.failure) {
@@ -29,7 +32,7 @@ export function DirectorySection(): ReactNode {
       <CityPrompt
         failure={position.failure}
         isLocating={isRequesting}
-        onSelectCity={chooseCity}
+        onSelectCity={setChosenCity}
         onLocate={requestPosition}
       />
     );
@@ -42,13 +45,18 @@ export function DirectorySection(): ReactNode {
           <OriginPicker
             city={city}
             isLocating={isRequesting}
-            onSelectCity={chooseCity}
+            onSelectCity={setChosenCity}
             onLocate={requestPosition}
           />
-          <RadiusPicker
-            radiusKm={filters.radiusKm}
-            onChange={(radiusKm) => setFilters({ ...filters, radiusKm })}
-          />
+          <View flexShrink={0}>
+            <SelectPill
+              label="Radius"
+              sheetTitle="Search within"
+              options={RADIUS_OPTIONS}
+              value={filters.radiusKm}
+              onChange={(radiusKm) => setFilters({ ...filters, radiusKm })}
+            />
+          </View>
         </XStack>
         <TypeChips type={filters.type} onChange={(type) => setFilters({ ...filters, type })} />
       </YStack>

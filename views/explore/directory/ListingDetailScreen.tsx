@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { ListingDetail } from "./ListingDetail";
-import { useChosenCity } from "./useChosenCity";
+import { useChosenCity } from "./chosenCity";
 
 import { Button } from "@/components/Button";
 import { DetailSkeleton } from "@/components/DetailSkeleton";
@@ -17,7 +17,7 @@ export function ListingDetailScreen({
   navigation,
   route,
 }: ScreenProps<"ListingDetail">): ReactNode {
-  const [city] = useChosenCity();
+  const city = useChosenCity();
   // A link to one listing is no reason to ask for the user's location.
   const position = useCurrentPosition({ isEnabled: false });
   const origin = city ?? position?.coordinates;

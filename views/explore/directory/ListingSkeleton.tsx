@@ -1,15 +1,7 @@
 import type { ReactNode } from "react";
 
-import { Skeleton, SkeletonBlock } from "@/components/Skeleton";
-
-const CARD_COUNT = 5;
+import { CardListSkeleton } from "@/components/CardListSkeleton";
 
 export function ListingSkeleton(): ReactNode {
-  return (
-    <Skeleton>
-      {Array.from({ length: CARD_COUNT }, (_, index) => (
-        <SkeletonBlock key={index} height={76} borderRadius="$card" />
-      ))}
-    </Skeleton>
-  );
+  return <CardListSkeleton cardCount={5} cardHeight={76} />;
 }

@@ -4,21 +4,15 @@ import { YStack } from "tamagui";
 
 import { HoroscopeList } from "./HoroscopeList";
 
+import { CardListSkeleton } from "@/components/CardListSkeleton";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { QueryView } from "@/components/QueryView";
 import { ScreenBody } from "@/components/ScreenBody";
-import { Skeleton, SkeletonBlock } from "@/components/Skeleton";
 import { MonthPager } from "@/components/horoscopes/MonthPager";
 import { useHoroscopeMonths, useLatestHoroscopes, useMonthHoroscopes } from "@/hooks/horoscopes";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 
-const skeleton = (
-  <Skeleton>
-    <SkeletonBlock width="30%" marginTop={10} />
-    <SkeletonBlock height={240} borderRadius="$card" />
-    <SkeletonBlock height={240} borderRadius="$card" />
-  </Skeleton>
-);
+const skeleton = <CardListSkeleton hasHeading cardCount={2} cardHeight={240} />;
 
 export function HoroscopeSection(): ReactNode {
   // Null stands for the latest month, which is kept on the device and follows new releases.

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { View, XStack } from "tamagui";
+import { XStack } from "tamagui";
 
 import type { Crystal } from "@/api/generated";
 import { CrystalImage } from "@/components/CrystalImage";
 import { Text } from "@/components/Text";
+import { Thumbnail } from "@/components/Thumbnail";
 import { formatCount } from "@/utils/formatCount";
 
 const THUMBNAIL_SIZE = 44;
@@ -15,15 +16,9 @@ export function CrystalStrip({ crystals }: { crystals: Crystal[] }): ReactNode {
       {/* Thumbnails that do not fit wrap onto a second line, which is clipped. */}
       <XStack flex={1} flexWrap="wrap" gap={4} height={THUMBNAIL_SIZE} overflow="hidden">
         {crystals.slice(0, MAX_THUMBNAIL_COUNT).map((crystal) => (
-          <View
-            key={crystal.id}
-            width={THUMBNAIL_SIZE}
-            height={THUMBNAIL_SIZE}
-            borderRadius="$photo"
-            overflow="hidden"
-          >
+          <Thumbnail key={crystal.id} size={THUMBNAIL_SIZE}>
             <CrystalImage crystal={crystal} />
-          </View>
+          </Thumbnail>
         ))}
       </XStack>
       <Text variant="small" secondary>

@@ -4,11 +4,11 @@ import { YStack } from "tamagui";
 import { VendorCard } from "./VendorCard";
 
 import { Button } from "@/components/Button";
+import { CardListSkeleton } from "@/components/CardListSkeleton";
 import { EmptyState } from "@/components/EmptyState";
 import { Notice } from "@/components/Notice";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { PagedList } from "@/components/PagedList";
-import { Skeleton, SkeletonBlock } from "@/components/Skeleton";
 import { useCrystalsById } from "@/hooks/crystals";
 import { useVendors, type VendorQuery } from "@/hooks/vendors";
 
@@ -19,14 +19,7 @@ const header = (
   </YStack>
 );
 
-const skeleton = (
-  <Skeleton>
-    <SkeletonBlock width="80%" />
-    <SkeletonBlock height={150} borderRadius="$card" />
-    <SkeletonBlock height={150} borderRadius="$card" />
-    <SkeletonBlock height={150} borderRadius="$card" />
-  </Skeleton>
-);
+const skeleton = <CardListSkeleton hasHeading cardCount={3} cardHeight={150} />;
 
 const noVendorsState = (
   <EmptyState

@@ -1,14 +1,16 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { View, YStack } from "tamagui";
+import { YStack } from "tamagui";
 
 import { buildObservationSvg } from "./buildObservationSvg";
 import { OBSERVATION_WORDING } from "./questionWording";
 
 import type { Observation } from "@/api/generated";
-import { RadioCard } from "@/components/RadioCard";
+import { SelectableCard } from "@/components/SelectableCard";
 import { Spinner } from "@/components/Spinner";
 import { Text } from "@/components/Text";
+import { Thumbnail } from "@/components/Thumbnail";
+import { buildSvgSource } from "@/utils/buildSvgSource";
 
 interface ObservationOptionProps {
   observation: Observation;
@@ -24,18 +26,20 @@ export function ObservationOption({
   onPress,
 }: ObservationOptionProps): ReactNode {
   const { label, description } = OBSERVATION_WORDING[observation];
-  const uri = `data:image/svg+xml;base64,${btoa(buildObservationSvg(observation))}`;
+  const source = buildSvgSource(buildObservationSvg(observation));
 
   return (
-    <RadioCard
+    <SelectableCard
+      role="radio"
       aria-label={label}
       accessibilityHint={description}
       isSelected={isSelected}
+      paddingRight={12}
       onPress={onPress}
     >
-      <View borderRadius="$photo" overflow="hidden">
-        <Image source={{ uri }} accessibilityLabel="" style={{ width: 58, height: 58 }} />
-      </View>
+      <Thumbnail size={58}>
+        <Image source={source} accessibilityLabel="" style={{ flex: 1 }} />
+      </Thumbnail>
       <YStack flex={1}>
         <Text bold>{label}</Text>
         <Text variant="small" secondary>
@@ -43,6 +47,6 @@ export function ObservationOption({
         </Text>
       </YStack>
       {isSelected && isSaving && <Spinner />}
-    </RadioCard>
+    </SelectableCard>
   );
 }

@@ -8,7 +8,7 @@ import { QUESTION_WORDING } from "./questionWording";
 
 import type { Answer, Candidate, Observation, Question } from "@/api/generated";
 import { Notice } from "@/components/Notice";
-import { Text } from "@/components/Text";
+import { PageHeading } from "@/components/PageHeading";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 interface QuestionViewProps {
@@ -31,12 +31,7 @@ export function QuestionView({
 
   return (
     <>
-      <YStack gap={2}>
-        <Text role="heading" variant="pageTitle">
-          {prompt}
-        </Text>
-        <Text secondary>{instruction}</Text>
-      </YStack>
+      <PageHeading title={prompt} message={instruction} />
       {canMarkStone && (
         <>
           <Notice

@@ -8,9 +8,10 @@ import type { Candidate, Crystal } from "@/api/generated";
 import { CrystalImage } from "@/components/CrystalImage";
 import { Icon } from "@/components/Icon";
 import { ProgressBar } from "@/components/ProgressBar";
-import { RadioCard } from "@/components/RadioCard";
+import { SelectableCard } from "@/components/SelectableCard";
 import { Text } from "@/components/Text";
 import { TextLink } from "@/components/TextLink";
+import { Thumbnail } from "@/components/Thumbnail";
 import { formatHardness } from "@/utils/crystalFacts";
 
 interface CandidateCardProps {
@@ -31,18 +32,17 @@ export function CandidateCard({
 
   return (
     <View>
-      <RadioCard
+      <SelectableCard
+        role="radio"
         aria-label={`${name}, ${formatConfidence(confidence)}`}
         isSelected={isSelected}
+        paddingRight={12}
         onPress={onSelect}
       >
-        <View
-          width={58}
-          height={58}
+        <Thumbnail
+          size={58}
           alignItems="center"
           justifyContent="center"
-          borderRadius="$photo"
-          overflow="hidden"
           backgroundColor="$inputBackground"
         >
           {crystal ? (
@@ -50,7 +50,7 @@ export function CandidateCard({
           ) : (
             <Icon name="diamond-outline" size={24} colour="$textSecondary" />
           )}
-        </View>
+        </Thumbnail>
         <YStack flex={1} gap={5}>
           <XStack alignItems="center" gap={5}>
             <Text bold flexShrink={1}>
@@ -69,7 +69,7 @@ export function CandidateCard({
             {crystalId === null && "Not in the guide"}
           </Text>
         </YStack>
-      </RadioCard>
+      </SelectableCard>
       {/* A sibling of the radio, because screen readers cannot reach a nested control. */}
       {crystalId !== null && (
         <TextLink

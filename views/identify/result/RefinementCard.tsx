@@ -4,7 +4,7 @@ import { YStack } from "tamagui";
 import { Icon, type IconName } from "@/components/Icon";
 import { IconCircle } from "@/components/IconCircle";
 import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { TouchableCard } from "@/components/TouchableCard";
 
 interface RefinementCardProps {
   icon: IconName;
@@ -20,15 +20,12 @@ export function RefinementCard({
   onPress,
 }: RefinementCardProps): ReactNode {
   return (
-    <Touchable
+    <TouchableCard
       aria-label={title}
       accessibilityHint={description}
       onPress={onPress}
-      flexDirection="row"
       alignItems="center"
-      gap={12}
       padding={12}
-      borderRadius="$card"
       backgroundColor="$confidenceBackground"
     >
       <IconCircle icon={icon} fill="$surface" colour="$confidenceText" />
@@ -39,6 +36,6 @@ export function RefinementCard({
         </Text>
       </YStack>
       <Icon name="chevron-forward" size={18} />
-    </Touchable>
+    </TouchableCard>
   );
 }

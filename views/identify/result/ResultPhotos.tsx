@@ -5,15 +5,14 @@ import { View } from "tamagui";
 import type { Identification } from "@/api/generated";
 import { Badge } from "@/components/Badge";
 import { PhotoGallery } from "@/components/PhotoGallery";
+import { listIdentificationPhotos } from "@/utils/listIdentificationPhotos";
 
 /** Leaves the first candidate in view on the smallest screen. */
 const WINDOW_HEIGHT_FRACTION = 0.29;
 
 export function ResultPhotos({ identification }: { identification: Identification }): ReactNode {
   const { height } = useWindowDimensions();
-  const photos = [identification, ...identification.angles]
-    .filter(({ status }) => status === "done")
-    .flatMap(({ photo }) => photo ?? []);
+  const photos = listIdentificationPhotos(identification);
   if (photos.length === 0) return null;
 
   return (

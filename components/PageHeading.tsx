@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { YStack } from "tamagui";
 
-import { Text } from "@/components/Text";
+import { Text } from "./Text";
 
-export interface StepHeadingProps {
+export interface PageHeadingProps {
   title: string;
   message: string;
 }
 
-export function StepHeading({ title, message }: StepHeadingProps): ReactNode {
+export function PageHeading({ title, message }: PageHeadingProps): ReactNode {
   return (
     <YStack gap={2} paddingTop={4}>
       <Text role="heading" variant="pageTitle">
