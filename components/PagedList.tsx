@@ -8,11 +8,9 @@ import { Button } from "./Button";
 import { InlineError } from "./InlineError";
 import { QueryView } from "./QueryView";
 
-import { toApiError } from "@/api/ApiError";
 import { SCREEN_MARGIN } from "@/constants/layout";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
-import { showToast } from "@/stores/toast";
 
 interface PagedListProps<Row> {
   /** An infinite query with `select: flattenPages`. */
@@ -36,10 +34,7 @@ export function PagedList<Row extends { id: string }>({
 }: PagedListProps<Row>): ReactNode {
   const listRef = useRef<FlashListRef<Row>>(null);
   const bottomInset = useBottomInset();
-  const refreshProps = usePullToRefresh(async () => {
-    const { error } = await query.refetch();
-    if (error) showToast(toApiError(error).message);
-  });
+  const refreshProps = usePullToRefresh(query.refetch);
   useScrollToTop(listRef);
 
   function fetchNextPage(): void {

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
 
 import { FakeApi } from "@/dev/api/FakeApi";
@@ -31,7 +31,7 @@ it("asks a guest to sign in", async () => {
   expect(await screen.findByRole("button", { name: "Sign in" })).toBeOnTheScreen();
 });
 
-it("invites the first stone", async () => {
+it("shows the empty state without items", async () => {
   await renderApp({ path: "collection" });
 
   expect(await screen.findByText("No crystals yet. Identify or add one.")).toBeOnTheScreen();
@@ -47,6 +47,16 @@ it("loads on Retry after a failure", async () => {
   await pressControl("Retry");
 
   expect(await screen.findByText("Stone 1")).toBeOnTheScreen();
+});
+
+it("reports a failed pull to refresh", async () => {
+  const api = createApiWithItems(1);
+  await openCollection(api);
+  api.refuseRoute("GET /items", { status: 503, message: "Try again soon." });
+
+  await act(async () => fireEvent(screen.getByTestId("item-tile"), "refresh"));
+
+  expect(await screen.findByText("Try again soon.")).toBeOnTheScreen();
 });
 
 it("downloads every page", async () => {

@@ -5,6 +5,7 @@ import { accountQuery } from "@/hooks/account";
 import { useDailyTip, useLatestArticles } from "@/hooks/articles";
 import { guideQuery } from "@/hooks/crystals";
 import { useLatestHoroscopes } from "@/hooks/horoscopes";
+import type { Refetch } from "@/hooks/usePullToRefresh";
 
 export interface HomeContent {
   tip: Article | null;
@@ -15,7 +16,7 @@ export interface HomeContent {
   /** The failure of a section that has no stored copy to show. */
   error: Error | null;
   /** Also refreshes the credit badge, and the guide that the covers come from. */
-  refetch: () => Promise<unknown>;
+  refetch: Refetch;
 }
 
 export function useHomeContent(): HomeContent {
@@ -31,11 +32,10 @@ export function useHomeContent(): HomeContent {
     horoscopes: horoscopesQuery.data ?? [],
     isLoading: queries.some((query) => query.isPending),
     error: queries.find((query) => query.isLoadingError)?.error ?? null,
-    refetch: () =>
-      Promise.all([
-        ...queries.map((query) => query.refetch()),
-        queryClient.invalidateQueries({ queryKey: accountQuery.queryKey }),
-        queryClient.invalidateQueries({ queryKey: guideQuery.queryKey }),
-      ]),
+    refetch: () => {
+      void queryClient.invalidateQueries({ queryKey: accountQuery.queryKey });
+      void queryClient.invalidateQueries({ queryKey: guideQuery.queryKey });
+      return Promise.all(queries.map((query) => query.refetch()));
+    },
   };
 }

@@ -1,9 +1,9 @@
 import { useCategories } from "@/hooks/categories";
 import { useItems } from "@/hooks/items";
-import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { type RefreshProps, usePullToRefresh } from "@/hooks/usePullToRefresh";
 
 /** Pull-to-refresh props that download the items and the categories again. */
-export function useRefreshCollection(): ReturnType<typeof usePullToRefresh> {
+export function useRefreshCollection(): RefreshProps {
   const { refetch: refetchItems } = useItems();
   const { refetch: refetchCategories } = useCategories();
 

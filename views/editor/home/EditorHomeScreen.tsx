@@ -6,21 +6,15 @@ import { ContentSection } from "./ContentSection";
 import { IdentificationSections } from "./IdentificationSections";
 import { useEditorOverview } from "./useEditorOverview";
 
+import { CardListSkeleton } from "@/components/CardListSkeleton";
 import { ErrorState } from "@/components/ErrorState";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { Screen } from "@/components/Screen";
 import { ScreenBody } from "@/components/ScreenBody";
-import { Skeleton, SkeletonBlock } from "@/components/Skeleton";
 import { StackHeader } from "@/components/StackHeader";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 
-const attentionSkeleton = (
-  <Skeleton>
-    <SkeletonBlock width="40%" marginTop={10} />
-    <SkeletonBlock height={64} borderRadius="$card" />
-    <SkeletonBlock height={64} borderRadius="$card" />
-  </Skeleton>
-);
+const attentionSkeleton = <CardListSkeleton hasHeading cardCount={2} cardHeight={64} />;
 
 /** The content menu stays usable while the overview is loading or has failed. */
 export function EditorHomeScreen(): ReactNode {

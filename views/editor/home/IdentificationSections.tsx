@@ -51,10 +51,9 @@ export function IdentificationSections({
         ) : (
           <Card>
             <XStack alignItems="center" gap={12}>
-              <Text
-                variant="welcome"
-                color="$confidenceText"
-              >{`${Math.round(firstCandidateRate * 100)}%`}</Text>
+              <Text variant="welcome" color="$confidenceText">
+                {Math.round(firstCandidateRate * 100)}%
+              </Text>
               <Text bold flex={1}>
                 chose the first candidate
               </Text>

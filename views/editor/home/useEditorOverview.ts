@@ -4,6 +4,7 @@ import type { HoroscopeMonth, IdentificationStatistics, Vendor } from "@/api/gen
 import { useAllHoroscopeMonths } from "@/hooks/horoscopes";
 import { useIdentificationStatistics } from "@/hooks/identificationStatistics";
 import { useModerationQueueCount } from "@/hooks/moderation";
+import type { Refetch } from "@/hooks/usePullToRefresh";
 import { useVendors } from "@/hooks/vendors";
 
 export interface EditorOverview {
@@ -18,7 +19,7 @@ export interface EditorOverview {
 interface OverviewQuery {
   data: EditorOverview | undefined;
   error: Error | null;
-  refetch: () => Promise<unknown>;
+  refetch: Refetch;
 }
 
 function selectIncompleteMonths(summaries: HoroscopeMonth[]): HoroscopeMonth[] {

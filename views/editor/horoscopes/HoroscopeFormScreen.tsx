@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { XStack, YStack } from "tamagui";
 
 import { FieldCard } from "../fields/FieldCard";
 import { ContentFormScreen } from "../saveFlow/ContentFormScreen";
@@ -7,15 +6,12 @@ import { ContentFormScreen } from "../saveFlow/ContentFormScreen";
 import { buildHoroscopeContent, LABELS, MAX_TEXT_LENGTH } from "./horoscopeContent";
 
 import { type Horoscope, listHoroscopes } from "@/api/generated";
-import { Text } from "@/components/Text";
 import { SelectField } from "@/components/form/SelectField";
 import { TextField } from "@/components/form/TextField";
-import { SignIcon } from "@/components/horoscopes/SignIcon";
-import { ZODIAC_SIGN_LABELS } from "@/constants/crystalLabels";
+import { SignHeading } from "@/components/horoscopes/SignHeading";
 import type { ScreenProps } from "@/constants/routes";
 import { useCrystalOptions } from "@/hooks/useCrystalOptions";
 import { formatMonth } from "@/utils/dates";
-import { formatSignDates } from "@/utils/zodiac";
 
 export function HoroscopeFormScreen({ route }: ScreenProps<"EditorHoroscopeForm">): ReactNode {
   const { month, sign } = route.params;
@@ -34,17 +30,7 @@ export function HoroscopeFormScreen({ route }: ScreenProps<"EditorHoroscopeForm"
     >
       {(control) => (
         <FieldCard>
-          <XStack alignItems="center" gap={12}>
-            <SignIcon sign={sign} size={46} />
-            <YStack flex={1}>
-              <Text role="heading" variant="cardTitle">
-                {ZODIAC_SIGN_LABELS[sign]}
-              </Text>
-              <Text variant="small" secondary>
-                {formatSignDates(sign)}
-              </Text>
-            </YStack>
-          </XStack>
+          <SignHeading sign={sign} />
           <TextField
             control={control}
             name="text"

@@ -11,7 +11,7 @@ const schema = zHoroscopeRequest.pick({ text: true, crystalId: true }).required(
 type Values = z.infer<typeof schema>;
 
 export const LABELS = { text: "Horoscope", crystalId: "Stone of the month" };
-export const MAX_TEXT_LENGTH = zHoroscopeRequest.shape.text.maxLength ?? undefined;
+export const MAX_TEXT_LENGTH = zHoroscopeRequest.shape.text.maxLength;
 
 export function buildHoroscopeContent(
   month: string,

@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
-import { View, XStack, YStack } from "tamagui";
+import { XStack, YStack } from "tamagui";
 
 import { Badge, type BadgeProps } from "@/components/Badge";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Thumbnail } from "@/components/Thumbnail";
+import { TouchableCard } from "@/components/TouchableCard";
 
 export const THUMBNAIL_SIZE = 44;
 export const CONTENT_ROW_GAP = 6;
@@ -27,19 +28,13 @@ export function ContentRow({
   onPress,
 }: ContentRowProps): ReactNode {
   return (
-    <Touchable
+    <TouchableCard
       aria-label={[title, status?.label, description].filter(Boolean).join(". ")}
       onPress={onPress}
-      flexDirection="row"
       alignItems="center"
-      gap={12}
       padding={10}
-      borderRadius="$card"
-      backgroundColor="$surface"
     >
-      <View width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} borderRadius="$photo" overflow="hidden">
-        {thumbnail}
-      </View>
+      <Thumbnail size={THUMBNAIL_SIZE}>{thumbnail}</Thumbnail>
       <YStack flex={1}>
         <Text bold numberOfLines={2}>
           {title}
@@ -54,6 +49,6 @@ export function ContentRow({
         )}
       </YStack>
       <Icon name="chevron-forward" size={16} colour="$textSecondary" />
-    </Touchable>
+    </TouchableCard>
   );
 }

@@ -7,6 +7,7 @@ import { Card } from "@/components/Card";
 import { CrystalImage } from "@/components/CrystalImage";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Text } from "@/components/Text";
+import { Thumbnail } from "@/components/Thumbnail";
 import { type CrystalReferences, MIN_REFERENCE_PHOTO_COUNT } from "@/hooks/referencePhotos";
 
 export function ProgressCard({ crystal, photos }: CrystalReferences): ReactNode {
@@ -16,9 +17,9 @@ export function ProgressCard({ crystal, photos }: CrystalReferences): ReactNode 
   return (
     <Card gap={12} backgroundColor={crystal.identifiable ? "$confidenceBackground" : "$surface"}>
       <XStack alignItems="center" gap={12}>
-        <View width={64} height={64} borderRadius="$photo" overflow="hidden">
+        <Thumbnail size={64}>
           <CrystalImage crystal={crystal} />
-        </View>
+        </Thumbnail>
         <YStack flex={1} gap={2}>
           <Text role="heading" variant="cardTitle">
             {crystal.name}
@@ -31,11 +32,9 @@ export function ProgressCard({ crystal, photos }: CrystalReferences): ReactNode 
           <View flex={1}>
             <ProgressBar fraction={readyCount / MIN_REFERENCE_PHOTO_COUNT} />
           </View>
-          <Text
-            variant="small"
-            bold
-            color="$confidenceText"
-          >{`${readyCount} of ${MIN_REFERENCE_PHOTO_COUNT} ready`}</Text>
+          <Text variant="small" bold color="$confidenceText">
+            {readyCount} of {MIN_REFERENCE_PHOTO_COUNT} ready
+          </Text>
         </XStack>
       )}
     </Card>

@@ -1,14 +1,15 @@
 import { screen } from "@testing-library/react-native";
 
 import { FakeApi } from "@/dev/api/FakeApi";
+import { buildReferencePhoto } from "@/dev/api/editing";
 import { pressAlertButton, pressControl } from "@/dev/testing/actions";
 import { renderEditor } from "@/dev/testing/renderEditor";
 
 async function openReferences(embeddedCount: number) {
   const api = new FakeApi();
   const crystal = api.crystals.add({ name: "Larvikite", identifiable: false });
-  Array.from({ length: embeddedCount }, () =>
-    api.referencePhotos.add({ crystalId: crystal.id, isEmbedded: true }),
+  api.referencePhotos.rows = Array.from({ length: embeddedCount }, () =>
+    buildReferencePhoto({ crystalId: crystal.id, isEmbedded: true }),
   );
   const services = await renderEditor(api, "Guide entries", /^Larvikite/, /^Reference photos/);
   return { api, crystal, services };

@@ -6,7 +6,7 @@ import { ConflictActions } from "./ConflictActions";
 import type { ContentSource } from "./ContentType";
 import { useContentForm } from "./useContentForm";
 
-import { hasErrorCode } from "@/api/ApiError";
+import { hasErrorCode, ignoreNotFound } from "@/api/ApiError";
 import type { EditableRow } from "@/api/editableResource";
 import { Button } from "@/components/Button";
 import { InlineError } from "@/components/InlineError";
@@ -37,7 +37,7 @@ export function ContentForm<Row extends EditableRow, Values extends FieldValues,
   const finishScreen = useFinishScreen();
   const { form, row, conflict } = useContentForm(source, initialRow);
   const deletion = useMutation({
-    mutationFn: (id: string) => resource.deleteRow({ path: { id } }),
+    mutationFn: (id: string) => resource.deleteRow({ path: { id } }).catch(ignoreNotFound),
     onSuccess: (_response, id) => resource.updateCache(queryClient, id, null),
   });
   const isDeleting = deletion.isPending || deletion.isSuccess;

@@ -1,15 +1,3 @@
-import { ApiError, toApiError } from "@/api/ApiError";
-
-/** Returns `error` with each key of its `fields` replaced as `newNames` says. */
-export function renameErrorFields(
-  error: unknown,
-  newNames: Record<string, PropertyKey> = {},
-): ApiError {
-  const { code, message, fields } = toApiError(error);
-  const entries = Object.entries(fields).map(([name, texts]) => [newNames[name] ?? name, texts]);
-  return new ApiError({ code, message, fields: Object.fromEntries(entries) }, error);
-}
-
 /** Flattens react-hook-form's error tree into paths such as "photos.0.author". */
 function listErrorPaths(errors: object): string[] {
   return Object.entries(errors).flatMap(([key, error = {}]) =>

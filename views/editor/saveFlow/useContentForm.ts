@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import type { FieldValues, Path } from "react-hook-form";
 
 import type { ContentSource } from "./ContentType";
-import { findFirstErrorPath, renameErrorFields } from "./formErrors";
+import { findFirstErrorPath } from "./formErrors";
 import { listChangedLabels } from "./listChangedLabels";
 import { useSaveRow } from "./useSaveRow";
 
@@ -36,7 +36,12 @@ export function useContentForm<Row extends EditableRow, Values extends FieldValu
   const saveRow = useSaveRow(resource);
   const uploadPhoto = useUploadPhoto();
   const finishScreen = useFinishScreen();
-  const form = useApiForm({ schema, defaultValues: buildValues(row), onSubmit: saveOutput });
+  const form = useApiForm({
+    schema,
+    defaultValues: buildValues(row),
+    formFieldNames,
+    onSubmit: saveOutput,
+  });
 
   async function saveOutput(output: Output): Promise<void> {
     const baseRow = conflictingRow ?? row;
@@ -54,7 +59,7 @@ export function useContentForm<Row extends EditableRow, Values extends FieldValu
 
     // Another editor has deleted the row, so the next save creates it again.
     if (hasErrorCode(error, "not_found")) setBaseRow(null);
-    throw renameErrorFields(error, formFieldNames);
+    throw error;
   }
 
   function setBaseRow(baseRow: Row | null): void {

@@ -9,7 +9,7 @@ export function useSaveRow<Row extends EditableRow, Body>(
   resource: EditableResource<Row, Body>,
 ): (baseRow: Row | null, body: Body) => Promise<void> {
   const queryClient = useQueryClient();
-  const [newRowId] = useState(() => randomUUID());
+  const [newRowId] = useState(randomUUID);
   const hasSentCreateRef = useRef(false);
 
   async function updateRow({ id, updatedAt }: Row, body: Body): Promise<Row> {

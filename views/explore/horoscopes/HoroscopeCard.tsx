@@ -1,15 +1,13 @@
 import type { ReactNode } from "react";
-import { XStack, YStack } from "tamagui";
+import { YStack } from "tamagui";
 
 import type { Crystal, Horoscope } from "@/api/generated";
 import { Card } from "@/components/Card";
 import { Text } from "@/components/Text";
 import { CrystalRow } from "@/components/crystals/CrystalRow";
-import { SignIcon } from "@/components/horoscopes/SignIcon";
+import { SignHeading } from "@/components/horoscopes/SignHeading";
 import { splitHeadline } from "@/components/horoscopes/splitHeadline";
-import { ZODIAC_SIGN_LABELS } from "@/constants/crystalLabels";
 import { formatMonthName } from "@/utils/dates";
-import { formatSignDates } from "@/utils/zodiac";
 
 interface HoroscopeCardProps {
   horoscope: Horoscope;
@@ -27,17 +25,7 @@ export function HoroscopeCard({
 
   return (
     <Card gap={12} backgroundColor={isHighlighted ? "$confidenceBackground" : "$surface"}>
-      <XStack alignItems="center" gap={12}>
-        <SignIcon sign={sign} size={46} fill={isHighlighted ? "$surface" : undefined} />
-        <YStack flex={1}>
-          <Text role="heading" variant="cardTitle">
-            {ZODIAC_SIGN_LABELS[sign]}
-          </Text>
-          <Text variant="small" secondary>
-            {formatSignDates(sign)}
-          </Text>
-        </YStack>
-      </XStack>
+      <SignHeading sign={sign} iconFill={isHighlighted ? "$surface" : undefined} />
       <YStack gap={4}>
         <Text bold>{headline}</Text>
         {remainder !== "" && <Text lineHeight={23}>{remainder}</Text>}

@@ -12,7 +12,7 @@ import type { Crystal } from "@/api/generated";
 import { Text } from "@/components/Text";
 import { CrystalRow } from "@/components/crystals/CrystalRow";
 import { SCREEN_MARGIN } from "@/constants/layout";
-import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { type Refetch, usePullToRefresh } from "@/hooks/usePullToRefresh";
 
 /** A shorter list is quicker to scroll than to index. */
 const MIN_INDEXED_CRYSTAL_COUNT = 20;
@@ -22,7 +22,7 @@ interface GuideListProps {
   crystals: readonly Crystal[];
   searchText: string;
   filters: GuideFilters;
-  onRefresh: () => Promise<unknown>;
+  onRefresh: Refetch;
 }
 
 export function GuideList({ crystals, searchText, filters, onRefresh }: GuideListProps): ReactNode {

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { ChipsField } from "../../fields/ChipsField";
 import { SwitchField } from "../../fields/SwitchField";
 import { TextListField } from "../../fields/TextListField";
-import { LABELS, type CrystalFieldsProps } from "../crystalFormSchema";
+import { type CrystalFieldsProps, LABELS } from "../crystalFormSchema";
 
 import { zCrystalRequest } from "@/api/generated/zod.gen";
 import { FoldingFieldGroup } from "@/components/form/FoldingFieldGroup";
@@ -41,7 +41,7 @@ export function DescriptionGroup({
         name="summary"
         label={LABELS.summary}
         placeholder="A few words for lists"
-        characterLimit={zCrystalRequest.shape.summary.maxLength ?? undefined}
+        characterLimit={zCrystalRequest.shape.summary.maxLength}
       />
       <TextField control={control} name="description" label={LABELS.description} multiline />
       <ChipsField
