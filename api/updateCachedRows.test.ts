@@ -5,7 +5,7 @@ import { updateCachedRows, upsertRow } from "./updateCachedRows";
 const fetchNames = jest.fn<Promise<string[]>, []>();
 const namesQuery = queryOptions({ queryKey: ["names"], queryFn: () => fetchNames() });
 
-it("does not pass one saved row off as a list that never loaded", async () => {
+it("does not cache a saved row when its list has not loaded", async () => {
   const queryClient = new QueryClient();
 
   await updateCachedRows(queryClient, namesQuery.queryKey, (names) => [...names, "Agate"]);

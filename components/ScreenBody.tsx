@@ -11,7 +11,7 @@ import { ScreenFooter } from "./ScreenFooter";
 import { SCREEN_MARGIN } from "@/constants/layout";
 import { useBottomInset } from "@/hooks/useBottomInset";
 
-/** Room under the caret for the rest of the field and its error. */
+/** Space under the caret for the rest of the field and its error. */
 const CARET_CLEARANCE = 48;
 
 export const ScrollToViewContext = createContext<((view: View) => void) | null>(null);

@@ -1,6 +1,7 @@
 import { queryOptions, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
-import { useServices } from "@/services/Services";
+import { useSettingsPrompt } from "./useSettingsPrompt";
+
 import { type PositionResult, readPosition } from "@/services/readPosition";
 import { showToast } from "@/stores/toast";
 import type { Coordinates } from "@/utils/coordinates";
@@ -29,17 +30,14 @@ interface PositionRequest {
 /** For a "Use my location" control. It asks for permission, and explains a failure to the user. */
 export function usePositionRequest(onSuccess: (coordinates: Coordinates) => void): PositionRequest {
   const queryClient = useQueryClient();
-  const { showAlert, openSettings } = useServices();
+  const showSettingsPrompt = useSettingsPrompt();
 
   function handleResult(result: PositionResult): void {
     queryClient.setQueryData(positionQuery.queryKey, result);
     if (result.coordinates) {
       onSuccess(result.coordinates);
     } else if (result.failure === "denied") {
-      showAlert("Location access is off", "Turn it on in Settings, or search for a city.", [
-        { text: "Not now", style: "cancel" },
-        { text: "Open Settings", onPress: () => void openSettings() },
-      ]);
+      showSettingsPrompt("Location access is off", "Turn it on in Settings, or search for a city.");
     } else {
       showToast("We couldn't find you. Search for a city instead.");
     }

@@ -1,6 +1,7 @@
 import * as ImagePicker from "expo-image-picker";
 
-import { useServices } from "@/services/Services";
+import { useSettingsPrompt } from "./useSettingsPrompt";
+
 import { showToast } from "@/stores/toast";
 import { type LocalPhoto, preparePhoto } from "@/utils/photos";
 
@@ -27,16 +28,16 @@ async function preparePickedPhotos(
 
 /** The system camera and gallery. Both resolve to no photos when the user backs out. */
 export function usePhotoPicker(): PhotoPicker {
-  const { showAlert, openSettings } = useServices();
+  const showSettingsPrompt = useSettingsPrompt();
 
   async function takePhoto(): Promise<LocalPhoto[]> {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
     if (granted) return preparePickedPhotos(ImagePicker.launchCameraAsync(), 1);
 
-    showAlert("Camera access is off", "Turn it on in Settings, or choose from your gallery.", [
-      { text: "Not now", style: "cancel" },
-      { text: "Open Settings", onPress: () => void openSettings() },
-    ]);
+    showSettingsPrompt(
+      "Camera access is off",
+      "Turn it on in Settings, or choose from your gallery.",
+    );
     return [];
   }
 

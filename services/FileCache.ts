@@ -4,7 +4,7 @@ export interface CachedFile {
   openShareSheet: () => Promise<void>;
 }
 
-/** Holds files on their way to or from other apps. */
+/** Stores the temporary files that the app shares with other apps or receives from them. */
 export interface FileCache {
   /** Replaces any file of that name. */
   createFile: (name: string, mimeType: string) => CachedFile;

@@ -23,7 +23,7 @@ export interface Settings {
   supportEmail: string;
 }
 
-/** What the app needs from outside itself. The entry point supplies it. */
+/** The app's external dependencies, which the entry point supplies. */
 export interface Services extends Settings {
   fetch: typeof fetch;
   tokenStore: TokenStore;

@@ -1,16 +1,9 @@
-import { createPermissionHook, type PermissionResponse, PermissionStatus } from "expo";
+import { createPermissionHook } from "expo";
 import type { CameraViewProps } from "expo-camera";
 import { Component, type ReactNode } from "react";
 import { View } from "react-native";
 
-export function buildPermission(status: `${PermissionStatus}`): PermissionResponse {
-  return {
-    status: status as PermissionStatus,
-    granted: status === PermissionStatus.GRANTED,
-    canAskAgain: status !== PermissionStatus.DENIED,
-    expires: "never",
-  };
-}
+import { buildPermission } from "./buildPermission";
 
 export const getCameraPermission = jest.fn(async () => buildPermission("granted"));
 export const requestCameraPermission = jest.fn(async () => buildPermission("granted"));

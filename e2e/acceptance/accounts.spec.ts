@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { buildUniqueEmail, signUpCollector } from "../support/api";
-import { fillField, findText, openApp, pressControl, test } from "../support/app";
+import { fillField, findText, openApp, pressControl, submitSignIn, test } from "../support/app";
 import { readMagicCode } from "../support/mail";
 
 import { SAMPLE_PASSWORD } from "@/dev/sampleLogins";
@@ -21,11 +21,8 @@ test("a new user signs up and has three credits", async ({ page }) => {
 
 test("a wrong password is refused inline", async ({ page }) => {
   const { user } = await signUpCollector();
-  await openApp(page, "/auth/signin");
 
-  await fillField(page, "Email", user.email);
-  await fillField(page, "Password", "not the password");
-  await pressControl(page, "Sign in");
+  await submitSignIn(page, user.email, "not the password");
 
   await expect(findText(page, "Wrong email or password")).toBeVisible();
 });

@@ -3,13 +3,11 @@ import { expect } from "@playwright/test";
 import { signUpCollector } from "../support/api";
 import { fillField, findControl, findText, openApp, pressControl, test } from "../support/app";
 import { subscribeToPlan } from "../support/billing";
-
-import { createItem, listItems } from "@/api/generated";
+import { addItems, fetchItems } from "../support/items";
 
 test("acceptance check 7: the monthly plan lifts the limit of 25 items", async ({ page }) => {
   const session = await signUpCollector();
-  const itemRequest = { auth: session.token, body: { customName: "Pebble" } };
-  await Promise.all(Array.from({ length: 25 }, () => createItem(itemRequest)));
+  await addItems(session, 25);
   await openApp(page, "/collection", session);
   await findText(page, "25/25").waitFor();
 
@@ -23,7 +21,7 @@ test("acceptance check 7: the monthly plan lifts the limit of 25 items", async (
   await pressControl(page, "Save");
 
   await expect(findControl(page, "Beach find")).toBeVisible();
-  expect((await listItems({ auth: session.token })).data.results).toHaveLength(26);
+  expect(await fetchItems(session)).toHaveLength(26);
   await openApp(page, "/profile");
   await expect(findControl(page, "Monthly plan", "heading")).toBeVisible();
 });

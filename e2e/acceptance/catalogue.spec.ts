@@ -7,8 +7,9 @@ import { findCrystal, signUpCollector, uploadSampleImage } from "../support/api"
 import { findControl, openApp, pressControl, test } from "../support/app";
 import { subscribeToPlan } from "../support/billing";
 import { chooseCsvFile, openCollectionMenuItem } from "../support/csvFiles";
+import { addItem, fetchItems } from "../support/items";
 
-import { createCategory, createItem, listCategories, listItems } from "@/api/generated";
+import { createCategory, listCategories } from "@/api/generated";
 
 async function downloadFile(page: Page, buttonName: string) {
   const download = page.waitForEvent("download");
@@ -34,10 +35,7 @@ test("an export imports into a new account with every field", async ({ page }) =
   };
   const { data: category } = await createCategory({ auth: owner.token, body: { name: "Quartz" } });
   const photo = await uploadSampleImage(owner, "amethyst");
-  await createItem({
-    auth: owner.token,
-    body: { ...fields, categoryId: category.id, photoIds: [photo.id] },
-  });
+  await addItem(owner, { ...fields, categoryId: category.id, photoIds: [photo.id] });
 
   await openApp(page, "/collection", owner);
   await openCollectionMenuItem(page, "Export everything");
@@ -52,7 +50,7 @@ test("an export imports into a new account with every field", async ({ page }) =
   await pressControl(page, "See your collection");
 
   await expect(findControl(page, "=Geode")).toBeVisible();
-  expect((await listItems({ auth: newOwner.token })).data.results).toMatchObject([fields]);
+  expect(await fetchItems(newOwner)).toMatchObject([fields]);
   expect((await listCategories({ auth: newOwner.token })).data).toMatchObject([{ name: "Quartz" }]);
 });
 
@@ -69,13 +67,14 @@ test("a spreadsheet imports with a changed column and a chosen date order", asyn
   await pressControl(page, "Import 1 stone");
   await pressControl(page, "See your collection");
 
-  const { data } = await listItems({ auth: session.token });
-  expect(data.results).toMatchObject([{ acquiredOn: "2024-02-01", notes: "Size: 4 cm" }]);
+  expect(await fetchItems(session)).toMatchObject([
+    { acquiredOn: "2024-02-01", notes: "Size: 4 cm" },
+  ]);
 });
 
 test("labels for chosen stones arrive as a PDF", async ({ page }) => {
   const session = await signUpCollector();
-  await createItem({ auth: session.token, body: { customName: "Geode" } });
+  await addItem(session, { customName: "Geode" });
   await openApp(page, "/collection", session);
 
   await openCollectionMenuItem(page, "Print labels");

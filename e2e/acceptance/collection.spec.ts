@@ -10,25 +10,22 @@ import {
   pressControl,
   test,
 } from "../support/app";
+import { addItem, addItems, fetchItems } from "../support/items";
 
-import { createCategory, createItem, getItem, listItems } from "@/api/generated";
-
-async function addItem(session, body) {
-  return (await createItem({ auth: session.token, body })).data;
-}
+import { createCategory, getItem } from "@/api/generated";
 
 test("acceptance check 4: at 25 items, + opens the Paywall and creates nothing", async ({
   page,
 }) => {
   const session = await signUpCollector();
-  await Promise.all(Array.from({ length: 25 }, () => addItem(session, { customName: "Pebble" })));
+  await addItems(session, 25);
   await openApp(page, "/collection", session);
   await findText(page, "25/25").waitFor();
 
   await pressControl(page, "Add a stone");
 
   await expect(findText(page, "Room for every stone")).toBeVisible();
-  expect((await listItems({ auth: session.token })).data.results).toHaveLength(25);
+  expect(await fetchItems(session)).toHaveLength(25);
 });
 
 test("acceptance check 5: a new item shows in the grid, its category and Detail", async ({
@@ -79,9 +76,7 @@ test("acceptance check 6: deleting a category leaves its item uncategorised", as
   await pressControl(page, "Citrine");
 
   await expect(findText(page, "Uncategorised")).toBeVisible();
-  expect((await listItems({ auth: session.token })).data.results).toMatchObject([
-    { categoryId: null },
-  ]);
+  expect(await fetchItems(session)).toMatchObject([{ categoryId: null }]);
 });
 
 test("acceptance check 11: after a cold start offline the collection is read-only", async ({

@@ -1,7 +1,15 @@
 import { expect } from "@playwright/test";
 
 import { getSampleImagePath, signUpCollector } from "../support/api";
-import { fillField, findControl, findText, openApp, pressControl, test } from "../support/app";
+import {
+  chooseFiles,
+  findControl,
+  findText,
+  openApp,
+  pressControl,
+  submitSignIn,
+  test,
+} from "../support/app";
 import { publishPost } from "../support/posts";
 
 import { createItem } from "@/api/generated";
@@ -26,9 +34,7 @@ test("a first post follows the guidelines and appears in the feed", async ({ pag
   await pressControl(page, "New post");
   await pressControl(page, "Agree and continue");
 
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressControl(page, "Photo from gallery");
-  await (await fileChooser).setFiles(getSampleImagePath("citrine"));
+  await chooseFiles(page, "Photo from gallery", getSampleImagePath("citrine"));
   await findControl(page, "Remove photo").waitFor();
   await pressControl(page, "Share");
 
@@ -60,10 +66,7 @@ test("acceptance check 12: a deleted account cannot sign in and has no posts", a
   await pressControl(page, "Delete");
   await findText(page, "Your account has been deleted.").waitFor();
 
-  await openApp(page, "/auth/signin");
-  await fillField(page, "Email", session.user.email);
-  await fillField(page, "Password", SAMPLE_PASSWORD);
-  await pressControl(page, "Sign in");
+  await submitSignIn(page, session.user.email, SAMPLE_PASSWORD);
   await expect(findText(page, "Wrong email or password")).toBeVisible();
   await openApp(page, "/community");
   await expectFeedWithout(page, post);

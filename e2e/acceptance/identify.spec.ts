@@ -7,11 +7,12 @@ import { setCameraImage, waitForCamera } from "../support/camera";
 import {
   chooseFromGallery,
   deleteNextUpload,
+  fetchResult,
   identifyImage,
   submitFromGallery,
 } from "../support/identifications";
 
-import { getAccount, getIdentification } from "@/api/generated";
+import { getAccount } from "@/api/generated";
 
 const AMETHYST_PATH = getSampleImagePath("amethyst");
 const DATASET_DIRECTORY = process.env.PHOTO_DATASET_DIRECTORY;
@@ -20,10 +21,6 @@ const REAL_AMETHYST_PATH = `${DATASET_DIRECTORY}/amethyst/laduwka-fd6b68f80fe2.w
 
 async function getCreditsRemaining(session) {
   return (await getAccount({ auth: session.token })).data.creditsRemaining;
-}
-
-async function fetchResult(session, id) {
-  return (await getIdentification({ auth: session.token, path: { id } })).data;
 }
 
 function getAmethystConfidence({ candidates }) {

@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from "@playwright/test";
+import { expect, test as baseTest } from "@playwright/test";
 
 import { API_URL } from "./urls";
 
@@ -47,6 +47,20 @@ export function pressControl(page, name, role = "button") {
 
 export function fillField(page, label, text) {
   return page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
+}
+
+/** Presses a button that opens a file picker, and chooses `files` there. */
+export async function chooseFiles(page, buttonName, files) {
+  const fileChooser = page.waitForEvent("filechooser");
+  await pressControl(page, buttonName);
+  await (await fileChooser).setFiles(files);
+}
+
+export async function submitSignIn(page, email, password) {
+  await openApp(page, "/auth/signin");
+  await fillField(page, "Email", email);
+  await fillField(page, "Password", password);
+  await pressControl(page, "Sign in");
 }
 
 /** Makes the API unreachable while the app's own files still load, as on a phone in flight mode. */

@@ -1,11 +1,9 @@
 import type { Page } from "@playwright/test";
 
-import { pressControl } from "./app";
+import { chooseFiles, pressControl } from "./app";
 
 export async function chooseCsvFile(page: Page, buffer: Buffer, buttonName = "Choose a CSV file") {
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressControl(page, buttonName);
-  await (await fileChooser).setFiles({ name: "minerals.csv", mimeType: "text/csv", buffer });
+  await chooseFiles(page, buttonName, { name: "minerals.csv", mimeType: "text/csv", buffer });
 }
 
 export async function openCollectionMenuItem(page: Page, label: string) {

@@ -2,27 +2,30 @@ import { readFile, rm } from "node:fs/promises";
 
 import { expect } from "@playwright/test";
 
-import { pressControl } from "./app";
+import { chooseFiles, pressControl } from "./app";
 import { API_URL } from "./urls";
 
 import { createIdentification, createPhoto, getIdentification } from "@/api/generated";
 
 const MEDIA_DIRECTORY = "test-results/media";
 
+export async function fetchResult(session, id) {
+  return (await getIdentification({ auth: session.token, path: { id } })).data;
+}
+
 /** Identifies an image, given as a path or a Buffer, through the API. This uses a credit. */
-export async function identifyImage({ token: auth }, image) {
+export async function identifyImage(session, image) {
+  const auth = session.token;
   const file = new Blob([typeof image === "string" ? await readFile(image) : image]);
   const { data: photo } = await createPhoto({ auth, body: { file } });
   const { id } = (await createIdentification({ auth, body: { photoId: photo.id } })).data;
-  const fetchResult = async () => (await getIdentification({ auth, path: { id } })).data;
-  await expect.poll(fetchResult).toMatchObject({ status: "done" });
-  return fetchResult();
+
+  await expect.poll(() => fetchResult(session, id)).toMatchObject({ status: "done" });
+  return fetchResult(session, id);
 }
 
 export async function chooseFromGallery(page, imagePath) {
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressControl(page, "Choose from gallery");
-  await (await fileChooser).setFiles(imagePath);
+  await chooseFiles(page, "Choose from gallery", imagePath);
 }
 
 export async function submitFromGallery(page, imagePath) {

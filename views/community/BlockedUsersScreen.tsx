@@ -1,12 +1,10 @@
 import type { ReactNode } from "react";
 
-import { AuthorRow } from "./actions/AuthorRow";
+import { AuthorList } from "./actions/AuthorList";
 
 import { EmptyState } from "@/components/EmptyState";
-import { PagedList } from "@/components/PagedList";
 import { Screen } from "@/components/Screen";
 import { StackHeader } from "@/components/StackHeader";
-import { Text } from "@/components/Text";
 import { useBlockedAuthors, useUnblockAuthor } from "@/hooks/blocks";
 
 export function BlockedUsersScreen(): ReactNode {
@@ -16,14 +14,9 @@ export function BlockedUsersScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader title="Blocked users" />
-      <PagedList
+      <AuthorList
         query={authorsQuery}
-        gap={8}
-        header={
-          <Text variant="small" secondary paddingBottom={12}>
-            {"You don't see posts from these people. They aren't told."}
-          </Text>
-        }
+        description="You don't see posts from these people. They aren't told."
         emptyState={
           <EmptyState
             specimen="lapisLazuli"
@@ -31,16 +24,11 @@ export function BlockedUsersScreen(): ReactNode {
             message="You can block someone from the menu on any of their posts."
           />
         }
-        renderRow={(author) => (
-          <AuthorRow
-            author={author}
-            actionLabel="Unblock"
-            action={{
-              sendRequest: () => unblockAuthor(author.id),
-              successMessage: `${author.displayName} is unblocked`,
-            }}
-          />
-        )}
+        actionLabel="Unblock"
+        buildAction={(author) => ({
+          sendRequest: () => unblockAuthor(author.id),
+          successMessage: `${author.displayName} is unblocked`,
+        })}
       />
     </Screen>
   );

@@ -19,7 +19,7 @@ import { Text } from "@/components/Text";
 import { useAccount } from "@/hooks/account";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 
-/** It uses no QueryView, so that support and sign-out stay in reach if the account fails to load. */
+/** It uses no QueryView, so that support and sign-out stay available if the account fails to load. */
 export function ProfileScreen(): ReactNode {
   const { data: user, error, refetch } = useAccount();
   const refreshProps = usePullToRefresh(refetch);

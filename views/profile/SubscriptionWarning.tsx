@@ -9,7 +9,7 @@ import { APP_STORE } from "@/constants/plans";
 import { useAccount } from "@/hooks/account";
 import { hasUnlimitedPlan } from "@/utils/hasUnlimitedPlan";
 
-/** A free user sees a quiet version: the store may hold a payment that the server has not seen. */
+/** A free user sees only a notice: the store may hold a payment that the server has not seen. */
 export function SubscriptionWarning(): ReactNode {
   const { data: user } = useAccount();
   const message = `Deleting your account doesn't cancel a subscription. Cancel it in ${APP_STORE.name} to stop the payments.`;

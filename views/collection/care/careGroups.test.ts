@@ -5,12 +5,7 @@ import { buildItem } from "@/dev/api/collection";
 import { buildCrystal } from "@/dev/api/crystals";
 
 function buildEntries(ratings: Partial<Crystal>, locations = ["Desk"]) {
-  const crystal = buildCrystal({
-    waterRating: "safe",
-    sunlightRating: "safe",
-    toxicityRating: "safe",
-    ...ratings,
-  });
+  const crystal = buildCrystal(ratings);
   const items = locations.map((storageLocation) =>
     buildItem({ crystalId: crystal.id, storageLocation }),
   );
@@ -40,7 +35,7 @@ it.each([
   expect(buildEntries(ratings, [location])[0]?.risks).toHaveLength(expectedCount);
 });
 
-it("puts places with stones at risk first, and no place last", () => {
+it("sorts locations with items at risk first, and the empty location last", () => {
   const groups = groupByLocation(
     buildEntries({ waterRating: "avoid" }, ["", "Desk", "Shower", "Altar"]),
   );
@@ -48,6 +43,6 @@ it("puts places with stones at risk first, and no place last", () => {
   expect(groups.map(({ location }) => location)).toEqual(["Shower", "Altar", "Desk", ""]);
 });
 
-it("groups places whatever their case", () => {
+it("groups locations case-insensitively", () => {
   expect(groupByLocation(buildEntries({ waterRating: "avoid" }, ["Desk", "desk"]))).toHaveLength(1);
 });

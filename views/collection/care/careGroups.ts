@@ -48,7 +48,7 @@ export function filterCareEntries(entries: CareEntry[], filter: CareFilter | nul
   return entries.filter(({ warnings }) => warnings.some((note) => matchesFilter(note, filter)));
 }
 
-/** Places with stones at risk come first, and stones without a place last. */
+/** Locations with items at risk come first, and items without a location last. */
 function compareGroups(first: CareGroup, second: CareGroup): number {
   return (
     second.atRiskCount - first.atRiskCount ||

@@ -67,7 +67,7 @@ export function ItemForm({ initialItem, prefill }: ItemFormProps): ReactNode {
     if (item) {
       navigation.dispatch(StackActions.popTo("ItemDetail", { itemId: item.id }));
     } else if (prefill.identificationId) {
-      // Back on the Result, "Add to collection" would invite a duplicate.
+      // Back on the Result, "Add to collection" could create a duplicate.
       navigation.dispatch(SHOW_COLLECTION_ACTION);
     } else {
       navigation.goBack();

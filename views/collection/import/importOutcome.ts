@@ -13,7 +13,7 @@ export function exceedsCapacity({
   return newCount + invalidCount > (remainingCapacity ?? Infinity);
 }
 
-/** The first thing that stands between the user and the import. */
+/** Returns the first condition that blocks the import, or "ready". */
 export function getImportOutcome(report: ImportReport): ImportOutcome {
   if (report.needsDateOrder || report.needsDecimalMark) return "ambiguous";
   if (report.invalidCount > 0) return "invalid";

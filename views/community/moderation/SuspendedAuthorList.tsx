@@ -1,10 +1,8 @@
 import type { ReactNode } from "react";
 
-import { AuthorRow } from "../actions/AuthorRow";
+import { AuthorList } from "../actions/AuthorList";
 
 import { EmptyState } from "@/components/EmptyState";
-import { PagedList } from "@/components/PagedList";
-import { Text } from "@/components/Text";
 import { useSetSuspension, useSuspendedAuthors } from "@/hooks/moderation";
 
 export function SuspendedAuthorList(): ReactNode {
@@ -12,14 +10,9 @@ export function SuspendedAuthorList(): ReactNode {
   const setSuspension = useSetSuspension();
 
   return (
-    <PagedList
+    <AuthorList
       query={authorsQuery}
-      gap={8}
-      header={
-        <Text variant="small" secondary paddingBottom={12}>
-          {"These people can use Druzy, but they can't post."}
-        </Text>
-      }
+      description="These people can use Druzy, but they can't post."
       emptyState={
         <EmptyState
           specimen="citrine"
@@ -27,16 +20,11 @@ export function SuspendedAuthorList(): ReactNode {
           message="You can suspend an author while you review their post."
         />
       }
-      renderRow={(author) => (
-        <AuthorRow
-          author={author}
-          actionLabel="Reinstate"
-          action={{
-            sendRequest: () => setSuspension(author.id, false),
-            successMessage: `${author.displayName} can post again`,
-          }}
-        />
-      )}
+      actionLabel="Reinstate"
+      buildAction={(author) => ({
+        sendRequest: () => setSuspension(author.id, false),
+        successMessage: `${author.displayName} can post again`,
+      })}
     />
   );
 }

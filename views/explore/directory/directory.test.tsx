@@ -7,6 +7,7 @@ import { Platform } from "react-native";
 
 import { FakeApi } from "@/dev/api/FakeApi";
 import { fillField, pressAlertButton, pressControl } from "@/dev/testing/actions";
+import { buildPermission } from "@/dev/testing/buildPermission";
 import { renderApp } from "@/dev/testing/renderApp";
 import { POSITION_TIMEOUT_MS } from "@/services/readPosition";
 
@@ -23,10 +24,6 @@ const EXPECTED_MAP_URL = Platform.select({
   ios: "https://maps.apple.com/?daddr=51.53400,-0.12800",
   android: "geo:51.53400,-0.12800?q=51.53400,-0.12800(Near%20Shop)",
 });
-
-function buildPermission(status: Location.PermissionStatus) {
-  return { status, granted: status === GRANTED, canAskAgain: true, expires: "never" as const };
-}
 
 function setPermission(status: Location.PermissionStatus, statusAfterRequest = status) {
   jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(buildPermission(status));
@@ -106,7 +103,7 @@ describe("with location allowed", () => {
     expect(getLastQuery(api)).toEqual({ lat: "51.507", lng: "-0.128", radiusKm: "25" });
   });
 
-  it("lists farther places for a larger radius", async () => {
+  it("shows farther listings for a larger radius", async () => {
     await openDirectory();
 
     await pressControl("Radius: 25 km");
@@ -186,7 +183,7 @@ describe("without a position", () => {
     expect(await screen.findByText("Near Shop")).toBeOnTheScreen();
   });
 
-  it("acceptance check 9: lists places near a chosen city when location is denied", async () => {
+  it("acceptance check 9: shows listings near a chosen city when location is denied", async () => {
     setPermission(UNDETERMINED, DENIED);
     const { api } = await openDirectory();
 

@@ -2,7 +2,8 @@ import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { pressControl } from "@/dev/testing/actions";
-import { buildPermission, getCameraPermission, takePicture } from "@/dev/testing/fakeCamera";
+import { buildPermission } from "@/dev/testing/buildPermission";
+import { getCameraPermission, takePicture } from "@/dev/testing/fakeCamera";
 import { imageContext } from "@/dev/testing/fakeImageManipulator";
 import { renderApp } from "@/dev/testing/renderApp";
 
