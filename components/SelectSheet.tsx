@@ -6,7 +6,7 @@ import { Sheet, type SheetProps } from "./Sheet";
 /** More rows than this would not fit on a small phone. */
 const MAX_SHORT_SHEET_OPTION_COUNT = 6;
 
-export interface SelectSheetProps<Value> extends SheetProps, OptionListProps<Value> {
+interface SelectSheetProps<Value> extends SheetProps, OptionListProps<Value> {
   /** Keeps the sheet open after a choice. `onSelect` then toggles the value. */
   isMultiple?: boolean;
 }

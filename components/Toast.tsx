@@ -10,15 +10,17 @@ import { hideToast, useToastStore } from "@/stores/toast";
 const TOAST_DURATION_MS = 4000;
 
 export function Toast(): ReactNode {
-  const message = useToastStore((state) => state.message);
+  // Each `showToast` makes a new state object, so a repeated message restarts the timer.
+  const toast = useToastStore();
+  const { message } = toast;
   const insets = useSafeAreaInsets();
   useAnnouncement(message);
 
   useEffect(() => {
-    if (message === null) return;
+    if (toast.message === null) return;
     const timer = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [message]);
+  }, [toast]);
 
   if (message === null) return null;
 

@@ -22,7 +22,7 @@ import { defineOfflineQuery } from "@/api/offlineQuery";
 import { updateCachedRows, upsertRow } from "@/api/updateCachedRows";
 import { useIsSignedIn } from "@/stores/session";
 
-export type CategoryInput = Pick<Category, "id" | "name">;
+type CategoryInput = Pick<Category, "id" | "name">;
 type CategoryMutation = UseMutationResult<Category, Error, CategoryInput>;
 
 export const categoriesQuery = defineOfflineQuery<Category[]>(

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { buildPermission } from "./buildPermission";
 
 export const getCameraPermission = jest.fn(async () => buildPermission("granted"));
-export const requestCameraPermission = jest.fn(async () => buildPermission("granted"));
+const requestCameraPermission = jest.fn(async () => buildPermission("granted"));
 export const takePicture = jest.fn(async () => ({
   uri: "file:///cache/camera.jpg",
   width: 3024,

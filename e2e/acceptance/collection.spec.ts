@@ -95,6 +95,17 @@ test("acceptance check 11: after a cold start offline the collection is read-onl
   await expect(findControl(page, "Edit")).toBeDisabled();
 });
 
+test("a failed save scrolls to its first error", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, "/collection", await signUpCollector());
+  await pressControl(page, "Add a stone");
+  await fillField(page, "Source", "Spring show");
+
+  await pressControl(page, "Save");
+
+  await expect(findText(page, "Add a photo, a crystal or a name.")).toBeInViewport();
+});
+
 // UTC−10 and UTC+13. A loop is how Playwright parametrises a test.
 for (const timezoneId of ["Pacific/Honolulu", "Pacific/Tongatapu"]) {
   test.describe(timezoneId, () => {

@@ -63,24 +63,24 @@ describe("reading", () => {
     expect(await screen.findByText(crystal.description)).toBeOnTheScreen();
   });
 
-  it("says so when an opened post has been deleted meanwhile", async () => {
+  async function openDeletedPost() {
     const post = api.posts.add();
     await openFeed();
     await screen.findByText(post.caption);
     api.posts.delete(post.id);
-
     await pressControl("Open post by Juno");
+  }
+
+  it("replaces a deleted post and its menu with a notice", async () => {
+    await openDeletedPost();
 
     expect(await screen.findByText("This post isn't available")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: /^Options for post/ })).toBeNull();
   });
 
-  it("takes a post that turned out to be deleted out of the feed", async () => {
-    const post = api.posts.add();
-    await openFeed();
-    await screen.findByText(post.caption);
-    api.posts.delete(post.id);
+  it("removes a post from the feed when its detail is not found", async () => {
+    await openDeletedPost();
 
-    await pressControl("Open post by Juno");
     await pressControl("See other posts");
 
     expect(await screen.findByText("No posts yet")).toBeOnTheScreen();

@@ -4,6 +4,7 @@ import { PostMenu } from "./actions/PostMenu";
 import { PostDetail } from "./post/PostDetail";
 import { PostMenuButton } from "./post/PostMenuButton";
 
+import { hasErrorCode } from "@/api/ApiError";
 import { Button } from "@/components/Button";
 import { DetailSkeleton } from "@/components/DetailSkeleton";
 import { EmptyState } from "@/components/EmptyState";
@@ -16,6 +17,8 @@ import { usePost } from "@/hooks/posts";
 export function PostDetailScreen({ navigation, route }: ScreenProps<"PostDetail">): ReactNode {
   const postQuery = usePost(route.params.postId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  // A list's copy stays in `data` after the server has reported the post gone.
+  const menuPost = hasErrorCode(postQuery.error, "not_found") ? undefined : postQuery.data;
 
   const notFoundState = (
     <EmptyState
@@ -33,16 +36,14 @@ export function PostDetailScreen({ navigation, route }: ScreenProps<"PostDetail"
   return (
     <Screen>
       <StackHeader title="Post">
-        {postQuery.data && (
-          <PostMenuButton post={postQuery.data} onPress={() => setIsMenuOpen(true)} />
-        )}
+        {menuPost && <PostMenuButton post={menuPost} onPress={() => setIsMenuOpen(true)} />}
       </StackHeader>
       <QueryView query={postQuery} skeleton={<DetailSkeleton />} notFoundState={notFoundState}>
         {(post) => <PostDetail post={post} />}
       </QueryView>
-      {postQuery.data && (
+      {menuPost && (
         <PostMenu
-          post={postQuery.data}
+          post={menuPost}
           isOpen={isMenuOpen}
           onClose={() => setIsMenuOpen(false)}
           onActionSuccess={navigation.goBack}

@@ -33,6 +33,18 @@ it("shows a refused name's error at the field", async () => {
   expect(await screen.findByText("Already in use.")).toBeOnTheScreen();
 });
 
+it("saves the latest name when the server returns an earlier attempt", async () => {
+  const { api } = await openCategories();
+  jest
+    .spyOn(api.categories, "add")
+    .mockImplementationOnce(({ id }) => api.categories.add({ id, name: "Alter" }));
+
+  await fillField("New category", "Altar");
+  await pressControl("Add category");
+
+  expect(await screen.findByRole("button", { name: "Rename Altar" })).toBeOnTheScreen();
+});
+
 it("renames a category", async () => {
   await openCategories();
 

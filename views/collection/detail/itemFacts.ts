@@ -2,7 +2,7 @@ import type { Category, CollectionItem } from "@/api/generated";
 import type { IconName } from "@/components/Icon";
 import { formatDate } from "@/utils/dates";
 
-export interface ItemFact {
+interface ItemFact {
   icon: IconName;
   label: string;
   value: string;

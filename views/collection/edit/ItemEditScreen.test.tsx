@@ -1,3 +1,4 @@
+import { onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { FakeApi } from "@/dev/api/FakeApi";
@@ -160,6 +161,20 @@ describe("a failed save", () => {
     await pressControl("Close");
 
     expect(await screen.findByText("That didn't go through. You're offline")).toBeOnTheScreen();
+  });
+
+  it("is not replayed when the connection returns", async () => {
+    const { api } = await openNamedItemForm();
+    api.isReachable = false;
+    await act(async () => onlineManager.setOnline(false));
+    await pressControl("Save");
+    await screen.findByText("Your changes are still here.");
+
+    api.isReachable = true;
+    await act(async () => onlineManager.setOnline(true));
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+
+    expect(api.getRequests("POST /items")).toEqual([]);
   });
 
   it("keeps a photo that could not be uploaded", async () => {

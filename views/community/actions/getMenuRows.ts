@@ -3,7 +3,7 @@ import type { PostActionName } from "./usePostActions";
 import type { Post, User } from "@/api/generated";
 import type { MenuRowProps } from "@/components/MenuRow";
 
-export interface PostMenuRow extends Omit<MenuRowProps, "onPress"> {
+interface PostMenuRow extends Omit<MenuRowProps, "onPress"> {
   actionName: PostActionName | "report";
 }
 

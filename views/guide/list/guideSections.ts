@@ -9,7 +9,7 @@ export interface GuideSection {
   headerIndex: number;
 }
 
-export interface GuideListContent {
+interface GuideListContent {
   items: readonly GuideListItem[];
   sections: readonly GuideSection[];
 }
