@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { ApiError, hasErrorCode } from "@/api/ApiError";
+import { ApiError } from "@/api/ApiError";
 import { checkHealth } from "@/api/generated";
 import { client } from "@/api/generated/client.gen";
 import { zPlan, zPlanStatus } from "@/api/generated/zod.gen";
@@ -26,7 +26,7 @@ const SUBSCRIPTION_REQUEST = {
   security: [{ scheme: "bearer", type: "http" }],
 } as const;
 
-const subscriptionSchema = z.object({ plan: zPlan.exclude(["free"]), status: zPlanStatus });
+const subscriptionSchema = z.object({ plan: zPlan, status: zPlanStatus });
 
 /** A store that takes no money. The tester chooses how each purchase ends. */
 export class FakeBilling implements Billing {
@@ -58,14 +58,9 @@ export class FakeBilling implements Billing {
   }
 
   async currentEntitlement(): Promise<Entitlement | null> {
-    try {
-      const { data } = await client.get(SUBSCRIPTION_REQUEST);
-      const { plan, status } = subscriptionSchema.parse(data);
-      return status === "canceled" ? null : { planId: plan };
-    } catch (error) {
-      if (hasErrorCode(error, "not_found")) return null;
-      throw error;
-    }
+    const { data } = await client.get(SUBSCRIPTION_REQUEST);
+    const { plan, status } = subscriptionSchema.parse(data);
+    return plan === "free" || status === "canceled" ? null : { planId: plan };
   }
 
   async manageSubscription(): Promise<void> {

@@ -5,6 +5,7 @@ import { Alert, Platform } from "react-native";
 import { FakeBilling } from "./FakeBilling";
 import { createBrowserServices } from "./browser/browserServices";
 import { keepHiddenScreenLayout } from "./browser/keepHiddenScreenLayout";
+import { renameNativeIdProp } from "./browser/renameNativeIdProp";
 import { buildDevApiUrl } from "./devApi";
 import { DEV_SUPPORT_EMAIL } from "./supportEmail";
 
@@ -24,5 +25,8 @@ function createDevPhoneServices(): Services {
 const isBrowser = Platform.OS === "web";
 const services = isBrowser ? createBrowserServices() : createDevPhoneServices();
 
-if (isBrowser) keepHiddenScreenLayout();
+if (isBrowser) {
+  keepHiddenScreenLayout();
+  renameNativeIdProp();
+}
 registerRootComponent(createApp(services));

@@ -17,6 +17,8 @@ interface SubscriptionData {
   body: Pick<Subscription, "plan">;
 }
 
+const NO_SUBSCRIPTION = { plan: "free", status: "none" } as const;
+
 /** What the server reports of a user whose subscription has each status. */
 export const PLAN_FIELDS = {
   active: {
@@ -41,7 +43,10 @@ export function createBillingRoutes({ user, subscriptions }: FakeApi): FakeRoute
   }
 
   return [
-    defineRoute<SubscriptionData, Subscription>("GET /dev/subscription", getSubscription),
+    defineRoute<SubscriptionData, Subscription | typeof NO_SUBSCRIPTION>(
+      "GET /dev/subscription",
+      () => subscriptions.rows[0] ?? NO_SUBSCRIPTION,
+    ),
     defineRoute<SubscriptionData, Subscription>("PUT /dev/subscription", ({ body }) =>
       subscriptions.add(body),
     ),

@@ -17,6 +17,11 @@ const DIALOG_STYLE: CSSProperties = {
   textAlign: "center",
 };
 const BUTTON_STYLE: CSSProperties = { height: 44, border: 0, borderRadius: 12, font: "inherit" };
+const DESTRUCTIVE_BUTTON_STYLE: CSSProperties = {
+  ...BUTTON_STYLE,
+  background: "firebrick",
+  color: "white",
+};
 
 /** Stands in for `Alert.alert`, which does nothing in a browser. */
 export function showBrowserAlert(
@@ -44,7 +49,11 @@ export function showBrowserAlert(
       <div style={{ font: `17px ${FONT_FAMILIES.bold}` }}>{title}</div>
       <div style={{ marginBottom: 8 }}>{message}</div>
       {buttons.map((button) => (
-        <button key={button.text} onClick={() => closeAlert(button)} style={BUTTON_STYLE}>
+        <button
+          key={button.text}
+          onClick={() => closeAlert(button)}
+          style={button.style === "destructive" ? DESTRUCTIVE_BUTTON_STYLE : BUTTON_STYLE}
+        >
           {button.text}
         </button>
       ))}

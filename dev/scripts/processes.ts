@@ -21,7 +21,8 @@ function startServerProcess(commandLine: string): ChildProcess {
 }
 
 export function startApi(uvicornOptions: string): ChildProcess {
-  return startServerProcess(`uvicorn config.asgi:application ${uvicornOptions}`);
+  // Django does not implement the ASGI lifespan protocol.
+  return startServerProcess(`uvicorn config.asgi:application --lifespan off ${uvicornOptions}`);
 }
 
 export function startWorker(): ChildProcess {

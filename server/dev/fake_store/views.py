@@ -1,4 +1,3 @@
-from django.shortcuts import get_object_or_404
 from rest_framework import serializers, status
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -7,7 +6,7 @@ from rest_framework.views import APIView
 from dev.fake_store.models import FakeSubscription
 from dev.fake_store.services import BILLING_PERIODS, purchase_plan
 from druzy.accounts.authentication import get_current_user
-from druzy.accounts.models import PlanStatus
+from druzy.accounts.models import Plan, PlanStatus
 from druzy.core.serializers import validate_data
 
 
@@ -26,7 +25,9 @@ class FakeSubscriptionView(APIView):
     schema = None
 
     def get(self, request: Request) -> Response:
-        subscription = get_object_or_404(FakeSubscription, user=get_current_user(request))
+        subscription = FakeSubscription.objects.filter(user=get_current_user(request)).first()
+        if subscription is None:
+            return Response({"plan": Plan.FREE, "status": PlanStatus.NONE})
         return Response(FakeSubscriptionSerializer(subscription).data)
 
     def put(self, request: Request) -> Response:

@@ -6,7 +6,7 @@ def test_purchase_can_be_read_back(collector_client):
 
 
 def test_user_without_purchase_has_no_subscription(collector_client):
-    assert collector_client.get("/dev/subscription").status_code == 404
+    assert collector_client.get("/dev/subscription").json() == {"plan": "free", "status": "none"}
 
 
 def test_purchase_leaves_plan_unchanged_until_refresh(collector_client):
