@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect } from "react";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { View } from "tamagui";
 
@@ -8,6 +9,8 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { hideToast, useToastStore } from "@/stores/toast";
 
 const TOAST_DURATION_MS = 4000;
+/** Clears the tab bar, or a footer with one button. */
+const BOTTOM_OFFSET = 84;
 
 export function Toast(): ReactNode {
   // Each `showToast` makes a new state object, so a repeated message restarts the timer.
@@ -25,23 +28,30 @@ export function Toast(): ReactNode {
   if (message === null) return null;
 
   return (
-    <View
-      role="status"
-      position="absolute"
-      top={insets.top + 8}
-      alignSelf="center"
-      maxWidth="90%"
-      paddingHorizontal={16}
-      paddingVertical={11}
-      borderRadius="$card"
-      backgroundColor="$text"
-      pointerEvents="none"
-      transition="dialog"
-      enterStyle={{ opacity: 0, y: -16 }}
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={{
+        position: "absolute",
+        bottom: insets.bottom + BOTTOM_OFFSET,
+        width: "100%",
+        pointerEvents: "none",
+      }}
     >
-      <Text color="$background" textAlign="center">
-        {message}
-      </Text>
-    </View>
+      <View
+        role="status"
+        alignSelf="center"
+        maxWidth="90%"
+        paddingHorizontal={16}
+        paddingVertical={11}
+        borderRadius="$card"
+        backgroundColor="$text"
+        transition="dialog"
+        enterStyle={{ opacity: 0, y: 16 }}
+      >
+        <Text color="$background" textAlign="center">
+          {message}
+        </Text>
+      </View>
+    </KeyboardStickyView>
   );
 }

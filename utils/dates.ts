@@ -15,9 +15,9 @@ export function formatDate(isoDate: string): string {
   return dayjs(isoDate).format("D MMMM YYYY");
 }
 
-/** Formats a calendar date or a timestamp as "1 Feb 2027". */
+/** Formats a calendar date or a timestamp as "1 Feb 2027", with no-break spaces. */
 export function formatShortDate(isoDate: string): string {
-  return dayjs(isoDate).format("D MMM YYYY");
+  return dayjs(isoDate).format("D\u00A0MMM\u00A0YYYY");
 }
 
 /** Formats a calendar date or a timestamp as "1 February". */
@@ -25,7 +25,7 @@ export function formatDayAndMonth(isoDate: string): string {
   return dayjs(isoDate).format("D MMMM");
 }
 
-/** Formats "2027-02" as "February 2027". */
+/** Formats "2027-02", or a timestamp in that month, as "February 2027". */
 export function formatMonth(month: string): string {
   return dayjs(month).format("MMMM YYYY");
 }

@@ -64,7 +64,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">
         {itemCount > 0 && (
           <RowGroup>
             <MenuRow
-              icon="download-outline"
+              icon="share-outline"
               label="Export your collection first"
               description="Keep a copy of your stones and notes."
               onPress={() => navigation.navigate("ExportItems")}

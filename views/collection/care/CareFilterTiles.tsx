@@ -13,7 +13,7 @@ import { formatCount } from "@/utils/formatCount";
 const TILES: { filter: CareFilter; label: string; icon: IconName; fill: ThemeColour }[] = [
   { filter: "water", label: "Keep dry", icon: "water", fill: "$secondary" },
   { filter: "sunlight", label: "Shade", icon: "sunny", fill: "$warningBackground" },
-  { filter: "toxicity", label: "Toxic", icon: "warning", fill: "$dangerBackground" },
+  { filter: "toxicity", label: "Hazards", icon: "warning", fill: "$dangerBackground" },
   { filter: "unknown", label: "Unknown", icon: "help", fill: "$inputBackground" },
 ];
 

@@ -29,6 +29,14 @@ it("links to the guide entry", async () => {
   expect(await screen.findByText("Clear gypsum.")).toBeOnTheScreen();
 });
 
+it("opens Item Edit from the drawing of an item without photos", async () => {
+  await openSelenite();
+
+  await pressControl("Add your photo");
+
+  expect(await screen.findByRole("heading", { name: "Edit stone" })).toBeOnTheScreen();
+});
+
 it("offers to identify an unidentified item", async () => {
   const api = new FakeApi();
   const item = api.items.add({ photos: [api.photos.add()] });

@@ -9,6 +9,7 @@ import { listItemFacts } from "./itemFacts";
 import type { CollectionItem } from "@/api/generated";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { Chip } from "@/components/Chip";
 import { CrystalArtwork } from "@/components/CrystalArtwork";
 import { FeatureRow } from "@/components/FeatureRow";
 import { OfflineBanner } from "@/components/OfflineBanner";
@@ -51,6 +52,15 @@ export function ItemDetails({ item }: { item: CollectionItem }): ReactNode {
           subject={name}
           fallback={<CrystalArtwork {...getItemArtwork(item, crystal)} />}
         />
+        {item.photos.length === 0 && !isOffline && (
+          <View position="absolute" right={10} bottom={4}>
+            <Chip
+              icon="camera-outline"
+              label="Add your photo"
+              onPress={() => navigation.navigate("ItemEdit", { itemId: item.id })}
+            />
+          </View>
+        )}
       </View>
       <YStack>
         <Text role="heading" variant="pageTitle">

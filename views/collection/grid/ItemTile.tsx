@@ -30,7 +30,7 @@ export const ItemTile = memo(function ItemTile({ item, crystal }: ItemTileProps)
       <View aspectRatio={1} borderRadius="$photo" overflow="hidden">
         <ItemImage item={item} crystal={crystal} />
       </View>
-      <Text variant="small" numberOfLines={1} paddingHorizontal={2}>
+      <Text variant="small" numberOfLines={2} paddingHorizontal={2}>
         {name}
       </Text>
     </Touchable>

@@ -4,7 +4,7 @@ import { XStack, YStack } from "tamagui";
 import { formatPrice, formatWeight } from "../detail/itemFacts";
 
 import type { Crystal, ImportRow } from "@/api/generated";
-import { CrystalImage } from "@/components/CrystalImage";
+import { CrystalArtwork } from "@/components/CrystalArtwork";
 import { Notice } from "@/components/Notice";
 import { Text } from "@/components/Text";
 import { Thumbnail } from "@/components/Thumbnail";
@@ -43,7 +43,7 @@ export function PreviewRow({ row, crystal }: PreviewRowProps): ReactNode {
         </YStack>
         {crystal && (
           <Thumbnail size={48}>
-            <CrystalImage crystal={crystal} />
+            <CrystalArtwork name={crystal.name} artwork={crystal.artwork} />
           </Thumbnail>
         )}
       </XStack>

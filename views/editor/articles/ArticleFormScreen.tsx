@@ -34,6 +34,7 @@ export function ArticleFormScreen({ route }: ScreenProps<"EditorArticleForm">): 
               control={control}
               name="title"
               label={LABELS.title}
+              placeholder="The headline that readers see"
               multiline
               submitBehavior="blurAndSubmit"
             />

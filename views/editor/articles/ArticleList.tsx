@@ -9,12 +9,10 @@ import type { ArticleKind } from "@/api/generated";
 import { PagedList } from "@/components/PagedList";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { ArticleCover } from "@/components/articles/ArticleCover";
-import { ARTICLE_KIND_LABELS } from "@/components/articles/articleLabels";
+import { ARTICLE_FILTER_OPTIONS, ARTICLE_KIND_LABELS } from "@/components/articles/articleLabels";
 import { useArticles } from "@/hooks/articles";
-import { buildSelectOptions } from "@/utils/buildSelectOptions";
 import { formatShortDate } from "@/utils/dates";
 
-const SCOPES = buildSelectOptions({ all: "All", ...ARTICLE_KIND_LABELS });
 const SCHEDULED_STATUS = { label: "Scheduled", icon: "calendar-outline" } as const;
 
 export function ArticleList({ search }: { search: string | undefined }): ReactNode {
@@ -26,7 +24,7 @@ export function ArticleList({ search }: { search: string | undefined }): ReactNo
   return (
     <>
       <View paddingHorizontal="$screen" paddingBottom={8}>
-        <SegmentedControl options={SCOPES} value={scope} onChange={setScope} />
+        <SegmentedControl options={ARTICLE_FILTER_OPTIONS} value={scope} onChange={setScope} />
       </View>
       <PagedList
         query={query}

@@ -9,17 +9,9 @@ import { Screen } from "@/components/Screen";
 import { SearchField } from "@/components/SearchField";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { StackHeader } from "@/components/StackHeader";
+import { ARTICLE_FILTER_OPTIONS } from "@/components/articles/articleLabels";
 import type { ArticleFilters } from "@/hooks/articles";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
-
-type KindFilter = ArticleKind | "all";
-
-const KIND_OPTIONS: { value: KindFilter; label: string }[] = [
-  { value: "all", label: "All" },
-  { value: "news", label: "News" },
-  { value: "industry", label: "Industry" },
-  { value: "tip", label: "Tips" },
-];
 
 const noArticles = (
   <EmptyState specimen="agate" title="Nothing to read yet" message="Check back soon." />
@@ -33,7 +25,7 @@ const noMatches = (
 );
 
 export function ArticlesScreen(): ReactNode {
-  const [kind, setKind] = useState<KindFilter>("all");
+  const [kind, setKind] = useState<ArticleKind | "all">("all");
   const [searchText, setSearchText] = useState("");
   const search = useDebouncedValue(searchText.trim());
   const filters: ArticleFilters = { search, kind: kind === "all" ? undefined : kind };
@@ -47,7 +39,7 @@ export function ArticlesScreen(): ReactNode {
           placeholder="Search articles and tips"
           onChangeText={setSearchText}
         />
-        <SegmentedControl options={KIND_OPTIONS} value={kind} onChange={setKind} />
+        <SegmentedControl options={ARTICLE_FILTER_OPTIONS} value={kind} onChange={setKind} />
       </YStack>
       <ArticleList filters={filters} emptyState={search === "" ? noArticles : noMatches} />
     </Screen>
