@@ -57,6 +57,15 @@ it.each(["Choose from gallery", "Take a photo"])(
   },
 );
 
+it("keeps a gallery photo while the Paywall is open", async () => {
+  await openIdentify(0);
+  await pressControl("Choose from gallery");
+
+  await pressControl("Close");
+
+  expect(await screen.findByRole("button", { name: "Use photo" })).toBeOnTheScreen();
+});
+
 it("acceptance check 3: reports a failed job and keeps 2 credits", async () => {
   const api = await openIdentify(2);
 

@@ -92,8 +92,9 @@ export function useCaptureFlow({ job, usesCredit, onDone }: CaptureOptions): Cap
     runExclusively(async () => {
       const asset = (await launchImageLibraryAsync()).assets?.[0];
       if (!asset) return;
+      setImageToCrop(await renderJpeg(asset.uri, CROP_SOURCE_EDGE_PX));
+      // The photo stays under the Paywall, so that a new subscriber does not choose it again.
       if (isOutOfCredits()) openPaywall();
-      else setImageToCrop(await renderJpeg(asset.uri, CROP_SOURCE_EDGE_PX));
     });
   }
 
