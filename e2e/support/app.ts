@@ -68,12 +68,22 @@ export function disconnectApi(page) {
   return page.route(`${API_URL}/**`, (route) => route.abort("internetdisconnected"));
 }
 
-/** Leaves requests to a path, such as "/crystals", unanswered. */
-export function stallRequests(page, path) {
-  return page.route(`${API_URL}${path}*`, () => {});
+/** Leaves requests to a path, such as "/crystals", unanswered. The result collects their routes. */
+export async function stallRequests(page, path) {
+  const routes = [];
+  await page.route(`${API_URL}${path}*`, (route) => routes.push(route));
+  return routes;
+}
+
+export function failRoute(route) {
+  const json = { code: "server_error", message: "Something went wrong on our side.", fields: {} };
+  return route.fulfill({ status: 500, json });
 }
 
 export function failRequests(page, path) {
-  const json = { code: "server_error", message: "Something went wrong on our side.", fields: {} };
-  return page.route(`${API_URL}${path}*`, (route) => route.fulfill({ status: 500, json }));
+  return page.route(`${API_URL}${path}*`, failRoute);
+}
+
+export function stubResponses(page, path, json) {
+  return page.route(`${API_URL}${path}*`, (route) => route.fulfill({ json }));
 }
