@@ -4,8 +4,12 @@ from functools import partial
 
 import pytest
 
+from druzy.accounts.tests.clients import create_client
+from druzy.accounts.tests.factories import EditorFactory
 from druzy.community.tests.factories import LikeFactory, PostFactory
 from druzy.core.tests.concurrency import run_before_statement
+from druzy.guide.tests.editing import patch_crystal
+from druzy.guide.tests.factories import SimilarCrystalFactory
 from druzy.photos.services import delete_unreferenced_photos
 from druzy.photos.tests.factories import PhotoFactory
 
@@ -34,3 +38,17 @@ def test_photo_deleted_while_item_is_saved_answers_conflict(collector, collector
         response = collector_client.post("/items", {"photoIds": [photo.id]})
 
     assert (response.status_code, response.json()["code"]) == (409, "edit_conflict")
+
+
+def test_update_during_crystal_deletion_answers_conflict(editor_client):
+    crystal = SimilarCrystalFactory().crystal
+    other_client = create_client(EditorFactory())
+    update_statuses = []
+
+    def send_update():
+        update_statuses.append(patch_crystal(other_client, crystal, similarCrystals=[]).status_code)
+
+    with run_before_statement('DELETE FROM "guide_crystal"', send_update):
+        response = editor_client.delete(f"/crystals/{crystal.id}")
+
+    assert (response.status_code, update_statuses) == (204, [409])

@@ -17,7 +17,6 @@ MESSAGES_BY_CODE: dict[str | None, str] = {
     "surrogate_characters_not_allowed": INVALID_CHARACTER_MESSAGE,
     "max_digits": LARGE_NUMBER_MESSAGE,
     "max_whole_digits": LARGE_NUMBER_MESSAGE,
-    "overflow": LARGE_NUMBER_MESSAGE,
 }
 
 

@@ -62,4 +62,7 @@ class EditorContentViewSet(IdempotentCreateMixin[ContentT], viewsets.ModelViewSe
 
     @transaction.atomic
     def destroy(self, request: Request, *args: Any, **kwargs: Any) -> Response:
+        row = self.get_object()
+        # Django deletes related rows first, which would deadlock with a simultaneous `update`.
+        type(row)._default_manager.select_for_update().filter(pk=row.pk).first()
         return super().destroy(request, *args, **kwargs)
