@@ -1,8 +1,8 @@
 // Not the project's `test`, which fails on the error that React logs.
 import { test } from "@playwright/test";
 
-import { findText, openApp } from "../support/app";
-import { captureScreen } from "../support/screenshots";
+import { openApp, test } from "../support/app";
+import { captureText } from "../support/screenshots";
 
 test("render error", async ({ page }) => {
   // The Guide tab normalises its search text while it renders.
@@ -10,6 +10,5 @@ test("render error", async ({ page }) => {
     Reflect.deleteProperty(String.prototype, "normalize");
   });
   await openApp(page, "/guide");
-  await findText(page, "Something went wrong").waitFor();
-  await captureScreen(page, "app/render-error");
+  await captureText(page, "Something went wrong", "app/render-error");
 });

@@ -1,14 +1,15 @@
 import { signInSampleUser, signUpCollector } from "../support/api";
 import {
   disconnectApi,
-  findText,
+  failRequests,
+  failRoute,
   openApp,
   pressControl,
   stallRequests,
   test,
 } from "../support/app";
 import { chooseCsvFile, openCollectionMenuItem } from "../support/csvFiles";
-import { captureScreen } from "../support/screenshots";
+import { captureScreen, captureText } from "../support/screenshots";
 
 import { SAMPLE_EMAILS } from "@/dev/sampleLogins";
 
@@ -24,23 +25,19 @@ test("import", async ({ page }) => {
   await captureScreen(page, "catalogue/import");
 
   await chooseCsvFile(page, Buffer.from(CSV_TEXT, "latin1"));
-  await findText(page, "invalid_csv").waitFor();
-  await captureScreen(page, "catalogue/import-wrong-encoding");
+  await captureText(page, "invalid_csv", "catalogue/import-wrong-encoding");
 
   await chooseCsvFile(page, Buffer.from(CSV_TEXT));
-  await findText(page, "Preview stones").waitFor();
-  await captureScreen(page, "catalogue/import-columns");
+  await captureText(page, "Preview stones", "catalogue/import-columns");
 
   await pressControl(page, "Preview stones");
   await captureScreen(page, "catalogue/import-ambiguous");
 
   await pressControl(page, "1 February", "radio");
-  await findText(page, "4 stones ready").waitFor();
-  await captureScreen(page, "catalogue/import-ready");
+  await captureText(page, "4 stones ready", "catalogue/import-ready");
 
   await pressControl(page, "Import 4 stones");
-  await findText(page, "4 stones added").waitFor();
-  await captureScreen(page, "catalogue/import-done");
+  await captureText(page, "4 stones added", "catalogue/import-done");
 });
 
 test("blocked import", async ({ page }) => {
@@ -55,11 +52,25 @@ test("blocked import", async ({ page }) => {
   await captureScreen(page, "catalogue/import-over-limit");
 });
 
+test("interrupted import", async ({ page }) => {
+  await openApp(page, "/collection", await signUpCollector());
+  await pressControl(page, "Import a spreadsheet");
+  const stalledRoutes = await stallRequests(page, "/items/import");
+  await chooseCsvFile(page, Buffer.from(CSV_TEXT));
+  await captureText(page, "Reading your file", "catalogue/import-loading");
+
+  await Promise.all(stalledRoutes.map(failRoute));
+  await captureText(page, "server_error", "catalogue/import-failed");
+
+  await disconnectApi(page);
+  await chooseCsvFile(page, Buffer.from(CSV_TEXT));
+  await captureText(page, "Connect to import.", "catalogue/import-offline");
+});
+
 test("care, labels and export", async ({ page }) => {
   await openApp(page, "/collection", await signInSampleUser(SAMPLE_EMAILS.subscriber));
   await openCollectionMenuItem(page, "Care overview");
-  await findText(page, "Kitchen windowsill").waitFor();
-  await captureScreen(page, "catalogue/care");
+  await captureText(page, "Kitchen windowsill", "catalogue/care");
   await page.getByRole("checkbox", { name: "Keep dry" }).click();
   await captureScreen(page, "catalogue/care-filtered");
 
@@ -70,10 +81,17 @@ test("care, labels and export", async ({ page }) => {
   await pressControl(page, "Paper: A4");
   await captureScreen(page, "catalogue/labels-paper");
   await page.getByRole("option", { name: "Letter" }).click();
+  await failRequests(page, "/items/labels");
+  await pressControl(page, "Make 1 label");
+  await captureText(page, "server_error", "catalogue/labels-failed");
 
   await pressControl(page, "Back");
   await openCollectionMenuItem(page, "Export everything");
   await captureScreen(page, "catalogue/export");
+
+  await failRequests(page, "/items/export");
+  await pressControl(page, "Export and share");
+  await captureText(page, "server_error", "catalogue/export-failed");
 
   await stallRequests(page, "/items/export");
   await pressControl(page, "Export and share");
@@ -83,12 +101,8 @@ test("care, labels and export", async ({ page }) => {
   await disconnectApi(page);
   await pressControl(page, "Export and share");
   await captureScreen(page, "catalogue/export-offline");
-});
 
-test("without stones", async ({ page }) => {
-  await openApp(page, "/collection", await signUpCollector());
-  await findText(page, "Import a spreadsheet").waitFor();
-  await captureScreen(page, "catalogue/empty-collection");
-  await openCollectionMenuItem(page, "Care overview");
-  await captureScreen(page, "catalogue/care-empty");
+  await pressControl(page, "Back");
+  await openCollectionMenuItem(page, "Print labels");
+  await captureText(page, "Connect to make labels.", "catalogue/labels-offline");
 });

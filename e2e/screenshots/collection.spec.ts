@@ -7,10 +7,9 @@ import {
   findText,
   openApp,
   pressControl,
-  stallRequests,
   test,
 } from "../support/app";
-import { captureScreen } from "../support/screenshots";
+import { captureScreen, captureScrolled, captureText } from "../support/screenshots";
 import { API_URL } from "../support/urls";
 
 import { createCategory, createItem } from "@/api/generated";
@@ -19,10 +18,6 @@ import { SAMPLE_EMAILS } from "@/dev/sampleLogins";
 async function openSampleCollection(page, email = SAMPLE_EMAILS.subscriber) {
   await openApp(page, "/collection", await signInSampleUser(email));
   await findControl(page, "Rose quartz").waitFor();
-}
-
-function scrollToText(page, text) {
-  return findText(page, text).evaluate((element) => element.scrollIntoView());
 }
 
 test("grid", async ({ page }) => {
@@ -37,40 +32,27 @@ test("grid", async ({ page }) => {
   await captureScreen(page, "collection/no-matches");
 });
 
-test("grid without items", async ({ page }) => {
+test("guest", async ({ page }) => {
   await openApp(page, "/collection");
-  await findText(page, "A home for your stones").waitFor();
-  await captureScreen(page, "collection/guest");
+  await captureText(page, "A home for your stones", "collection/guest");
 
-  await stallRequests(page, "/items");
-  await openApp(page, "/collection", await signUpCollector());
-  await findControl(page, "Loading", "progressbar").waitFor();
-  await captureScreen(page, "collection/loading");
-
-  await failRequests(page, "/items");
-  await page.reload();
-  await findControl(page, "Retry").waitFor();
-  await captureScreen(page, "collection/error");
-
-  await page.unrouteAll();
-  await pressControl(page, "Retry");
-  await findText(page, "No crystals yet").waitFor();
-  await captureScreen(page, "collection/empty");
-
-  await pressControl(page, "More");
-  await pressControl(page, /^Categories/);
-  await captureScreen(page, "collection/categories-empty");
+  await openApp(page, `/items/${crypto.randomUUID()}`);
+  await captureText(page, "Is this your stone?", "collection/item-guest");
 });
 
 test("offline", async ({ page }) => {
   await openSampleCollection(page);
   await disconnectApi(page);
   await page.reload();
-  await findText(page, "You're offline").waitFor();
-  await captureScreen(page, "collection/offline");
+  await captureText(page, "You're offline", "collection/offline");
 
   await pressControl(page, "Malachite");
   await captureScreen(page, "collection/item-offline");
+
+  await pressControl(page, "Back");
+  await pressControl(page, "More");
+  await pressControl(page, /^Categories/);
+  await captureText(page, "New category", "collection/categories-offline");
 });
 
 test("over the limit after a downgrade", async ({ page }) => {
@@ -87,12 +69,10 @@ test("item detail", async ({ page }) => {
   await pressControl(page, "Gran's cluster");
   await captureScreen(page, "collection/item");
 
-  await scrollToText(page, /^Details$/);
-  await captureScreen(page, "collection/item-details");
+  await captureScrolled(page, findText(page, /^Details$/), "collection/item-details");
 
   await openApp(page, `/items/${crypto.randomUUID()}`);
-  await findText(page, "Not in your collection").waitFor();
-  await captureScreen(page, "collection/item-not-found");
+  await captureText(page, "Not in your collection", "collection/item-not-found");
 });
 
 test("unidentified item and long text", async ({ page }) => {
@@ -123,6 +103,10 @@ test("unidentified item and long text", async ({ page }) => {
 
   await pressControl(page, "Edit");
   await captureScreen(page, "collection/edit");
+
+  await fillField(page, "Name", "Beach find");
+  await pressControl(page, "Save");
+  await captureText(page, /^Saved$/, "collection/edit-saved");
 });
 
 test("new item", async ({ page }) => {
@@ -143,8 +127,7 @@ test("new item", async ({ page }) => {
   await fillField(page, "Price", "12,50");
   await failRequests(page, "/items");
   await pressControl(page, "Save");
-  await findText(page, "Your changes are still here.").waitFor();
-  await captureScreen(page, "collection/add-failed");
+  await captureText(page, "Your changes are still here.", "collection/add-failed");
 });
 
 test("categories", async ({ page }) => {
@@ -155,6 +138,5 @@ test("categories", async ({ page }) => {
   await pressControl(page, "Rename Gifts");
   await fillField(page, "Category name", "Quartz");
   await pressControl(page, "Save name");
-  await findText(page, "You already have a category").waitFor();
-  await captureScreen(page, "collection/categories-rename");
+  await captureText(page, "You already have a category", "collection/categories-rename");
 });

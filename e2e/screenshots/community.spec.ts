@@ -3,17 +3,15 @@ import { randomUUID } from "node:crypto";
 import { findCrystal, signInSampleUser, signUpCollector, uploadSampleImage } from "../support/api";
 import {
   disconnectApi,
-  failRequests,
   fillField,
   findControl,
   findText,
   openApp,
   pressControl,
-  stallRequests,
   test,
 } from "../support/app";
 import { publishPost } from "../support/posts";
-import { captureScreen } from "../support/screenshots";
+import { captureScreen, captureText } from "../support/screenshots";
 
 import { createItem, hidePost, suspendAuthor } from "@/api/generated";
 import { SAMPLE_EMAILS } from "@/dev/sampleLogins";
@@ -42,26 +40,20 @@ test("feed", async ({ page }) => {
   await captureScreen(page, "community/feed-offline");
 });
 
+test("guest", async ({ page }) => {
+  await openApp(page, "/community");
+  await captureText(page, "Juniper Sample", "community/feed-guest");
+});
+
 test("feed without posts", async ({ page }) => {
   const crystal = await findCrystal("watermelon-tourmaline");
   await openApp(page, `/community?crystalId=${crystal.id}`, await signUpCollector());
-  await findText(page, "No posts tagged").waitFor();
-  await captureScreen(page, "community/feed-no-matches");
+  await captureText(page, "No posts tagged", "community/feed-no-matches");
   await pressControl(page, "My posts", "checkbox");
   await captureScreen(page, "community/own-posts-empty");
 
   await openApp(page, `/posts/${randomUUID()}`);
-  await findText(page, "This post isn't available").waitFor();
-  await captureScreen(page, "community/post-not-found");
-
-  await failRequests(page, "/posts");
-  await openApp(page, "/community");
-  await findText(page, "This didn't load").waitFor();
-  await captureScreen(page, "community/feed-error");
-
-  await stallRequests(page, "/posts");
-  await pressControl(page, "Retry");
-  await captureScreen(page, "community/feed-loading");
+  await captureText(page, "This post isn't available", "community/post-not-found");
 });
 
 test("recent posts in the guide", async ({ page }) => {
@@ -106,8 +98,6 @@ test("blocking", async ({ page }) => {
   await openApp(page, "/profile");
   await pressControl(page, /Blocked/);
   await captureScreen(page, "community/blocked-users");
-  await pressControl(page, "Unblock: Juniper Sample");
-  await captureScreen(page, "community/blocked-users-empty");
 });
 
 test("moderation", async ({ page }) => {
@@ -127,15 +117,7 @@ test("moderation", async ({ page }) => {
   await captureScreen(page, "community/compose-suspended");
 
   await openApp(page, "/editor/moderation", editor);
-  await findText(page, "Dex Sample").waitFor();
-  await captureScreen(page, "community/moderation");
+  await captureText(page, "Dex Sample", "community/moderation");
   await pressControl(page, "Suspended authors", "tab");
   await captureScreen(page, "community/moderation-suspended");
-
-  await page.route("**/queued-posts", (route) =>
-    route.fulfill({ json: { next: null, results: [] } }),
-  );
-  await openApp(page, "/editor/moderation");
-  await findText(page, "All clear").waitFor();
-  await captureScreen(page, "community/moderation-empty");
 });

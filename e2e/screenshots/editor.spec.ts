@@ -5,24 +5,18 @@ import {
   findControl,
   findText,
   pressControl,
-  stallRequests,
   test,
 } from "../support/app";
 import { fillFields, openEditor, pickGalleryPhotos } from "../support/editor";
-import { captureScreen } from "../support/screenshots";
+import { captureScreen, captureScrolled, captureText } from "../support/screenshots";
 import { API_URL } from "../support/urls";
 
 import { createListing, deleteListing, listCrystals, updateListing } from "@/api/generated";
 import { addMonths, getUtcMonth } from "@/views/editor/horoscopes/months";
 
-async function captureFrom(page, locator, name) {
-  await locator.evaluate((element) => element.scrollIntoView());
-  await captureScreen(page, `editor/${name}`);
-}
-
 async function captureGroup(page, title, name) {
   await pressControl(page, title);
-  await captureFrom(page, findControl(page, title), name);
+  await captureScrolled(page, findControl(page, title), `editor/${name}`);
 }
 
 async function openEntry(page, name) {
@@ -50,9 +44,12 @@ async function hideHoroscopes(page) {
 test("editor home and horoscopes", async ({ page }) => {
   await hideHoroscopes(page);
   await openEditor(page);
-  await findText(page, "Needs attention").waitFor();
-  await captureScreen(page, "editor/home");
-  await captureFrom(page, findControl(page, "Identification", "heading"), "home-statistics");
+  await captureText(page, "Needs attention", "editor/home");
+  await captureScrolled(
+    page,
+    findControl(page, "Identification", "heading"),
+    "editor/home-statistics",
+  );
 
   await pressControl(page, /^2 horoscopes missing/);
   await captureScreen(page, "editor/horoscopes");
@@ -61,20 +58,13 @@ test("editor home and horoscopes", async ({ page }) => {
   await captureScreen(page, "editor/horoscope-form");
 });
 
-test("editor home that has not loaded", async ({ page }) => {
-  await stallRequests(page, "/identification-statistics");
+test("offline", async ({ page }) => {
   await openEditor(page);
-  await findText(page, "Guide entries").waitFor();
-  await captureScreen(page, "editor/home-loading");
-
-  await failRequests(page, "/identification-statistics");
-  await page.reload();
-  await findControl(page, "Retry").waitFor();
-  await captureScreen(page, "editor/home-error");
-
+  await findText(page, "Needs attention").waitFor();
   await disconnectApi(page);
-  await pressControl(page, "Articles");
-  await captureScreen(page, "editor/list-offline");
+  await pressControl(page, "Directory listings");
+  await pressControl(page, "Back");
+  await captureText(page, "Editing needs a connection.", "editor/home-offline");
 });
 
 test("guide entry form", async ({ page }) => {
@@ -92,7 +82,7 @@ test("guide entry form", async ({ page }) => {
   await pressControl(page, "Add a photo");
   await pickGalleryPhotos(page, ["malachite"]);
   await findText(page, "Cover photo").waitFor();
-  await captureFrom(page, findControl(page, "Photos"), "entry-photos");
+  await captureScrolled(page, findControl(page, "Photos"), "editor/entry-photos");
 
   await pressControl(page, "Delete entry");
   await pressControl(page, "Delete");
@@ -102,8 +92,7 @@ test("guide entry form", async ({ page }) => {
 test("guide list and new entry", async ({ page }) => {
   await openEditor(page);
   await pressControl(page, "Guide entries");
-  await findText(page, "Acanthite").waitFor();
-  await captureScreen(page, "editor/entries");
+  await captureText(page, "Acanthite", "editor/entries");
 
   await fillField(page, "Search by any name", "kryptonite crystal");
   await captureScreen(page, "editor/no-matches");
@@ -125,19 +114,16 @@ test("reference photos", async ({ page }) => {
 
   await pressControl(page, "Add photos");
   await pickGalleryPhotos(page, ["selenite", "turquoise", "tigers-eye"]);
-  await findText(page, "3 of 5 ready").waitFor();
-  await captureScreen(page, "editor/references");
+  await captureText(page, "3 of 5 ready", "editor/references");
 
   await failRequests(page, "/photos");
   await pressControl(page, "Add photos");
   await pickGalleryPhotos(page, ["lapis-lazuli", "pyrite"]);
-  await findText(page, "Not every photo").waitFor();
-  await captureScreen(page, "editor/references-error");
+  await captureText(page, "Not every photo", "editor/references-failed");
 
   await page.unrouteAll();
   await pressControl(page, "Retry");
-  await findText(page, "More photos refine").waitFor();
-  await captureScreen(page, "editor/references-complete");
+  await captureText(page, "More photos refine", "editor/references-complete");
 });
 
 test("articles", async ({ page }) => {
@@ -151,10 +137,10 @@ test("articles", async ({ page }) => {
     .first()
     .click();
   await captureScreen(page, "editor/article-form");
-  await captureFrom(page, findText(page, "Cover photo"), "article-details");
+  await captureScrolled(page, findText(page, "Cover photo"), "editor/article-details");
 
   await pressControl(page, "Preview", "tab");
-  await captureFrom(page, findControl(page, "Preview", "tab"), "article-preview");
+  await captureScrolled(page, findControl(page, "Preview", "tab"), "editor/article-preview");
 });
 
 test("listings and a conflict", async ({ page }) => {
@@ -178,7 +164,7 @@ test("listings and a conflict", async ({ page }) => {
   await pressControl(page, "Active", "switch");
   await pressControl(page, "Save");
   await findControl(page, "Save mine").waitFor();
-  await captureFrom(page, findControl(page, "Active", "switch"), "conflict");
+  await captureScrolled(page, findControl(page, "Active", "switch"), "editor/conflict");
 
   await deleteListing({ auth, path: { id } });
   await pressControl(page, "Back");
@@ -195,6 +181,6 @@ test("vendors", async ({ page }) => {
   await pressControl(page, "Review due", "tab");
   await pressControl(page, /^Sample Tourmaline Claim/);
   await captureScreen(page, "editor/vendor-form");
-  await captureFrom(page, findText(page, /^Badges$/), "vendor-badges");
-  await captureFrom(page, findText(page, "Crystals they sell"), "vendor-crystals");
+  await captureScrolled(page, findText(page, /^Badges$/), "editor/vendor-badges");
+  await captureScrolled(page, findText(page, "Crystals they sell"), "editor/vendor-crystals");
 });

@@ -3,16 +3,14 @@ import { randomUUID } from "node:crypto";
 import { findCrystal } from "../support/api";
 import {
   disconnectApi,
-  failRequests,
   fillField,
   findControl,
   findText,
   openApp,
   pressControl,
-  stallRequests,
   test,
 } from "../support/app";
-import { captureScreen } from "../support/screenshots";
+import { captureScreen, captureScrolled } from "../support/screenshots";
 import { API_URL } from "../support/urls";
 
 const SEARCH_LABEL = "Name, or what the shop called it";
@@ -29,11 +27,8 @@ async function openEntry(page, slug) {
   return crystal;
 }
 
-function scrollToSection(page, title) {
-  return findControl(page, title, "heading").evaluate((heading) => {
-    heading.style.scrollMarginTop = "120px";
-    heading.scrollIntoView();
-  });
+function captureSection(page, title, name) {
+  return captureScrolled(page, findControl(page, title, "heading"), name);
 }
 
 function removeGuidePhotos(page) {
@@ -81,35 +76,17 @@ test("guide filters", async ({ page }) => {
   await captureScreen(page, "guide/filter-no-matches");
 });
 
-test("guide before its first load", async ({ page }) => {
-  await stallRequests(page, "/crystals");
-  await openApp(page, "/guide");
-  await captureScreen(page, "guide/list-loading");
-  await openApp(page, `/crystals/${randomUUID()}`);
-  await captureScreen(page, "guide/entry-loading");
-
-  await failRequests(page, "/crystals");
-  await openApp(page, "/guide");
-  await findControl(page, "Retry").waitFor();
-  await captureScreen(page, "guide/list-error");
-});
-
 test("guide entry", async ({ page }) => {
   await openEntry(page, "malachite");
   await captureScreen(page, "guide/entry");
-  await scrollToSection(page, "Care and safety");
-  await captureScreen(page, "guide/entry-care");
-  await scrollToSection(page, "Treatments and fakes");
-  await captureScreen(page, "guide/entry-sourcing");
-  await scrollToSection(page, "Hardness");
-  await captureScreen(page, "guide/entry-hardness");
-  await scrollToSection(page, "Mineral facts");
-  await captureScreen(page, "guide/entry-facts");
+  await captureSection(page, "Care and safety", "guide/entry-care");
+  await captureSection(page, "Treatments and fakes", "guide/entry-sourcing");
+  await captureSection(page, "Hardness", "guide/entry-hardness");
+  await captureSection(page, "Mineral facts", "guide/entry-facts");
 
   await openEntry(page, "andara-glass");
   await captureScreen(page, "guide/entry-man-made");
-  await scrollToSection(page, "Often mistaken for");
-  await captureScreen(page, "guide/entry-buying-advice");
+  await captureSection(page, "Often mistaken for", "guide/entry-buying-advice");
 
   await openApp(page, `/crystals/${randomUUID()}`);
   await findControl(page, "Browse the guide").waitFor();

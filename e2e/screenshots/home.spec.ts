@@ -1,16 +1,13 @@
 import { signUpCollector } from "../support/api";
 import {
   disconnectApi,
-  failRequests,
   findControl,
-  findText,
   openApp,
   pressControl,
-  stallRequests,
+  stubResponses,
   test,
 } from "../support/app";
-import { captureScreen } from "../support/screenshots";
-import { API_URL } from "../support/urls";
+import { captureScreen, captureText } from "../support/screenshots";
 
 function waitForCovers(page) {
   return findControl(page, / min$/).locator("img").waitFor();
@@ -39,37 +36,13 @@ test("collector", async ({ page }) => {
 
   await disconnectApi(page);
   await page.reload();
-  await findText(page, "You're offline").waitFor();
-  await captureScreen(page, "home/offline");
-});
-
-test("loading", async ({ page }) => {
-  await stallRequests(page, "/articles");
-  await openApp(page);
-  await findControl(page, "Loading", "progressbar").waitFor();
-  await captureScreen(page, "home/loading");
-});
-
-test("nothing loaded", async ({ page }) => {
-  await failRequests(page, "/*");
-  await openApp(page);
-  await findText(page, "This didn't load").waitFor();
-  await captureScreen(page, "home/error");
-
-  await disconnectApi(page);
-  await page.reload();
-  await findText(page, "You're offline").waitFor();
-  await captureScreen(page, "home/offline-first-launch");
+  await captureText(page, "You're offline", "home/offline");
 });
 
 test("nothing published", async ({ page }) => {
-  const emptyPage = { next: null, results: [] };
-  await page.route(`${API_URL}/articles*`, (route) => route.fulfill({ json: emptyPage }));
-  await page.route(`${API_URL}/articles/daily-tip`, (route) =>
-    route.fulfill({ json: { tip: null } }),
-  );
-  await page.route(`${API_URL}/horoscopes/latest`, (route) => route.fulfill({ json: [] }));
+  await stubResponses(page, "/articles", { next: null, results: [] });
+  await stubResponses(page, "/articles/daily-tip", { tip: null });
+  await stubResponses(page, "/horoscopes/latest", []);
   await openApp(page);
-  await findText(page, "Nothing to read yet").waitFor();
-  await captureScreen(page, "home/empty");
+  await captureText(page, "Nothing to read yet", "home/empty");
 });

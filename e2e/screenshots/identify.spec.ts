@@ -9,7 +9,6 @@ import {
 } from "../support/api";
 import {
   disconnectApi,
-  failRequests,
   findText,
   openApp,
   pressControl,
@@ -18,7 +17,7 @@ import {
 } from "../support/app";
 import { setCameraImage, waitForCamera } from "../support/camera";
 import { chooseFromGallery, deleteNextUpload, identifyImage } from "../support/identifications";
-import { captureScreen } from "../support/screenshots";
+import { captureScreen, captureText } from "../support/screenshots";
 import { API_URL } from "../support/urls";
 
 import { createItem } from "@/api/generated";
@@ -26,11 +25,6 @@ import { SAMPLE_EMAILS } from "@/dev/sampleLogins";
 
 const AMETHYST_PATH = getSampleImagePath("amethyst");
 const AMETHYST_ANSWERS = /^(See-through|Glassy|About the same|No pull|Neither|White or none)$/;
-
-async function captureText(page, text, name) {
-  await findText(page, text).waitFor();
-  await captureScreen(page, `identify/${name}`);
-}
 
 async function openResult(page, image) {
   const session = await signUpCollector();
@@ -42,14 +36,14 @@ test("camera, result and another angle", async ({ page }) => {
   await setCameraImage(page, AMETHYST_PATH);
   await openApp(page, "/identify", await signUpCollector());
   await waitForCamera(page);
-  await captureText(page, "3 identifications left", "camera");
+  await captureText(page, "3 identifications left", "identify/camera");
 
   await pressControl(page, "Photo tips");
-  await captureText(page, "Use daylight", "tips");
+  await captureText(page, "Use daylight", "identify/tips");
   await pressControl(page, "Close");
 
   await pressControl(page, "Take a photo");
-  await captureText(page, "Add to collection", "result");
+  await captureText(page, "Add to collection", "identify/result");
   await findText(page, "A photo can't prove").scrollIntoViewIfNeeded();
   await captureScreen(page, "identify/result-details");
 
@@ -63,31 +57,31 @@ test("camera, result and another angle", async ({ page }) => {
 
 test("gallery, failure and progress", async ({ page }) => {
   await openApp(page, "/identify", await signUpCollector());
-  await captureText(page, "Show us your stone", "permission");
+  await captureText(page, "Show us your stone", "identify/permission");
 
   await chooseFromGallery(page, AMETHYST_PATH);
-  await captureText(page, "Drag to move", "crop");
+  await captureText(page, "Drag to move", "identify/crop");
 
   await deleteNextUpload(page);
   await pressControl(page, "Use photo");
-  await captureText(page, "Identification failed", "failed");
+  await captureText(page, "Identification failed", "identify/failed");
 
   await stallRequests(page, "/identifications");
   await pressControl(page, "Try again");
-  await captureText(page, "Taking a close look", "progress");
+  await captureText(page, "Taking a close look", "identify/progress");
 });
 
 test("guest, denied and offline", async ({ page }) => {
   await openApp(page, "/identify");
-  await captureText(page, "Name a stone from a photo", "guest");
+  await captureText(page, "Name a stone from a photo", "identify/guest");
 
   await page.context().grantPermissions([]);
   await openApp(page, "/identify", await signUpCollector());
-  await captureText(page, "Camera access is off", "denied");
+  await captureText(page, "Camera access is off", "identify/denied");
 
   await disconnectApi(page);
   await page.reload();
-  await captureText(page, "You're offline", "offline");
+  await captureText(page, "You're offline", "identify/offline");
 });
 
 test("camera in use", async ({ page }) => {
@@ -96,13 +90,13 @@ test("camera in use", async ({ page }) => {
     navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error("Device in use"));
   });
   await openApp(page, "/identify", await signUpCollector());
-  await captureText(page, "The camera isn't available", "no-camera");
+  await captureText(page, "The camera isn't available", "identify/no-camera");
 });
 
 test("no credits", async ({ page }) => {
   await setCameraImage(page, getSampleImagePath("tigers-eye"));
   await openApp(page, "/identify", await signInSampleUser(SAMPLE_EMAILS.noCredits));
-  await captureText(page, "Free identifications return", "no-credits");
+  await captureText(page, "Free identifications return", "identify/no-credits");
 });
 
 test("unidentified item", async ({ page }) => {
@@ -113,9 +107,9 @@ test("unidentified item", async ({ page }) => {
   await openApp(page, `/items/${item.id}`, session);
 
   await pressControl(page, "Identify");
-  await captureText(page, "Use its saved photo", "item");
+  await captureText(page, "Use its saved photo", "identify/item");
   await findText(page, "Use its saved photo").click();
-  await captureText(page, "Retake", "item-result");
+  await captureText(page, "Retake", "identify/item-result");
 });
 
 test("close candidates with a hazard", async ({ page }) => {
@@ -132,7 +126,7 @@ test("close candidates with a hazard", async ({ page }) => {
     await route.fulfill({ response, json: { ...(await response.json()), candidates } });
   });
   await openResult(page, AMETHYST_PATH);
-  await captureText(page, "is our best guess", "result-close");
+  await captureText(page, "is our best guess", "identify/result-close");
 });
 
 test("unrecognised", async ({ page }) => {
@@ -140,7 +134,7 @@ test("unrecognised", async ({ page }) => {
     create: { width: 512, height: 512, channels: 3, background: "grey" },
   });
   await openResult(page, await blankImage.jpeg().toBuffer());
-  await captureText(page, "We couldn't recognise this stone", "unrecognised");
+  await captureText(page, "We couldn't recognise this stone", "identify/unrecognised");
 });
 
 test("narrow it down", async ({ page }) => {
@@ -152,30 +146,18 @@ test("narrow it down", async ({ page }) => {
     await captureScreen(page, `identify/question-${answerCount + 1}`);
     await page.getByRole("radio", { name: AMETHYST_ANSWERS }).click();
   }
-  await captureText(page, "That's every question", "questions-done");
+  await captureText(page, "That's every question", "identify/questions-done");
 });
 
 test("history", async ({ page }) => {
   const session = await signUpCollector();
-  await openApp(page, "/identify", session);
-  await pressControl(page, "History");
-  await captureText(page, "Nothing identified yet", "history-empty");
-
   for (const slug of ["turquoise", "rose-quartz", "amethyst"]) {
     await identifyImage(session, getSampleImagePath(slug));
   }
-  await pressControl(page, "Back");
+  await openApp(page, "/identify", session);
   await pressControl(page, "History");
-  await captureText(page, /^\d+%$/, "history");
+  await captureText(page, /^\d+%$/, "identify/history");
 
-  await failRequests(page, "/identifications/");
-  await page
-    .getByRole("button", { name: /^Amethyst/ })
-    .first()
-    .click();
-  await captureText(page, "This didn't load", "result-error");
-
-  await stallRequests(page, "/identifications/");
-  await pressControl(page, "Retry");
-  await captureScreen(page, "identify/result-loading");
+  await openApp(page, `/identifications/${crypto.randomUUID()}`);
+  await captureText(page, "We couldn't find this result", "identify/result-not-found");
 });

@@ -2,13 +2,12 @@ import { signInSampleUser, signUpCollector } from "../support/api";
 import {
   disconnectApi,
   failRequests,
-  findText,
   openApp,
   pressControl,
   stallRequests,
   test,
 } from "../support/app";
-import { captureScreen } from "../support/screenshots";
+import { captureScreen, captureText } from "../support/screenshots";
 
 import { SAMPLE_EMAILS } from "@/dev/sampleLogins";
 
@@ -16,8 +15,7 @@ const SUBSCRIBE_LABEL = "Subscribe for $24.99 a year";
 
 test("checkout", async ({ page }) => {
   await openApp(page, "/plans?reason=credits", await signUpCollector());
-  await findText(page, /free identifications return/).waitFor();
-  await captureScreen(page, "paywall/credits");
+  await captureText(page, /free identifications return/, "paywall/credits");
 
   await pressControl(page, SUBSCRIBE_LABEL);
   await captureScreen(page, "paywall/test-checkout");
@@ -32,43 +30,36 @@ test("checkout", async ({ page }) => {
   await failRequests(page, "/plan/refresh");
   await pressControl(page, SUBSCRIBE_LABEL);
   await pressControl(page, "Simulate success");
-  await findText(page, "server_error").waitFor();
-  await captureScreen(page, "paywall/refresh-failed");
+  await captureText(page, "server_error", "paywall/refresh-failed");
 });
 
 test("full collection", async ({ page }) => {
   await openApp(page, "/plans?reason=collection", await signUpCollector());
   await pressControl(page, /Monthly/, "radio");
   await pressControl(page, "Restore purchase");
-  await findText(page, /no subscription to restore/).waitFor();
-  await captureScreen(page, "paywall/nothing-to-restore");
+  await captureText(page, /no subscription to restore/, "paywall/nothing-to-restore");
 
   await disconnectApi(page);
   await pressControl(page, "Restore purchase");
-  await findText(page, "You're offline").waitFor();
-  await captureScreen(page, "paywall/offline");
+  await captureText(page, "You're offline", "paywall/offline");
 });
 
 test("plans loading and unavailable", async ({ page }) => {
   await stallRequests(page, "/health");
   await openApp(page, "/plans", await signUpCollector());
-  await findText(page, "Room for every stone").waitFor();
-  await captureScreen(page, "paywall/loading");
+  await captureText(page, "Room for every stone", "paywall/loading");
 
   await failRequests(page, "/health");
   await page.reload();
-  await findText(page, "server_error").waitFor();
-  await captureScreen(page, "paywall/unavailable");
+  await captureText(page, "server_error", "paywall/unavailable");
 });
 
 test("guest", async ({ page }) => {
   await openApp(page, "/plans");
-  await findText(page, "Sign in to subscribe").waitFor();
-  await captureScreen(page, "paywall/guest");
+  await captureText(page, "Sign in to subscribe", "paywall/guest");
 });
 
 test("subscriber", async ({ page }) => {
   await openApp(page, "/plans", await signInSampleUser(SAMPLE_EMAILS.subscriber));
-  await findText(page, /already yours/).waitFor();
-  await captureScreen(page, "paywall/subscribed");
+  await captureText(page, /already yours/, "paywall/subscribed");
 });

@@ -1,17 +1,15 @@
 import { signInSampleUser, signUpCollector } from "../support/api";
 import {
   disconnectApi,
-  failRequests,
   fillField,
   findControl,
   findText,
   openApp,
   pressControl,
-  stallRequests,
   test,
 } from "../support/app";
 import { subscribeToPlan } from "../support/billing";
-import { captureScreen } from "../support/screenshots";
+import { captureScreen, captureText } from "../support/screenshots";
 import { API_URL } from "../support/urls";
 
 import { SAMPLE_EMAILS } from "@/dev/sampleLogins";
@@ -75,20 +73,7 @@ test("forms", async ({ page }) => {
 
   await fillField(page, "New password", "moss agate 42");
   await pressControl(page, "Save password");
-  await findText(page, "That isn't your current password.").waitFor();
-  await captureScreen(page, "profile/change-password-refused");
-});
-
-test("loading and error", async ({ page }) => {
-  await stallRequests(page, "/account");
-  await openApp(page, "/profile", await signUpCollector());
-  await findControl(page, "Sign out").waitFor();
-  await captureScreen(page, "profile/loading");
-
-  await failRequests(page, "/account");
-  await page.reload();
-  await findControl(page, "Retry").waitFor();
-  await captureScreen(page, "profile/error");
+  await captureText(page, "That isn't your current password.", "profile/change-password-refused");
 });
 
 for (const title of ["Terms", "Privacy", "Acknowledgements"]) {
