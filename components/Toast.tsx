@@ -9,8 +9,8 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { hideToast, useToastStore } from "@/stores/toast";
 
 const TOAST_DURATION_MS = 4000;
-/** Clears the tab bar, or a footer with one button. */
-const BOTTOM_OFFSET = 84;
+/** Clears the highest controls at the bottom of a screen: the camera's, above the tab bar. */
+const BOTTOM_OFFSET = 176;
 
 export function Toast(): ReactNode {
   // Each `showToast` makes a new state object, so a repeated message restarts the timer.
@@ -45,6 +45,7 @@ export function Toast(): ReactNode {
         paddingVertical={11}
         borderRadius="$card"
         backgroundColor="$text"
+        boxShadow="0 3px 10px $shadow"
         transition="dialog"
         enterStyle={{ opacity: 0, y: 16 }}
       >

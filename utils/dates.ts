@@ -20,9 +20,9 @@ export function formatShortDate(isoDate: string): string {
   return dayjs(isoDate).format("D\u00A0MMM\u00A0YYYY");
 }
 
-/** Formats a calendar date or a timestamp as "1 February". */
+/** Formats a calendar date or a timestamp as "1 February", with a no-break space. */
 export function formatDayAndMonth(isoDate: string): string {
-  return dayjs(isoDate).format("D MMMM");
+  return dayjs(isoDate).format("D\u00A0MMMM");
 }
 
 /** Formats "2027-02", or a timestamp in that month, as "February 2027". */
