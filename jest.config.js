@@ -21,6 +21,8 @@ function buildProject(platform) {
     resolver: "react-native-worklets/jest/resolver",
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
     modulePathIgnorePatterns: ["<rootDir>/(server|e2e|dist)/"],
+    // Reading a global is slow in Jest's sandbox, and each render reads these many times.
+    sandboxInjectedGlobals: ["Array", "Boolean", "Math", "Object", "Reflect", "String", "Symbol"],
     setupFilesAfterEnv: ["<rootDir>/dev/testing/setup.js"],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,

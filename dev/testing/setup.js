@@ -37,10 +37,9 @@ jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock
 
 globalThis.WebSocket = FakeWebSocket;
 
-// React's development build captures a stack for each element and reads the clock for each render.
-// Jest's 100 frames and the preset's mock of the clock, which records its calls, make both slow.
-Error.stackTraceLimit = 10;
-performance.now = Date.now;
+// React's development build captures a stack trace for 10,000 elements in each second of this clock,
+// so a constant value limits it to a file's first 10,000. Tests get Jest's fake clock instead.
+performance.now = () => 0;
 
 // @react-navigation/stack reads InteractionManager on import, which React Native warns about.
 const printWarning = console.warn;
