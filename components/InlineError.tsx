@@ -13,7 +13,7 @@ interface InlineErrorProps {
   detail?: string;
 }
 
-/** A failed action's sentence with its code beneath. Renders nothing when `error` is null. */
+/** A failed action's sentence with its code or a hint beneath. Renders nothing when `error` is null. */
 export function InlineError({ error, detail }: InlineErrorProps): ReactNode {
   const apiError = error && toApiError(error);
   useAnnouncement(apiError?.message);
@@ -32,7 +32,7 @@ export function InlineError({ error, detail }: InlineErrorProps): ReactNode {
         <Text color="$dangerText">{apiError.message}</Text>
         {detail ? <Text variant="small">{detail}</Text> : null}
         <Text variant="small" secondary>
-          {apiError.code}
+          {apiError.code === "offline" ? "Check your connection and try again." : apiError.code}
         </Text>
       </YStack>
     </XStack>

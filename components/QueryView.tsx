@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
+import { CardListSkeleton } from "./CardListSkeleton";
 import { ErrorState } from "./ErrorState";
-import { ListSkeleton } from "./ListSkeleton";
 import { ScreenBody } from "./ScreenBody";
 
 import { hasErrorCode } from "@/api/ApiError";
@@ -20,7 +20,7 @@ interface QueryViewProps<Data> {
  */
 export function QueryView<Data>({
   query,
-  skeleton = <ListSkeleton />,
+  skeleton = <CardListSkeleton cardCount={6} cardHeight={68} />,
   notFoundState,
   children,
 }: QueryViewProps<Data>): ReactNode {

@@ -7,6 +7,7 @@ import { NoMatches } from "./list/NoMatches";
 import { filterCrystals, hasActiveFilters, NO_FILTERS } from "./list/guideFilters";
 import { createCrystalSearch } from "./list/guideSearch";
 
+import { ListSkeleton } from "@/components/ListSkeleton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { ScreenBody } from "@/components/ScreenBody";
@@ -63,7 +64,7 @@ export function GuideScreen(): ReactNode {
           onChange={setFilters}
         />
       </YStack>
-      <QueryView query={crystalsQuery}>
+      <QueryView query={crystalsQuery} skeleton={<ListSkeleton />}>
         {() =>
           matches.length > 0 ? (
             <GuideList

@@ -4,6 +4,7 @@ import { NoItemsState } from "../NoItemsState";
 
 import { ExportOffer } from "./ExportOffer";
 
+import { DetailSkeleton } from "@/components/DetailSkeleton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { StackHeader } from "@/components/StackHeader";
@@ -13,7 +14,7 @@ export function ExportScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader title="Export" />
-      <QueryView query={useItems()}>
+      <QueryView query={useItems()} skeleton={<DetailSkeleton />}>
         {(items) =>
           items.length > 0 ? (
             <ExportOffer items={items} />
