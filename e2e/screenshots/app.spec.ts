@@ -1,7 +1,7 @@
 // Not the project's `test`, which fails on the error that React logs.
 import { test } from "@playwright/test";
 
-import { openApp, test } from "../support/app";
+import { openApp } from "../support/app";
 import { captureText } from "../support/screenshots";
 
 test("render error", async ({ page }) => {
