@@ -1,4 +1,4 @@
-from datetime import date, timedelta
+from datetime import date
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.core.validators import MinLengthValidator
@@ -11,8 +11,6 @@ from druzy.core.months import get_current_month_start, get_next_month_start
 
 FREE_MONTHLY_CREDIT_COUNT = 3
 FREE_ITEM_LIMIT = 25
-# How long a plan outlives its renewal date, which leaves the store time to retry a payment.
-PLAN_GRACE_PERIOD = timedelta(days=30)
 
 
 class Role(models.TextChoices):
@@ -69,11 +67,7 @@ class User(UUIDModel, AbstractBaseUser):
     @property
     def has_unlimited_plan(self) -> bool:
         is_paid = self.plan_status in PAID_PLAN_STATUSES
-        has_lapsed = (
-            self.plan_renews_at is not None
-            and self.plan_renews_at + PLAN_GRACE_PERIOD < timezone.now()
-        )
-        return self.plan != Plan.FREE and is_paid and not has_lapsed
+        return self.plan != Plan.FREE and is_paid
 
     @property
     def current_credits_used(self) -> int:

@@ -61,11 +61,11 @@ def test_limits_follow_plan_status(status, expected_limits):
     assert get_limits(SubscriberFactory(plan_status=status)) == expected_limits
 
 
-@pytest.mark.parametrize(("overdue_days", "expected_limits"), [(29, NO_LIMITS), (31, FREE_LIMITS)])
-def test_plan_lapses_30_days_after_renewal_date(overdue_days, expected_limits):
-    user = SubscriberFactory(plan_renews_at=timezone.now() - timedelta(days=overdue_days))
+def test_past_due_plan_stays_unlimited_after_renewal_date():
+    renewal_time = timezone.now() - timedelta(days=45)
+    user = SubscriberFactory(plan_status="past_due", plan_renews_at=renewal_time)
 
-    assert get_limits(user) == expected_limits
+    assert get_limits(user) == NO_LIMITS
 
 
 @pytest.mark.parametrize(
