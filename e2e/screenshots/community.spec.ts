@@ -116,6 +116,8 @@ test("moderation", async ({ page }) => {
   await pressControl(page, "New post");
   await captureScreen(page, "community/compose-suspended");
 
+  // As a sign-out would. With the author's cached account, the editor's link does not resolve.
+  await page.evaluate(() => localStorage.clear());
   await openApp(page, "/editor/moderation", editor);
   await captureText(page, "Dex Sample", "community/moderation");
   await pressControl(page, "Suspended authors", "tab");
