@@ -14,7 +14,7 @@ it.each([
 });
 
 it("formats a sign's first and last day", () => {
-  expect(formatSignDates("capricorn")).toBe("22 December – 19 January");
+  expect(formatSignDates("capricorn")).toBe("22\u00A0December – 19\u00A0January");
 });
 
 it("sorts in the zodiac's order, not the alphabet's", () => {

@@ -29,6 +29,7 @@ export function SwitchField<Values extends FieldValues>({
         </Text>
       </YStack>
       <Switch
+        accessible
         // Unlike View, Switch does not translate `aria-label` for the native view.
         accessibilityLabel={label}
         value={value}
