@@ -100,13 +100,17 @@ test("blocking", async ({ page }) => {
   await captureScreen(page, "community/blocked-users");
 });
 
-test("moderation", async ({ page }) => {
+async function createSuspendedAuthor() {
   const author = await signUpCollector(LONG_NAME);
   const editor = await signInSampleUser(SAMPLE_EMAILS.editor);
   const post = await publishPost(author, "turquoise", LONG_CAPTION);
   await hidePost({ auth: editor.token, path: { id: post.id } });
   await suspendAuthor({ auth: editor.token, path: { id: post.userId } });
+  return { author, editor };
+}
 
+test("suspended author", async ({ page }) => {
+  const { author } = await createSuspendedAuthor();
   await openApp(page, "/community", author);
   await pressControl(page, "My posts", "checkbox");
   await captureScreen(page, "community/own-posts-under-review");
@@ -115,9 +119,10 @@ test("moderation", async ({ page }) => {
   await pressControl(page, "Back");
   await pressControl(page, "New post");
   await captureScreen(page, "community/compose-suspended");
+});
 
-  // As a sign-out would. With the author's cached account, the editor's link does not resolve.
-  await page.evaluate(() => localStorage.clear());
+test("moderation", async ({ page }) => {
+  const { editor } = await createSuspendedAuthor();
   await openApp(page, "/editor/moderation", editor);
   await captureText(page, "Dex Sample", "community/moderation");
   await pressControl(page, "Suspended authors", "tab");
