@@ -14,6 +14,14 @@ const UNTRANSPILED_PACKAGES = [
   "marked",
 ];
 
+// Every test runs under iOS. Android repeats those of code that differs between the platforms, and
+// the screens of the acceptance checks.
+const ANDROID_TEST_PATTERNS = [
+  "<rootDir>/{app,components,services}/**/*.test.{ts,tsx}",
+  "**/{Categories,Collection,Community,DeleteAccount,Identify,ItemEdit,Paywall}Screen.test.tsx",
+  "**/directory.test.tsx",
+];
+
 function buildProject(platform) {
   return {
     displayName: platform,
@@ -36,9 +44,5 @@ module.exports = {
   maxWorkers: "100%",
   // A file's first test includes transpiling the app when the cache is cold.
   testTimeout: 120_000,
-  projects: [
-    buildProject("ios"),
-    // Only components and services differ between the platforms, so the other tests run once.
-    { ...buildProject("android"), testMatch: ["**/*.test.tsx", "<rootDir>/services/**/*.test.ts"] },
-  ],
+  projects: [buildProject("ios"), { ...buildProject("android"), testMatch: ANDROID_TEST_PATTERNS }],
 };
