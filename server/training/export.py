@@ -1,8 +1,11 @@
-"""Builds the served model files from a fine-tuned checkpoint and the `train` split."""
+"""Builds the served model files from fine-tuned checkpoints and the `train` split."""
 
 import argparse
 import hashlib
+from collections.abc import Sequence
+from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
+from tempfile import TemporaryDirectory
 
 import numpy as np
 import onnx
@@ -11,67 +14,70 @@ from torch import nn
 
 from druzy.identification.evaluation.manifest import LabelledPhoto, read_manifest
 from druzy.identification.inference.encoder import ENCODER_FILE_NAME, Encoder
-from druzy.identification.inference.labels import NOT_A_STONE_LABEL
 from druzy.identification.inference.metadata import ModelMetadata
 from druzy.identification.inference.model import MODEL_DIRECTORY
-from druzy.identification.inference.prototypes import DEFAULT_PRIOR, Prototypes
-from training.network import FEATURE_COUNT, load_backbone
-from training.sampling import calculate_photo_weights, index_labels
+from druzy.identification.inference.vectors import normalize_vectors
+from training.embedding import INPUT_SIZE_PX, EmbeddingNetwork, FeatureExtractor
+from training.network import fold_batch_norms, load_backbone
+from training.projection import fit_projection
+from training.prototypes import build_prototypes
+from training.sampling import calculate_sampling_probabilities, index_labels
 
-SIZE_PX = 192
 LOGIT_SCALE = 12
-MIN_PHOTO_COUNT = 3
+# At this value, 85% of the validation answers with a confidence of 0.7 or more are right.
+TEMPERATURE = 1.3
+VERSION_LENGTH = 12
 
 
-def export_encoder(checkpoint_path: Path, output_path: Path) -> None:
-    state = torch.load(checkpoint_path, weights_only=True)
-    embedding_norm = nn.BatchNorm1d(FEATURE_COUNT, affine=False)
-    embedding_norm.running_mean = state["embedding_norm.running_mean"]
-    embedding_norm.running_var = state["embedding_norm.running_var"]
-    network = nn.Sequential(
-        load_backbone(checkpoint_path), nn.AdaptiveAvgPool2d(1), nn.Flatten(), embedding_norm
-    ).eval()
-    example = torch.zeros(1, 3, SIZE_PX, SIZE_PX)
-    torch.onnx.export(network, (example,), output_path, external_data=False, verbose=False)
-    model = onnx.load(output_path)
+def save_encoder(network: nn.Module, directory: Path) -> None:
+    path = directory / ENCODER_FILE_NAME
+    example_pixels = torch.zeros(1, 3, INPUT_SIZE_PX, INPUT_SIZE_PX)
+    torch.onnx.export(network.eval(), (example_pixels,), path, external_data=False, verbose=False)
+    model = onnx.load(path)
     # The exporter records local source paths on each node.
     for node in model.graph.node:
         node.ClearField("metadata_props")
-    onnx.save(model, output_path)
+    onnx.save(model, path)
 
 
-def build_prototypes(
-    encoder: Encoder, photos: list[LabelledPhoto], popular_labels: list[str]
-) -> Prototypes:
-    labels, label_indices = index_labels(photos)
-    embeddings = np.stack([encoder.embed_image(photo.load_image()) for photo in photos])
-    sums = np.zeros((len(labels), FEATURE_COUNT), dtype=np.float32)
-    np.add.at(sums, label_indices, embeddings * calculate_photo_weights(photos)[:, np.newaxis])
-    priors = {label: 1 / (index + 15) for index, label in enumerate(popular_labels)}
-    priors[NOT_A_STONE_LABEL] = 1 / 10
-    indices = np.flatnonzero(np.bincount(label_indices) >= MIN_PHOTO_COUNT)
-    return Prototypes(
-        tuple(labels[index] for index in indices),
-        sums[indices],
-        np.array([priors.get(labels[index], DEFAULT_PRIOR) for index in indices], np.float32),
+def extract_features(extractor: FeatureExtractor, photos: Sequence[LabelledPhoto]) -> torch.Tensor:
+    """Run `extractor` through the serving code, which is also faster than PyTorch on a CPU."""
+    with TemporaryDirectory() as directory, ThreadPoolExecutor(torch.get_num_threads()) as executor:
+        save_encoder(extractor, Path(directory))
+        encoder = Encoder(Path(directory))
+        features = list(executor.map(lambda photo: encoder.embed_image(photo.load_image()), photos))
+    return torch.from_numpy(np.stack(features))
+
+
+def export_model(
+    checkpoints: Sequence[Path], manifest: Path, popular_labels: Path, output_directory: Path
+) -> None:
+    ranked_labels = popular_labels.read_text().split()
+    photos = read_manifest(manifest, "train")
+    extractor = FeatureExtractor([fold_batch_norms(load_backbone(path)) for path in checkpoints])
+    features = extract_features(extractor, photos)
+
+    _, label_indices = index_labels(photos)
+    weights = calculate_sampling_probabilities(photos, ranked_labels)
+    projection = fit_projection(
+        features, torch.from_numpy(label_indices), torch.from_numpy(weights).float()
     )
+    embeddings = normalize_vectors(projection(features).detach().numpy())
+
+    output_directory.mkdir(parents=True, exist_ok=True)
+    save_encoder(EmbeddingNetwork(extractor, projection), output_directory)
+    build_prototypes(photos, embeddings, ranked_labels).save(output_directory)
+    digest = hashlib.sha256((output_directory / ENCODER_FILE_NAME).read_bytes()).hexdigest()
+    ModelMetadata(digest[:VERSION_LENGTH], LOGIT_SCALE, TEMPERATURE).save(output_directory)
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("checkpoint", type=Path)
+    parser.add_argument("checkpoints", type=Path, nargs="+")
     parser.add_argument("--manifest", type=Path, required=True)
     parser.add_argument("--popular-labels", type=Path, required=True)
     parser.add_argument("--output-directory", type=Path, default=MODEL_DIRECTORY)
-    arguments = parser.parse_args()
-
-    directory = arguments.output_directory
-    export_encoder(arguments.checkpoint, directory / ENCODER_FILE_NAME)
-    photos = read_manifest(arguments.manifest, "train")
-    popular_labels = arguments.popular_labels.read_text().split()
-    build_prototypes(Encoder(directory), photos, popular_labels).save(directory)
-    version = hashlib.sha256((directory / ENCODER_FILE_NAME).read_bytes()).hexdigest()[:12]
-    ModelMetadata(version, LOGIT_SCALE).save(directory)
+    export_model(**vars(parser.parse_args()))
 
 
 if __name__ == "__main__":

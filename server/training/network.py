@@ -1,11 +1,13 @@
 """The MobileNetV2 backbone and the classifier that fine-tunes it."""
 
+from itertools import pairwise
 from pathlib import Path
 
 import torch
 from torch import nn
 from torch.nn import functional
-from torchvision.models import mobilenet_v2
+from torch.nn.utils.fusion import fuse_conv_bn_eval
+from torchvision.models import mobilenet_v2  # type: ignore[import-untyped]  # No py.typed marker.
 
 FEATURE_COUNT = 1280
 FROZEN_BLOCK_COUNT = 5
@@ -24,6 +26,21 @@ def load_backbone(checkpoint_path: Path) -> nn.Sequential:
             if key.startswith("features.")
         }
     )
+    return backbone
+
+
+def fold_batch_norms(backbone: nn.Sequential) -> nn.Sequential:
+    """Merge each batch norm into its convolution, in place, and return `backbone`.
+
+    The ONNX exporter would otherwise store merged weights once for each call of the backbone.
+    """
+    for block in backbone.eval().modules():
+        if not isinstance(block, nn.Sequential):
+            continue
+        for index, (layer, next_layer) in enumerate(pairwise(list(block))):
+            if isinstance(layer, nn.Conv2d) and isinstance(next_layer, nn.BatchNorm2d):
+                block[index] = fuse_conv_bn_eval(layer, next_layer)
+                block[index + 1] = nn.Identity()
     return backbone
 
 

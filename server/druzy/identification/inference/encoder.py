@@ -8,7 +8,7 @@ import onnxruntime
 from PIL import Image
 
 from druzy.identification.inference.preprocessing import preprocess_image
-from druzy.identification.inference.vectors import Embedding, normalize_vectors
+from druzy.identification.inference.vectors import Embedding
 
 ENCODER_FILE_NAME = "encoder.onnx"
 
@@ -29,4 +29,4 @@ class Encoder:
         (model_input,) = self._session.get_inputs()
         pixels = preprocess_image(image, size_px=model_input.shape[-1])
         (embeddings,) = self._session.run(None, {model_input.name: pixels[np.newaxis]})
-        return normalize_vectors(np.asarray(embeddings).ravel())
+        return np.asarray(embeddings).ravel()

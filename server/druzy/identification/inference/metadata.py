@@ -12,8 +12,10 @@ METADATA_FILE_NAME = "metadata.json"
 class ModelMetadata:
     # A digest of the encoder. Embeddings of different versions are not comparable.
     version: str
-    # Multiplies cosine similarities before the softmax.
+    # Multiplies cosine similarities before the log priors are added.
     logit_scale: float
+    # Divides the logits. It calibrates confidence and does not change the ranking.
+    temperature: float
 
     @classmethod
     def load(cls, directory: Path) -> Self:

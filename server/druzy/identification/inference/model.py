@@ -42,22 +42,30 @@ class IdentificationModel:
         return replace(self, prototypes=self.prototypes.merge_references(references))
 
     def predict_labels(self, embeddings: Sequence[Embedding]) -> Prediction:
-        """Classify one stone from the embeddings of one or more photos of it."""
-        embedding = normalize_vectors(np.stack(embeddings).mean(axis=0))
-        logits = self.metadata.logit_scale * self.prototypes.vectors @ embedding
-        scores = dict(
-            zip(
-                self.prototypes.labels,
-                (np.exp(logits) * self.prototypes.priors).tolist(),
-                strict=True,
-            )
-        )
-        not_a_stone_score = scores.pop(NOT_A_STONE_LABEL)
+        """Classify one stone from the embeddings of one or more photos of it.
+
+        Photos that show no stone are ignored if any other photo does.
+        """
+        stone_embeddings = [embedding for embedding in embeddings if self._is_stone(embedding)]
+        mean_embedding = normalize_vectors(np.stack(stone_embeddings or embeddings).mean(axis=0))
+        scores = self._score_labels(mean_embedding)
+        del scores[NOT_A_STONE_LABEL]
         total_score = sum(scores.values())
         return Prediction(
             probabilities={label: score / total_score for label, score in scores.items()},
-            is_stone=max(scores.values()) > not_a_stone_score,
+            is_stone=bool(stone_embeddings),
         )
+
+    def _is_stone(self, embedding: Embedding) -> bool:
+        scores = self._score_labels(embedding)
+        return scores[NOT_A_STONE_LABEL] < sum(scores.values()) / 2
+
+    def _score_labels(self, embedding: Embedding) -> dict[str, float]:
+        """Return each label's unnormalised posterior probability."""
+        similarities = self.prototypes.vectors @ embedding
+        logits = self.metadata.logit_scale * similarities + np.log(self.prototypes.priors)
+        scores = np.exp(logits / self.metadata.temperature)
+        return dict(zip(self.prototypes.labels, scores.tolist(), strict=True))
 
 
 @cache
