@@ -29,3 +29,5 @@ application = ProtocolTypeRouter({"http": http_application, "websocket": websock
 import_module(settings.ROOT_URLCONF)
 # Otherwise each full garbage collection pauses a request to traverse every imported module.
 gc.freeze()
+# At the default threshold, serialising one long list can trigger a full collection.
+gc.set_threshold(50_000)
