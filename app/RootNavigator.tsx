@@ -22,6 +22,7 @@ import { LabelsScreen } from "@/views/collection/labels/LabelsScreen";
 import { BlockedUsersScreen } from "@/views/community/BlockedUsersScreen";
 import { CommunityGuidelinesScreen } from "@/views/community/CommunityGuidelinesScreen";
 import { ComposePostScreen } from "@/views/community/ComposePostScreen";
+import { CrystalPostsScreen } from "@/views/community/CrystalPostsScreen";
 import { ModerationQueueScreen } from "@/views/community/ModerationQueueScreen";
 import { PostDetailScreen } from "@/views/community/PostDetailScreen";
 import { ArticleFormScreen } from "@/views/editor/articles/ArticleFormScreen";
@@ -70,6 +71,7 @@ const publicScreens = (
       component={PaywallScreen}
       options={TransitionPresets.ModalSlideFromBottomIOS}
     />
+    <Stack.Screen name="CrystalPosts" component={CrystalPostsScreen} />
     <Stack.Screen name="PostDetail" component={PostDetailScreen} />
     <Stack.Screen name="CommunityGuidelines" component={CommunityGuidelinesScreen} />
     <Stack.Screen name="Terms" component={TermsScreen} />

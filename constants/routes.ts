@@ -53,6 +53,7 @@ export type RootStackParamList = {
   Privacy: undefined;
   Acknowledgements: undefined;
 
+  CrystalPosts: { crystalId: string };
   PostDetail: { postId: string };
   ComposePost: { itemId?: string; crystalId?: string } | undefined;
   CommunityGuidelines: undefined;

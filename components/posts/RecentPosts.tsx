@@ -20,7 +20,7 @@ export function RecentPosts({ crystalId }: { crystalId: string }): ReactNode {
   if (posts.length === 0) return null;
 
   function openFeed(): void {
-    navigation.navigate("Tabs", { screen: "Community", params: { crystalId } }, { pop: true });
+    navigation.navigate("CrystalPosts", { crystalId });
   }
 
   return (

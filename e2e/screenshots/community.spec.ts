@@ -61,6 +61,9 @@ test("recent posts in the guide", async ({ page }) => {
   await findControl(page, "See all posts", "link").hover();
   await page.mouse.wheel(0, 1000);
   await captureScreen(page, "community/recent-posts");
+
+  await pressControl(page, "See all posts", "link");
+  await captureText(page, "Amethyst posts", "community/crystal-posts");
 });
 
 test("compose", async ({ page }) => {

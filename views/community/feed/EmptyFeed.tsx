@@ -4,7 +4,7 @@ import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 
 interface EmptyFeedProps {
-  isMine: boolean | undefined;
+  isMine?: boolean;
   crystalName: string | undefined;
   onCompose: () => void;
 }

@@ -20,7 +20,7 @@ export function FeedFilters({ filter, crystalName, onChange }: FeedFiltersProps)
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
-    <XStack flexWrap="wrap" columnGap={6}>
+    <XStack flexWrap="wrap" columnGap={6} marginTop={-6}>
       <Chip label="All" isSelected={!mine && !crystalId} onPress={() => onChange({})} />
       <Chip
         label="My posts"
