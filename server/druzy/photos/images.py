@@ -7,7 +7,6 @@ from PIL import ExifTags, Image, ImageCms
 
 from druzy.photos.exceptions import InvalidPhotoError, PhotoTooLargeError
 
-JPEG_QUALITY = 88
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
 TRANSPOSES_BY_ORIENTATION = {
     2: Image.Transpose.FLIP_LEFT_RIGHT,
@@ -74,7 +73,7 @@ def shrink_image(image: Image.Image, max_edge_px: int) -> Image.Image:
     return image.resize((width, height))
 
 
-def encode_jpeg(image: Image.Image) -> bytes:
+def encode_jpeg(image: Image.Image, quality: int) -> bytes:
     buffer = BytesIO()
-    image.save(buffer, "JPEG", quality=JPEG_QUALITY)
+    image.save(buffer, "JPEG", quality=quality)
     return buffer.getvalue()

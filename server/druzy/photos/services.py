@@ -21,8 +21,10 @@ from druzy.photos.references import (
 
 MAX_PHOTO_BYTE_COUNT = 1536 * 1024
 MAX_PHOTO_EDGE_PX = 1024
-# A 4:3 photo then fills a cell of the three-column grid on a 3x screen.
-THUMBNAIL_EDGE_PX = 480
+PHOTO_JPEG_QUALITY = 88
+# Twice the width of a feed card in points. At that density, a low quality is not visible.
+THUMBNAIL_EDGE_PX = 720
+THUMBNAIL_JPEG_QUALITY = 70
 ABANDONED_UPLOAD_AGE = timedelta(days=1)
 
 
@@ -35,13 +37,14 @@ def decode_upload(file: UploadedFile[bytes]) -> Image.Image:
 def create_photo(image: Image.Image, owner_id: UUID | None, photo_id: UUID | None = None) -> Photo:
     """Store an RGB image and its thumbnail."""
     image = shrink_image(image, MAX_PHOTO_EDGE_PX)
+    thumbnail = shrink_image(image, THUMBNAIL_EDGE_PX)
     # Not the photo's ID: clients choose that, and could reuse one whose files await removal.
     file_name = f"{uuid4()}.jpg"
     return Photo.objects.create(
         id=photo_id or uuid4(),
         owner_id=owner_id,
-        image=ContentFile(encode_jpeg(image), file_name),
-        thumbnail=ContentFile(encode_jpeg(shrink_image(image, THUMBNAIL_EDGE_PX)), file_name),
+        image=ContentFile(encode_jpeg(image, PHOTO_JPEG_QUALITY), file_name),
+        thumbnail=ContentFile(encode_jpeg(thumbnail, THUMBNAIL_JPEG_QUALITY), file_name),
         width=image.width,
         height=image.height,
     )

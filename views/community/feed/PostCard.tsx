@@ -49,8 +49,7 @@ export function PostCard({ post, crystal, onOpenMenu }: PostCardProps): ReactNod
           onPress={openPost}
           aspectRatio={getFrameAspectRatio(post.photo)}
         >
-          {/* The card is as wide as the screen, where a thumbnail would be blurred. */}
-          <PhotoImage photo={post.photo} size="full" />
+          <PhotoImage photo={post.photo} />
         </Touchable>
         {post.status === "hidden" && (
           <View position="absolute" top={10} left={12} pointerEvents="none">

@@ -89,7 +89,7 @@ def test_metadata_is_removed():
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (51.0, 30.0, 0.0)}
     content = build_image_bytes(exif=exif, comment="Bedroom", xmp=b"<Bedroom/>")
 
-    stored_image = Image.open(BytesIO(encode_jpeg(decode_bytes(content))))
+    stored_image = Image.open(BytesIO(encode_jpeg(decode_bytes(content), quality=90)))
 
     assert stored_image.info.keys().isdisjoint({"exif", "comment", "xmp"})
 

@@ -29,7 +29,7 @@ def test_storage_ref_names_stored_file(collector_client, media_directory):
 
 @pytest.mark.parametrize(
     ("size", "expected_size"),
-    [((1024, 768), (480, 360)), ((80, 60), (80, 60)), ((1024, 1), (480, 1))],
+    [((1024, 768), (720, 540)), ((80, 60), (80, 60)), ((1024, 1), (720, 1))],
 )
 def test_upload_stores_thumbnail(collector_client, size, expected_size):
     photo = upload_photo(collector_client, build_image_bytes(size=size)).json()
