@@ -15,6 +15,11 @@ interface OfflineQuery<Data> {
   gcTime: number;
 }
 
+export interface RefetchOptions {
+  /** Downloads even if the device's copy is recent, for a caller that misses a row in that copy. */
+  refetchOnMount: "always";
+}
+
 /** Options for a query that starts from the device's copy of its data and then refreshes it. */
 export function defineOfflineQuery<Data>(
   storageKey: string,

@@ -18,7 +18,7 @@ import {
   updateCrystal,
 } from "@/api/generated";
 import { zCrystal } from "@/api/generated/zod.gen";
-import { defineOfflineQuery } from "@/api/offlineQuery";
+import { defineOfflineQuery, type RefetchOptions } from "@/api/offlineQuery";
 
 const NOT_MODIFIED_STATUS = 304;
 const NO_CRYSTALS: CrystalsById = new Map();
@@ -58,8 +58,8 @@ export function watchGuide(queryClient: QueryClient): () => void {
 }
 
 /** The whole guide, from A to Z. */
-export function useCrystals(): UseQueryResult<Crystal[]> {
-  return useQuery({ ...guideQuery, select: (guide) => guide.crystals });
+export function useCrystals(options?: RefetchOptions): UseQueryResult<Crystal[]> {
+  return useQuery({ ...guideQuery, ...options, select: (guide) => guide.crystals });
 }
 
 function indexCrystals(guide: Guide): CrystalsById {

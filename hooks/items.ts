@@ -19,7 +19,7 @@ import {
   updateItem,
 } from "@/api/generated";
 import { zCollectionItem } from "@/api/generated/zod.gen";
-import { defineOfflineQuery } from "@/api/offlineQuery";
+import { defineOfflineQuery, type RefetchOptions } from "@/api/offlineQuery";
 import { updateCachedRows, upsertRow } from "@/api/updateCachedRows";
 import { useIsSignedIn } from "@/stores/session";
 
@@ -47,8 +47,8 @@ export const itemsQuery = defineOfflineQuery<CollectionItem[]>(
 );
 
 /** The whole collection, newest first. For a guest, `data` stays undefined. */
-export function useItems(): UseQueryResult<CollectionItem[]> {
-  return useQuery({ ...itemsQuery, enabled: useIsSignedIn() });
+export function useItems(options?: RefetchOptions): UseQueryResult<CollectionItem[]> {
+  return useQuery({ ...itemsQuery, ...options, enabled: useIsSignedIn() });
 }
 
 function useItemMutation(

@@ -9,6 +9,7 @@ import {
 } from "../support/api";
 import {
   disconnectApi,
+  failRoute,
   findText,
   openApp,
   pressControl,
@@ -147,6 +148,24 @@ test("narrow it down", async ({ page }) => {
     await page.getByRole("radio", { name: AMETHYST_ANSWERS }).click();
   }
   await captureText(page, "That's every question", "identify/questions-done");
+});
+
+test("narrow it down: saving, error and offline", async ({ page }) => {
+  const answersPath = "/identifications/*/answers";
+  const answer = page.getByRole("radio", { name: AMETHYST_ANSWERS });
+  await openResult(page, AMETHYST_PATH);
+  await pressControl(page, "Narrow it down");
+
+  const stalledRoutes = await stallRequests(page, answersPath);
+  await answer.click();
+  await captureScreen(page, "identify/question-saving");
+
+  await Promise.all(stalledRoutes.map(failRoute));
+  await captureText(page, "That answer wasn't saved", "identify/question-error");
+
+  await disconnectApi(page);
+  await answer.click();
+  await captureText(page, "You're offline", "identify/question-offline");
 });
 
 test("history", async ({ page }) => {

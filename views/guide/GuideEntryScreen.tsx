@@ -28,7 +28,7 @@ export function GuideEntryScreen({ navigation, route }: ScreenProps<"GuideEntry"
 
 /** The entry may be newer than the saved guide, so it is not found only once a refresh succeeds. */
 function MissingEntry({ onBrowse }: { onBrowse: () => void }): ReactNode {
-  const { isFetching, error, refetch } = useCrystals();
+  const { isFetching, error, refetch } = useCrystals({ refetchOnMount: "always" });
   if (isFetching) return <DetailSkeleton />;
   if (error) return <ErrorState error={error} onRetry={refetch} />;
 

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { randomUUID } from "expo-crypto";
 
 import { FakeApi } from "@/dev/api/FakeApi";
-import { pressControl } from "@/dev/testing/actions";
+import { openDeepLink, pressControl } from "@/dev/testing/actions";
 import { renderApp } from "@/dev/testing/renderApp";
 
 async function openSelenite() {
@@ -50,6 +50,15 @@ it("says that a linked item is not in the collection", async () => {
   await renderApp({ path: `items/${randomUUID()}` });
 
   expect(await screen.findByText("Not in your collection")).toBeOnTheScreen();
+});
+
+it("opens a linked item that another device has just added", async () => {
+  const { api } = await renderApp({ path: "collection" });
+  await screen.findByText(/^No crystals yet/);
+
+  await openDeepLink(`items/${api.items.add({ notes: "Added on the tablet" }).id}`);
+
+  expect(await screen.findByText("Added on the tablet")).toBeOnTheScreen();
 });
 
 it("asks a guest who follows a link to sign in", async () => {

@@ -14,7 +14,7 @@ import { useIsSignedIn } from "@/stores/session";
 export function MissingItem(): ReactNode {
   const navigation = useNavigation();
   const isSignedIn = useIsSignedIn();
-  const { data, error, isFetching, refetch } = useItems();
+  const { data, error, isFetching, refetch } = useItems({ refetchOnMount: "always" });
 
   if (!isSignedIn) {
     return (
