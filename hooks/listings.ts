@@ -20,7 +20,7 @@ import {
 import { CURSOR_PAGINATION, flattenPages } from "@/api/pagination";
 import { type Coordinates, roundCoordinates } from "@/utils/coordinates";
 
-/** About 100 metres: enough to order a street of shops, and too coarse to name a house. */
+/** A precision of about 100 m, which sorts by distance without revealing the user's address. */
 const ORIGIN_DECIMAL_COUNT = 3;
 
 export interface ListingFilters {

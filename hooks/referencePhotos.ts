@@ -50,8 +50,8 @@ async function fetchReferences(
 
 /** The worker embeds the photos first, and sets `identifiable` afterwards. */
 function isAwaitingWorker({ crystal, photos }: CrystalReferences): boolean {
-  const isFlagDue = photos.length >= MIN_REFERENCE_PHOTO_COUNT && !crystal.identifiable;
-  return isFlagDue || photos.some(({ isEmbedded }) => !isEmbedded);
+  const isIdentifiablePending = photos.length >= MIN_REFERENCE_PHOTO_COUNT && !crystal.identifiable;
+  return isIdentifiablePending || photos.some(({ isEmbedded }) => !isEmbedded);
 }
 
 export function useCrystalReferences(crystalId: string): UseQueryResult<CrystalReferences> {

@@ -26,11 +26,11 @@ export function useCrystalOptions(): CrystalOptions {
       })),
     [crystals],
   );
-  const status = error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />;
+  const fallbackContent = error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />;
 
   return {
     options,
     searchPlaceholder: "Search crystals",
-    emptyContent: crystals ? undefined : status,
+    emptyContent: crystals ? undefined : fallbackContent,
   };
 }

@@ -16,8 +16,8 @@ interface Download {
 }
 
 interface SharedDownload {
-  start: (download: Download) => void;
-  cancel: () => void;
+  startDownload: (download: Download) => void;
+  cancelDownload: () => void;
   isPending: boolean;
   megabyteCount: number;
   error: Error | null;
@@ -52,5 +52,5 @@ export function useSharedDownload(): SharedDownload {
     reset();
   }
 
-  return { start: mutate, cancel: cancelDownload, isPending, megabyteCount, error };
+  return { startDownload: mutate, cancelDownload, isPending, megabyteCount, error };
 }

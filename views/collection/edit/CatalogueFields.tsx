@@ -5,7 +5,7 @@ import { View, XStack } from "tamagui";
 import { buildCurrencyOptions } from "./currencyOptions";
 import type { ItemFormControl } from "./itemFormSchema";
 
-import { FoldingFieldGroup } from "@/components/form/FoldingFieldGroup";
+import { CollapsibleFieldGroup } from "@/components/form/CollapsibleFieldGroup";
 import { SelectField } from "@/components/form/SelectField";
 import { TextField } from "@/components/form/TextField";
 
@@ -14,7 +14,7 @@ export function CatalogueFields({ control }: { control: ItemFormControl }): Reac
   const currency = useWatch({ control, name: "currency" });
 
   return (
-    <FoldingFieldGroup
+    <CollapsibleFieldGroup
       control={control}
       names={["locality", "price", "currency", "weightGrams"]}
       icon="library-outline"
@@ -42,6 +42,6 @@ export function CatalogueFields({ control }: { control: ItemFormControl }): Reac
         </View>
       </XStack>
       <TextField control={control} name="weightGrams" label="Weight in grams" inputMode="decimal" />
-    </FoldingFieldGroup>
+    </CollapsibleFieldGroup>
   );
 }

@@ -22,7 +22,7 @@ export function ExportOffer({ items }: { items: CollectionItem[] }): ReactNode {
     download.megabyteCount > 0 ? `${download.megabyteCount} MB so far` : "Packing your stones";
 
   function startExport(): void {
-    download.start({
+    download.startDownload({
       fileName: `druzy-collection-${toCalendarDate(new Date())}.zip`,
       mimeType: "application/zip",
       sendRequest: (options) => exportItems(options),
@@ -38,7 +38,9 @@ export function ExportOffer({ items }: { items: CollectionItem[] }): ReactNode {
         isLoading={download.isPending}
         onPress={startExport}
       />
-      {download.isPending && <Button label="Cancel" variant="neutral" onPress={download.cancel} />}
+      {download.isPending && (
+        <Button label="Cancel" variant="neutral" onPress={download.cancelDownload} />
+      )}
     </>
   );
 

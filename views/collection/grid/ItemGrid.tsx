@@ -47,7 +47,7 @@ export function ItemGrid({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      // Each tile brings half of the gap on either side.
+      // Each tile has GRID_GAP / 2 of padding on both sides.
       contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN - GRID_GAP / 2 }}
       {...refreshProps}
     />

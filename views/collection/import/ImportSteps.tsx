@@ -24,18 +24,18 @@ export function ImportSteps({ file, onPickFile }: ImportStepsProps): ReactNode {
   // The columns come from the first report, which stays cached when a later check fails.
   const firstPreview = useImportPreview(file.uri, {});
   const preview = useImportPreview(file.uri, options);
-  const importItems = useImportItems(file.uri);
+  const importMutation = useImportItems(file.uri);
 
   // Back returns to the columns, so that the matching is not lost.
-  usePreventRemove(step === "preview" && !importItems.isSuccess, () => {
-    if (!importItems.isPending) setStep("columns");
+  usePreventRemove(step === "preview" && !importMutation.isSuccess, () => {
+    if (!importMutation.isPending) setStep("columns");
   });
 
   function confirmImport(): void {
-    importItems.mutate(options, { onSuccess: playSuccessHaptic });
+    importMutation.mutate(options, { onSuccess: playSuccessHaptic });
   }
 
-  if (importItems.data) return <ImportResult report={importItems.data} />;
+  if (importMutation.data) return <ImportResult report={importMutation.data} />;
 
   if (step === "columns") {
     return firstPreview.data ? (
@@ -69,8 +69,8 @@ export function ImportSteps({ file, onPickFile }: ImportStepsProps): ReactNode {
             <ImportActions
               report={report}
               isChecking={preview.isFetching}
-              isImporting={importItems.isPending}
-              error={importItems.error}
+              isImporting={importMutation.isPending}
+              error={importMutation.error}
               onConfirm={confirmImport}
               onPickFile={onPickFile}
             />

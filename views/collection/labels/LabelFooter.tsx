@@ -23,7 +23,7 @@ export function LabelFooter({ itemIds }: { itemIds: string[] }): ReactNode {
   const paperSize = useStoredValue(PAPER_SIZE_STORAGE_KEY, zPaperSize) ?? "a4";
 
   function shareLabels(): void {
-    download.start({
+    download.startDownload({
       fileName: "druzy-labels.pdf",
       mimeType: "application/pdf",
       sendRequest: (options) => createLabelSheet({ ...options, body: { itemIds, paperSize } }),

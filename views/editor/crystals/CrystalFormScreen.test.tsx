@@ -29,7 +29,7 @@ it("shows a saved change without downloading the guide again", async () => {
   expect(await screen.findByRole("button", { name: /^Violet quartz/ })).toBeOnTheScreen();
 });
 
-it("opens the folded groups that have an empty required field", async () => {
+it("opens the collapsed groups that have an empty required field", async () => {
   await renderEditor(new FakeApi(), "Guide entries", "New entry");
 
   await pressControl("Save");
@@ -39,7 +39,7 @@ it("opens the folded groups that have an empty required field", async () => {
 });
 
 it.each(["toxicityNote", "aliases", "ethicalSources", "photos"])(
-  "opens the folded group with a server error at %s",
+  "opens the collapsed group with a server error at %s",
   async (fieldName) => {
     const { api } = await openEntry();
     api.refuseRoute("PATCH /crystals/{id}", {

@@ -13,7 +13,7 @@ import type { Crystal, CrystalRequest } from "@/api/generated";
 import { COLOUR_SWATCHES } from "@/constants/colourSwatches";
 import { crystalResource } from "@/hooks/crystals";
 
-/** Nothing is presumed: hazards start as unknown, and crystal system and magnetism as unchosen. */
+/** Hazard ratings default to "unknown". `crystalSystem` and `magnetism` have no default. */
 const EMPTY_VALUES: Omit<CrystalValues, "crystalSystem" | "magnetism"> = {
   name: "",
   aliases: [],

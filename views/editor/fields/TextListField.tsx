@@ -54,14 +54,16 @@ export function TextListField<Values extends FieldValues>({
             multiline={multiline}
             value={text}
             onChangeText={(newText) =>
-              onChange(texts.map((oldText, other) => (other === index ? newText : oldText)))
+              onChange(
+                texts.map((oldText, otherIndex) => (otherIndex === index ? newText : oldText)),
+              )
             }
           />
           <IconButton
             icon="close"
             label={`Remove ${text || "empty row"}`}
             variant="plain"
-            onPress={() => onChange(texts.filter((_text, other) => other !== index))}
+            onPress={() => onChange(texts.filter((_text, otherIndex) => otherIndex !== index))}
           />
         </FieldFrame>
       ))}

@@ -20,14 +20,18 @@ const attentionSkeleton = <CardListSkeleton hasHeading cardCount={2} cardHeight=
 export function EditorHomeScreen(): ReactNode {
   const { data: overview, error, refetch } = useEditorOverview();
   const refreshProps = usePullToRefresh(refetch);
-  const status = error ? <ErrorState error={error} onRetry={refetch} /> : attentionSkeleton;
+  const fallbackContent = error ? (
+    <ErrorState error={error} onRetry={refetch} />
+  ) : (
+    attentionSkeleton
+  );
 
   return (
     <Screen>
       <StackHeader title="Editor" />
       <ScreenBody refreshControl={<RefreshControl {...refreshProps} />}>
         {overview && <OfflineBanner detail="Editing needs a connection." />}
-        {overview ? <AttentionSection overview={overview} /> : status}
+        {overview ? <AttentionSection overview={overview} /> : fallbackContent}
         <ContentSection />
         {overview && <IdentificationSections statistics={overview.statistics} />}
       </ScreenBody>

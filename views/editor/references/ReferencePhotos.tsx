@@ -21,7 +21,7 @@ import {
 } from "@/hooks/referencePhotos";
 import { useConfirmation } from "@/hooks/useConfirmation";
 
-/** Photos are resized and uploaded one at a time, so a larger batch would feel stuck. */
+/** Limits the duration of a batch, whose photos are resized and uploaded sequentially. */
 const MAX_BATCH_SIZE = 10;
 
 export function ReferencePhotos({ crystal, photos }: CrystalReferences): ReactNode {

@@ -72,7 +72,7 @@ export function useContentForm<Row extends EditableRow, Values extends FieldValu
     form.reset(buildValues(conflictingRow));
   }
 
-  // react-hook-form focuses an error before a folded group has opened and rendered its field.
+  // react-hook-form focuses an error before a collapsed group has opened and rendered its field.
   const focusFirstError = useEffectEvent(() => {
     const path = findFirstErrorPath(form.formState.errors, Object.keys(fieldLabels));
     if (path) form.setFocus(path as Path<Values>);

@@ -7,12 +7,12 @@ import { LABELS, type CrystalFieldsProps } from "../crystalFormSchema";
 
 import { ArtworkColourField } from "./ArtworkColourField";
 
-import { FoldingFieldGroup } from "@/components/form/FoldingFieldGroup";
+import { CollapsibleFieldGroup } from "@/components/form/CollapsibleFieldGroup";
 import { ARTWORK_PATTERN_LABELS, ARTWORK_SHAPE_LABELS } from "@/constants/crystalLabels";
 
 export function ArtworkGroup({ control }: CrystalFieldsProps): ReactNode {
   return (
-    <FoldingFieldGroup
+    <CollapsibleFieldGroup
       control={control}
       names={["artwork"]}
       icon="color-palette-outline"
@@ -38,6 +38,6 @@ export function ArtworkGroup({ control }: CrystalFieldsProps): ReactNode {
         label="Pattern"
         optionLabels={ARTWORK_PATTERN_LABELS}
       />
-    </FoldingFieldGroup>
+    </CollapsibleFieldGroup>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { ChipsField } from "../../fields/ChipsField";
 import { LABELS, type CrystalFieldsProps } from "../crystalFormSchema";
 
-import { FoldingFieldGroup } from "@/components/form/FoldingFieldGroup";
+import { CollapsibleFieldGroup } from "@/components/form/CollapsibleFieldGroup";
 import { TextField } from "@/components/form/TextField";
 import {
   SUNLIGHT_RATING_LABELS,
@@ -13,7 +13,7 @@ import {
 
 export function CareGroup({ control }: CrystalFieldsProps): ReactNode {
   return (
-    <FoldingFieldGroup
+    <CollapsibleFieldGroup
       control={control}
       names={["careTips", "waterRating", "sunlightRating", "toxicityRating", "toxicityNote"]}
       icon="water-outline"
@@ -53,6 +53,6 @@ export function CareGroup({ control }: CrystalFieldsProps): ReactNode {
         hint="Needed when the stone or its dust is harmful."
         multiline
       />
-    </FoldingFieldGroup>
+    </CollapsibleFieldGroup>
   );
 }

@@ -6,7 +6,7 @@ import { TextListField } from "../../fields/TextListField";
 import { type CrystalFieldsProps, LABELS } from "../crystalFormSchema";
 
 import { zCrystalRequest } from "@/api/generated/zod.gen";
-import { FoldingFieldGroup } from "@/components/form/FoldingFieldGroup";
+import { CollapsibleFieldGroup } from "@/components/form/CollapsibleFieldGroup";
 import { TextField } from "@/components/form/TextField";
 import { COLOUR_LABELS } from "@/constants/crystalLabels";
 
@@ -15,7 +15,7 @@ export function DescriptionGroup({
   isNew,
 }: CrystalFieldsProps & { isNew: boolean }): ReactNode {
   return (
-    <FoldingFieldGroup
+    <CollapsibleFieldGroup
       control={control}
       names={["name", "aliases", "summary", "description", "colours", "varietyOf", "isManMade"]}
       icon="text-outline"
@@ -63,6 +63,6 @@ export function DescriptionGroup({
         label={LABELS.isManMade}
         hint="Glass, or grown in a lab."
       />
-    </FoldingFieldGroup>
+    </CollapsibleFieldGroup>
   );
 }

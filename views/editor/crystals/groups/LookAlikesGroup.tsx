@@ -7,7 +7,7 @@ import { RowListField } from "../../fields/RowListField";
 import { TextListField } from "../../fields/TextListField";
 import { LABELS, type CrystalFieldsProps } from "../crystalFormSchema";
 
-import { FoldingFieldGroup } from "@/components/form/FoldingFieldGroup";
+import { CollapsibleFieldGroup } from "@/components/form/CollapsibleFieldGroup";
 import { SelectField } from "@/components/form/SelectField";
 import { TextField } from "@/components/form/TextField";
 import { useCrystalOptions } from "@/hooks/useCrystalOptions";
@@ -17,7 +17,7 @@ export function LookAlikesGroup({ control }: CrystalFieldsProps): ReactNode {
   const crystalOptions = useCrystalOptions();
 
   return (
-    <FoldingFieldGroup
+    <CollapsibleFieldGroup
       control={control}
       names={["similarCrystals", "treatments", "imitations"]}
       icon="copy-outline"
@@ -65,6 +65,6 @@ export function LookAlikesGroup({ control }: CrystalFieldsProps): ReactNode {
         addLabel="Add an imitation"
         multiline
       />
-    </FoldingFieldGroup>
+    </CollapsibleFieldGroup>
   );
 }

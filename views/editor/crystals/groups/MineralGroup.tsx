@@ -5,7 +5,7 @@ import { LABELS, type CrystalFieldsProps } from "../crystalFormSchema";
 
 import { RangeFields } from "./RangeFields";
 
-import { FoldingFieldGroup } from "@/components/form/FoldingFieldGroup";
+import { CollapsibleFieldGroup } from "@/components/form/CollapsibleFieldGroup";
 import { TextField } from "@/components/form/TextField";
 import {
   CRYSTAL_SYSTEM_LABELS,
@@ -17,7 +17,7 @@ import {
 
 export function MineralGroup({ control }: CrystalFieldsProps): ReactNode {
   return (
-    <FoldingFieldGroup
+    <CollapsibleFieldGroup
       control={control}
       names={[
         "composition",
@@ -77,6 +77,6 @@ export function MineralGroup({ control }: CrystalFieldsProps): ReactNode {
         label={LABELS.magnetism}
         optionLabels={MAGNETISM_LABELS}
       />
-    </FoldingFieldGroup>
+    </CollapsibleFieldGroup>
   );
 }

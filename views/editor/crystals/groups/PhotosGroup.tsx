@@ -11,7 +11,7 @@ import { LABELS, type CrystalFieldsProps } from "../crystalFormSchema";
 import { Button } from "@/components/Button";
 import { PhotoImage } from "@/components/PhotoImage";
 import { PhotoSourceSheet } from "@/components/PhotoSourceSheet";
-import { FoldingFieldGroup } from "@/components/form/FoldingFieldGroup";
+import { CollapsibleFieldGroup } from "@/components/form/CollapsibleFieldGroup";
 import { TextField } from "@/components/form/TextField";
 import { formatCount } from "@/utils/formatCount";
 import type { LocalPhoto } from "@/utils/photos";
@@ -38,7 +38,7 @@ export function PhotosGroup({ control }: CrystalFieldsProps): ReactNode {
   }
 
   return (
-    <FoldingFieldGroup
+    <CollapsibleFieldGroup
       control={control}
       names={["photos"]}
       icon="images-outline"
@@ -98,6 +98,6 @@ export function PhotosGroup({ control }: CrystalFieldsProps): ReactNode {
         maxCount={MAX_PHOTO_COUNT - rows.length}
         onPick={addPhotos}
       />
-    </FoldingFieldGroup>
+    </CollapsibleFieldGroup>
   );
 }

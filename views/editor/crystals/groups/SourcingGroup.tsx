@@ -8,14 +8,14 @@ import { TextListField } from "../../fields/TextListField";
 import { UrlField } from "../../fields/UrlField";
 import { LABELS, type CrystalFieldsProps } from "../crystalFormSchema";
 
-import { FoldingFieldGroup } from "@/components/form/FoldingFieldGroup";
+import { CollapsibleFieldGroup } from "@/components/form/CollapsibleFieldGroup";
 import { TextField } from "@/components/form/TextField";
 
 export function SourcingGroup({ control }: CrystalFieldsProps): ReactNode {
   const { fields: sources, append, remove } = useFieldArray({ control, name: "ethicalSources" });
 
   return (
-    <FoldingFieldGroup
+    <CollapsibleFieldGroup
       control={control}
       names={["origins", "ethicalNotes", "ethicalSources"]}
       icon="earth-outline"
@@ -48,6 +48,6 @@ export function SourcingGroup({ control }: CrystalFieldsProps): ReactNode {
         ))}
         <AddButton label="Add a source" onPress={() => append({ title: "", url: "" })} />
       </RowListField>
-    </FoldingFieldGroup>
+    </CollapsibleFieldGroup>
   );
 }

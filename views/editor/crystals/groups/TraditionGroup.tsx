@@ -3,13 +3,13 @@ import type { ReactNode } from "react";
 import { ChipsField } from "../../fields/ChipsField";
 import { LABELS, type CrystalFieldsProps } from "../crystalFormSchema";
 
-import { FoldingFieldGroup } from "@/components/form/FoldingFieldGroup";
+import { CollapsibleFieldGroup } from "@/components/form/CollapsibleFieldGroup";
 import { TextField } from "@/components/form/TextField";
 import { CHAKRA_LABELS, INTENTION_LABELS, ZODIAC_SIGN_LABELS } from "@/constants/crystalLabels";
 
 export function TraditionGroup({ control }: CrystalFieldsProps): ReactNode {
   return (
-    <FoldingFieldGroup
+    <CollapsibleFieldGroup
       control={control}
       names={["properties", "chakraTags", "intentionTags", "zodiacSigns"]}
       icon="moon-outline"
@@ -41,6 +41,6 @@ export function TraditionGroup({ control }: CrystalFieldsProps): ReactNode {
         label={LABELS.zodiacSigns}
         optionLabels={ZODIAC_SIGN_LABELS}
       />
-    </FoldingFieldGroup>
+    </CollapsibleFieldGroup>
   );
 }

@@ -9,7 +9,7 @@ import { Touchable } from "../Touchable";
 
 import type { ControlledFieldProps } from "./Field";
 
-interface FoldingFieldGroupProps<Values extends FieldValues> {
+interface CollapsibleFieldGroupProps<Values extends FieldValues> {
   control: ControlledFieldProps<Values, unknown>["control"];
   /** The top-level fields that `children` edit. */
   names: readonly Path<Values>[];
@@ -20,8 +20,8 @@ interface FoldingFieldGroupProps<Values extends FieldValues> {
   children: ReactNode;
 }
 
-/** A card of fields that stays folded until it is pressed or one of them has an error. */
-export function FoldingFieldGroup<Values extends FieldValues>({
+/** A card of fields that stays collapsed until it is pressed or one of them has an error. */
+export function CollapsibleFieldGroup<Values extends FieldValues>({
   control,
   names,
   icon,
@@ -29,7 +29,7 @@ export function FoldingFieldGroup<Values extends FieldValues>({
   description,
   isInitiallyExpanded = false,
   children,
-}: FoldingFieldGroupProps<Values>): ReactNode {
+}: CollapsibleFieldGroupProps<Values>): ReactNode {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const { errors } = useFormState({ control, name: names });
 
