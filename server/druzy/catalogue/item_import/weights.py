@@ -1,8 +1,6 @@
 import re
 from decimal import Decimal
 
-from django.utils.text import camel_case_to_spaces
-
 from druzy.catalogue.choices import DecimalMark
 from druzy.catalogue.item_import.cells import CellError
 from druzy.catalogue.item_import.numbers import parse_quantity, round_to_limit
@@ -22,6 +20,8 @@ GRAMS_BY_UNIT = {
     for unit in units
 }
 POUNDS_AND_OUNCES = re.compile(r"(\d+ ?lbs?)[., ]*(\d.*oz\.?)", re.IGNORECASE)
+# Splits "weightKg" into two words, and keeps "KG" as one.
+HEADER_WORD = re.compile("[A-Z]?[a-z]+|[A-Z]+")
 
 
 def parse_weight_grams(text: str, mark: DecimalMark | None, default_unit: str) -> Decimal:
@@ -38,5 +38,5 @@ def parse_weight_grams(text: str, mark: DecimalMark | None, default_unit: str) -
 
 def find_header_unit(header: str) -> str:
     """Return the unit of a header such as "Weight (ct)", or else grams."""
-    words: list[str] = re.findall("[a-z]+", camel_case_to_spaces(header))
+    words: list[str] = [word.lower().removeprefix("weight") for word in HEADER_WORD.findall(header)]
     return next((word for word in words if word in GRAMS_BY_UNIT), "g")

@@ -8,7 +8,7 @@ from druzy.catalogue.formulas import escape_formula, unescape_formula
 from druzy.catalogue.item_import.cells import AmbiguousDateError, CellError
 from druzy.catalogue.item_import.dates import parse_date
 from druzy.catalogue.item_import.prices import parse_price
-from druzy.catalogue.item_import.weights import parse_weight_grams
+from druzy.catalogue.item_import.weights import find_header_unit, parse_weight_grams
 
 
 @pytest.mark.parametrize(
@@ -101,6 +101,20 @@ def test_unclear_price_is_refused(text, expected_message):
 )
 def test_weight_is_converted_to_grams(text, expected_grams):
     assert parse_weight_grams(text, None, "g") == Decimal(expected_grams)
+
+
+@pytest.mark.parametrize(
+    ("header", "expected_unit"),
+    [
+        ("Weight", "g"),
+        ("Weight (KG)", "kg"),
+        ("CARAT WEIGHT", "carat"),
+        ("weightOz", "oz"),
+        ("WEIGHTLB", "lb"),
+    ],
+)
+def test_weight_unit_is_found_in_header(header, expected_unit):
+    assert find_header_unit(header) == expected_unit
 
 
 def test_unknown_weight_unit_is_refused():
