@@ -42,14 +42,23 @@ class CsvTable:
         }
 
 
+@dataclass(frozen=True)
+class HeaderCandidate:
+    delimiter: str
+    row_number: int
+    # The number of cells that name a field, and of cells that are not empty.
+    match_count: int
+    cell_count: int
+
+
 def read_csv_table(
     content: bytes, aliases: HeaderAliases, max_row_count: int | None = None
 ) -> CsvTable:
     text = decode_text(content)
     try:
-        delimiter, header_number = locate_header(text, aliases)
-        rows = split_rows(text, delimiter, is_strict=True)
-        headers = next(cells for number, cells in rows if number == header_number)
+        header = locate_header(text, aliases)
+        rows = split_rows(text, header.delimiter, is_strict=True)
+        headers = next(cells for number, cells in rows if number == header.row_number)
         data_rows = dict(islice(rows, max_row_count))
         if next(rows, None):
             raise CsvError(f"This file has more than {max_row_count:,} rows. Split it into parts.")
@@ -91,16 +100,28 @@ def decode_text(content: bytes) -> str:
         raise CsvError(message) from error
 
 
-def locate_header(text: str, aliases: HeaderAliases) -> tuple[str, int]:
-    """Return the delimiter and first row that give the most known headers, then the most cells."""
-    scores = {
-        (delimiter, number): (len(match_columns(cells, aliases)), sum(map(bool, cells)), -number)
+def locate_header(text: str, aliases: HeaderAliases) -> HeaderCandidate:
+    candidates = [
+        HeaderCandidate(
+            delimiter=delimiter,
+            row_number=number,
+            match_count=len(match_columns(cells, aliases)),
+            cell_count=sum(map(bool, cells)),
+        )
         for delimiter in DELIMITERS
         for number, cells in islice(split_rows(text, delimiter), HEADER_SEARCH_ROW_COUNT)
-    }
-    if not scores:
+    ]
+    if not candidates:
         raise CsvError("This file is empty.")
-    return max(scores, key=lambda candidate: scores[candidate])
+    best = max(candidates, key=lambda row: (row.match_count, row.cell_count, -row.row_number))
+
+    # Data such as "Shelf" and "No" also matches aliases. An earlier row with a match is therefore
+    # the header, unless it has fewer cells, as a title does.
+    for row in candidates:
+        is_full_width = row.delimiter == best.delimiter and row.cell_count >= best.cell_count
+        if is_full_width and row.match_count > 0:
+            return row
+    return best
 
 
 def split_rows(

@@ -42,6 +42,23 @@ def test_widest_row_is_header_when_no_header_is_known():
     assert table.headers == ["Stein", "Preis"]
 
 
+def test_data_row_with_more_known_headers_is_not_header():
+    table = read_csv_table(b"Name,Note\nAgate,Banded\nTitle,Cost", ALIASES)
+
+    assert table.headers == ["Name", "Note"]
+
+
+@pytest.mark.parametrize("title_row", ["Title,,", "Title:,My stones,"])
+def test_title_row_with_known_header_is_skipped(title_row):
+    table = read_csv_table(f"{title_row}\nName,Cost,Note\nAgate,4,Banded".encode(), ALIASES)
+
+    assert table.headers == ["Name", "Cost", "Note"]
+
+
+def test_title_row_above_single_column_is_skipped():
+    assert read_records(b"My stones\nName\nAgate") == [{"name": "Agate"}]
+
+
 def test_field_name_outranks_alias():
     assert match_columns(["Title", "Name"], ALIASES) == {"name": 1}
 
