@@ -52,7 +52,7 @@ OTHER_HEADERS = {
     ],
     ImportField.SOURCE: ["acquired from", "bought from", "seller", "dealer", "vendor", "shop"],
     ImportField.PRICE: [f"{name} {code}" for name in PRICE_HEADERS for code in ["", *KNOWN_CODES]],
-    ImportField.CURRENCY: [],
+    ImportField.CURRENCY: [f"currency {code}" for code in KNOWN_CODES],
     ImportField.WEIGHT_GRAMS: [
         *(f"{name} {unit}" for name in WEIGHT_HEADERS for unit in ["", *GRAMS_BY_UNIT]),
         *(f"weight in {unit}" for unit in GRAMS_BY_UNIT),

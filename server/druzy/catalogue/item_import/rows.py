@@ -18,11 +18,15 @@ from druzy.catalogue.item_import.weights import find_header_unit, parse_weight_g
 MAX_QUOTED_LENGTH = 40
 # Nine digits leave the counter room below PostgreSQL's integer limit.
 CATALOGUE_NUMBER = re.compile(r"(?:#|no\.?)? ?0*([1-9]\d{0,8})(?:\.0)?", re.IGNORECASE)
+# A longer number is a date or a stock code, and would advance the user's counter permanently.
+MAX_EXTERNAL_CATALOGUE_NUMBER = 99_999
 EMPTY_MARKERS = {"-", "\N{EN DASH}", "\N{EM DASH}", "?", "n/a", "na", "none", "null", "unknown"}
 
 DATE_FIELDS = {ImportField.ACQUIRED_ON, ImportField.CREATED_AT}
 NUMBER_FIELDS = {ImportField.PRICE, ImportField.WEIGHT_GRAMS}
 UNIT_FIELDS = {ImportField.CURRENCY, ImportField.WEIGHT_UNIT}
+# Parsed first, because prices, weights and catalogue numbers are read with them.
+CONTEXT_FIELDS = {*UNIT_FIELDS, ImportField.DRUZY_ID}
 
 
 @dataclass
@@ -51,8 +55,7 @@ def parse_rows(
 ) -> list[ParsedRow]:
     """`fallback` applies to a column whose own cells do not determine its convention."""
     rows = {number: ParsedRow(number, cells) for number, cells in rows_by_number.items()}
-    # Units come first, because prices and weights are read with them.
-    for column in sorted(columns, key=lambda column: column.field not in UNIT_FIELDS):
+    for column in sorted(columns, key=lambda column: column.field not in CONTEXT_FIELDS):
         if column.field != ImportField.IGNORED:
             parser = ColumnParser(column, fallback)
             for row_number, text in column.cells_by_row_number.items():
@@ -94,7 +97,7 @@ class ColumnParser:
             case ImportField.CREATED_AT:
                 values[self.field] = parse_timestamp(text, self.date_order)
             case ImportField.CURRENCY:
-                values[self.field] = parse_currency(text)
+                values[self.field] = parse_currency(text, self.header_currency)
             case ImportField.PRICE:
                 self.store_price(row, text)
             case ImportField.WEIGHT_GRAMS:
@@ -117,7 +120,9 @@ class ColumnParser:
         row.values.update({ImportField.PRICE: price, ImportField.CURRENCY: currency})
 
     def store_catalogue_number(self, row: ParsedRow, text: str) -> None:
-        if match := CATALOGUE_NUMBER.fullmatch(text):
+        match = CATALOGUE_NUMBER.fullmatch(text)
+        is_exported_row = ImportField.DRUZY_ID in row.values
+        if match and (is_exported_row or int(match[1]) <= MAX_EXTERNAL_CATALOGUE_NUMBER):
             row.values[self.field] = int(match[1])
         else:
             row.append_note(self.note_prefix + text)
