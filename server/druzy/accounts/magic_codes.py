@@ -1,8 +1,10 @@
 """Sign-in by an emailed single-use code, which is also how a password is recovered."""
 
+import logging
 import string
 from dataclasses import dataclass
 from datetime import timedelta
+from smtplib import SMTPRecipientsRefused
 from urllib.parse import urlencode
 
 from django.core.mail import send_mail
@@ -16,6 +18,9 @@ from druzy.accounts.exceptions import InvalidMagicCodeError
 from druzy.accounts.models import MagicCode, User
 from druzy.accounts.services import Session, generate_display_name
 from druzy.accounts.tokens import issue_token
+from druzy.core.connections import release_database_connection
+
+logger = logging.getLogger(__name__)
 
 MAGIC_CODE_LENGTH = 6
 MAGIC_CODE_LIFETIME = timedelta(minutes=15)
@@ -32,17 +37,25 @@ class MagicSession(Session):
 def send_magic_code(email: str) -> None:
     MagicCode.objects.filter(expires_at__lte=timezone.now()).delete()
     code = get_random_string(MAGIC_CODE_LENGTH, string.digits)
-    # If the mail cannot be sent, the rollback keeps the address's previous code valid.
-    with transaction.atomic():
-        MagicCode.objects.update_or_create(
-            email=email,
-            defaults={
-                "digest": _hash_code(email, code),
-                "expires_at": timezone.now() + MAGIC_CODE_LIFETIME,
-                "attempt_count": 0,
-            },
-        )
+
+    release_database_connection()
+    try:
         _send_code_email(email, code)
+    except SMTPRecipientsRefused as error:
+        # Usually a mistyped address, but a server that refuses to relay answers the same way.
+        reply_codes = [reply_code for reply_code, _ in error.recipients.values()]
+        logger.warning("The SMTP server refused a recipient: reply_codes=%s", reply_codes)
+        return
+
+    # Stored after sending, so that a failed send keeps the address's previous code valid.
+    MagicCode.objects.update_or_create(
+        email=email,
+        defaults={
+            "digest": _hash_code(email, code),
+            "expires_at": timezone.now() + MAGIC_CODE_LIFETIME,
+            "attempt_count": 0,
+        },
+    )
 
 
 def redeem_magic_code(email: str, code: str) -> MagicSession:

@@ -1,9 +1,13 @@
 from datetime import timedelta
+from smtplib import SMTPRecipientsRefused
+from unittest.mock import Mock
 
 import pytest
+from django.db import connection
 from django.utils import timezone
 from rest_framework.throttling import SimpleRateThrottle
 
+from druzy.accounts import magic_codes
 from druzy.accounts.models import User
 from druzy.accounts.tests.clients import create_token_client
 from druzy.accounts.tests.factories import PASSWORD, UserFactory
@@ -137,6 +141,25 @@ def test_code_allows_five_attempts(wrong_attempt_count, expected_status):
     send_wrong_codes(wrong_attempt_count)
 
     assert verify_code(EMAIL, code).status_code == expected_status
+
+
+@pytest.mark.django_db(transaction=True)
+def test_no_database_connection_is_held_while_sending_mail(api_client, monkeypatch):
+    held_connections = []
+    monkeypatch.setattr(
+        magic_codes, "send_mail", lambda **_: held_connections.append(connection.connection)
+    )
+
+    api_client.post("/auth/magic", {"email": EMAIL})
+
+    assert held_connections == [None]
+
+
+def test_refused_recipient_answers_accepted(api_client, monkeypatch):
+    error = SMTPRecipientsRefused({EMAIL: (550, b"User unknown")})
+    monkeypatch.setattr(magic_codes, "send_mail", Mock(side_effect=error))
+
+    assert api_client.post("/auth/magic", {"email": EMAIL}).status_code == 202
 
 
 def test_mail_outage_answers_service_unavailable(api_client, stop_mail_server):
