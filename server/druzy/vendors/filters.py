@@ -1,10 +1,11 @@
 from django.db.models import Exists, OuterRef, Q, QuerySet
 from django_filters.rest_framework import FilterSet, filters
 
-from druzy.guide.names import normalise_name
 from druzy.vendors.models import Vendor, VendorClaim, get_review_cutoff
 
 Vendors = QuerySet[Vendor]
+
+CURLY_APOSTROPHE = "\N{RIGHT SINGLE QUOTATION MARK}"
 
 
 class VendorFilterSet(FilterSet):
@@ -22,13 +23,10 @@ class VendorFilterSet(FilterSet):
     )
 
     def filter_by_search(self, vendors: Vendors, name: str, text: str) -> Vendors:
-        for word in normalise_name(text).split():
-            vendors = vendors.filter(
-                Q(name__icontains=word)
-                | Q(summary__icontains=word)
-                | Q(description__icontains=word)
-                | Q(id__in=Vendor.objects.filter(crystals__name__icontains=word))
-            )
+        for word in text.replace(CURLY_APOSTROPHE, "'").split():
+            # Stored text has either apostrophe, depending on the editor's keyboard.
+            curly_word = word.replace("'", CURLY_APOSTROPHE)
+            vendors = vendors.filter(build_word_filter(word) | build_word_filter(curly_word))
         return vendors
 
     def filter_by_practice(self, vendors: Vendors, practice: str, has_badge: bool) -> Vendors:
@@ -36,6 +34,15 @@ class VendorFilterSet(FilterSet):
 
     def filter_by_review(self, vendors: Vendors, name: str, is_due: bool) -> Vendors:
         return filter_by_claim(vendors, Q(reviewed_on__lte=get_review_cutoff()), is_present=is_due)
+
+
+def build_word_filter(word: str) -> Q:
+    return (
+        Q(name__icontains=word)
+        | Q(summary__icontains=word)
+        | Q(description__icontains=word)
+        | Q(id__in=Vendor.objects.filter(crystals__name__icontains=word))
+    )
 
 
 def filter_by_claim(vendors: Vendors, condition: Q, *, is_present: bool) -> Vendors:

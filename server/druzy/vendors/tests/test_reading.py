@@ -87,6 +87,13 @@ def test_search_covers_text_and_linked_crystals(api_client, search):
     assert list_names(api_client, search=search) == ["Moon Mine"]
 
 
+@pytest.mark.parametrize("search", ["Luna's", "Luna\N{RIGHT SINGLE QUOTATION MARK}s"])
+def test_search_finds_name_with_curly_apostrophe(api_client, search):
+    vendor = VendorFactory(name="Luna\N{RIGHT SINGLE QUOTATION MARK}s Crystals")
+
+    assert list_names(api_client, search=search) == [vendor.name]
+
+
 def test_review_filter_keeps_vendors_with_year_old_claim(api_client):
     VendorClaimFactory(vendor__name="Due", reviewed_on=get_past_date(365))
     VendorClaimFactory(vendor__name="Recent", reviewed_on=get_past_date(364))
