@@ -6,7 +6,7 @@ from django.core.management import CommandError, call_command
 from django.utils import timezone
 
 from dev.fake_store.services import FakeEntitlementProvider, purchase_plan
-from druzy.accounts.models import Plan
+from druzy.accounts.models import Plan, User
 from druzy.accounts.tests.clients import create_client
 from druzy.accounts.tests.factories import SubscriberFactory
 from druzy.billing.exceptions import BillingUnavailableError
@@ -71,6 +71,19 @@ def test_command_refreshes_only_due_plans(days_to_renewal, expected_plan):
 
     user.refresh_from_db()
     assert user.plan == expected_plan
+
+
+def test_command_skips_account_deleted_during_run(monkeypatch, capsys):
+    SubscriberFactory.create_batch(2, plan_renews_at=timezone.now())
+
+    def delete_other_users(provider, user_id):
+        User.objects.exclude(id=user_id).delete()
+
+    monkeypatch.setattr(FakeEntitlementProvider, "fetch_entitlement", delete_other_users)
+
+    call_command("refresh_due_plans")
+
+    assert capsys.readouterr().out == "Refreshed plans: 1\n"
 
 
 def test_command_fails_without_provider(settings):
