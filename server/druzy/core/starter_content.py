@@ -10,6 +10,7 @@ from typing import Any, TypeVar
 import yaml
 from django.core.serializers.json import DjangoJSONEncoder
 from django.db import IntegrityError, transaction
+from django.db.models import Exists, OuterRef, QuerySet
 from psycopg.errors import UniqueViolation
 
 from druzy.core.models import Fields, StarterContentRecord, TimestampedModel, assign_fields
@@ -55,6 +56,14 @@ def sync_starter_content(
                 ).save(force_insert=record is None)
                 written_rows[key] = row
     return written_rows
+
+
+def filter_unedited_rows(model: type[ContentT]) -> QuerySet[ContentT]:
+    """Return the rows that `sync_starter_content` wrote and no editor has saved since."""
+    records = StarterContentRecord.objects.filter(
+        row_id=OuterRef("id"), row_updated_at=OuterRef("updated_at")
+    )
+    return model._default_manager.filter(Exists(records))
 
 
 def derive_row_id(model: type[TimestampedModel], key: str) -> uuid.UUID:

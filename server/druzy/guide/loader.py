@@ -1,8 +1,9 @@
 from pathlib import Path
 
 from druzy.core.models import Fields
-from druzy.core.starter_content import Entry, read_yaml, sync_starter_content
+from druzy.core.starter_content import Entry, filter_unedited_rows, read_yaml, sync_starter_content
 from druzy.guide.models import Crystal
+from druzy.guide.names import normalise_name
 from druzy.guide.services import set_similar_crystals
 
 CRYSTAL_DIRECTORY = Path(__file__).parent / "data" / "crystals"
@@ -28,7 +29,9 @@ def load_crystals(entries_by_slug: dict[str, Entry]) -> None:
         }
         for slug, entry in entries_by_slug.items()
     }
-    written_crystals = sync_starter_content(Crystal, entries, build_crystal_fields)
+    written_crystals = sync_starter_content(
+        Crystal, exclude_name_conflicts(entries), build_crystal_fields
+    )
 
     ids_by_slug = dict(Crystal.objects.values_list("slug", "id"))
     for slug, crystal in written_crystals.items():
@@ -39,6 +42,21 @@ def load_crystals(entries_by_slug: dict[str, Entry]) -> None:
             if link["slug"] in ids_by_slug
         ]
         set_similar_crystals(crystal, similar_crystals)
+
+
+def exclude_name_conflicts(entries: dict[str, Entry]) -> dict[str, Entry]:
+    """Leave out each entry that shares a name or alias with a row that an editor has saved."""
+    edited_crystals = Crystal.objects.exclude(id__in=filter_unedited_rows(Crystal))
+    reserved_names = {
+        normalise_name(name)
+        for crystal in edited_crystals.only("name", "aliases")
+        for name in [crystal.name, *crystal.aliases]
+    }
+    return {
+        slug: entry
+        for slug, entry in entries.items()
+        if reserved_names.isdisjoint(map(normalise_name, [entry["name"], *entry["aliases"]]))
+    }
 
 
 def build_crystal_fields(entry: Entry) -> Fields:

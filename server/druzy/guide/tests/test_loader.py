@@ -12,7 +12,9 @@ FLUORITE_LINK = {"slug": "fluorite", "distinction": "Fluorite is softer."}
 
 
 def build_entry(name, **fields):
-    defaults = factory.build(dict, FACTORY_CLASS=CrystalFactory, name=name, similar_crystals=[])
+    defaults = factory.build(
+        dict, FACTORY_CLASS=CrystalFactory, name=name, aliases=[], similar_crystals=[]
+    )
     return defaults | fields
 
 
@@ -70,6 +72,26 @@ def test_editors_own_entry_with_same_name_is_kept():
     load_entries(build_entry("Amethyst"))
 
     assert Crystal.objects.get().summary == "Written by an editor"
+
+
+@pytest.mark.parametrize(
+    ("name", "aliases"),
+    [("Fool's gold", []), ("Iron pyrite", ["PYRITE"]), ("Iron pyrite", ["fool's gold"])],
+)
+def test_entry_that_shares_alias_with_editors_entry_is_skipped(name, aliases):
+    editors_crystal = CrystalFactory(name=name, aliases=aliases)
+
+    load_entries(build_entry("Pyrite", aliases=["Fool's gold"]))
+
+    assert list(Crystal.objects.all()) == [editors_crystal]
+
+
+def test_alias_of_unedited_row_can_become_new_entry():
+    load_entries(build_entry("Quartz", aliases=["Citrine"]))
+
+    load_entries(build_entry("Citrine"), build_entry("Quartz"))
+
+    assert Crystal.objects.filter(name="Citrine").exists()
 
 
 def test_look_alike_is_linked_once_its_entry_exists():
