@@ -4,7 +4,12 @@ from typing import Any
 from django.core.management import BaseCommand, CommandError, CommandParser
 
 from druzy.core.csv_tables import CsvError
-from druzy.core.starter_content import sync_starter_content
+from druzy.core.starter_content import (
+    Entry,
+    derive_row_id,
+    filter_unedited_rows,
+    sync_starter_content,
+)
 from druzy.directory.listing_import.batch import InvalidFileError
 from druzy.directory.listing_import.csv_file import parse_csv_file
 from druzy.directory.listing_import.overpass_file import parse_overpass_file
@@ -34,7 +39,14 @@ class Command(BaseCommand):
         except (OSError, CsvError, InvalidFileError) as error:
             raise CommandError(f"path={path}: {error}") from error
 
-        saved_count = len(sync_starter_content(DirectoryListing, batch.entries, build_fields=dict))
-        self.stdout.write(f"{saved_count} saved, {len(batch.entries) - saved_count} unchanged.")
+        self.save_listings(batch.entries)
         if batch.errors:
             raise CommandError("\n".join([f"{len(batch.errors)} skipped:", *batch.errors]))
+
+    def save_listings(self, entries: dict[str, Entry]) -> None:
+        saved_count = len(sync_starter_content(DirectoryListing, entries, build_fields=dict))
+        row_ids = [derive_row_id(DirectoryListing, key) for key in entries]
+        unedited_count = filter_unedited_rows(DirectoryListing).filter(id__in=row_ids).count()
+        self.stdout.write(f"{saved_count} saved, {unedited_count - saved_count} unchanged.")
+        if edited_count := len(entries) - unedited_count:
+            self.stdout.write(f"{edited_count} not imported: changed or deleted by an editor.")

@@ -3,7 +3,7 @@ from typing import Any
 
 from django.core.management import BaseCommand, CommandError, CommandParser
 
-from druzy.guide.photo_import.importer import import_photo, list_photo_credits
+from druzy.guide.photo_import.importer import MAX_SOURCE_EDGE_PX, import_photo, list_photo_credits
 from druzy.guide.photo_import.sources import (
     CommonsSource,
     DirectorySource,
@@ -42,5 +42,7 @@ class Command(BaseCommand):
             try:
                 if import_photo(credit, source):
                     self.stdout.write(f"{progress} imported")
-            except (PhotoNotFoundError, InvalidPhotoError, PhotoTooLargeError) as error:
+            except PhotoTooLargeError:
+                self.stderr.write(f"{progress} skipped: an edge exceeds {MAX_SOURCE_EDGE_PX=}")
+            except (PhotoNotFoundError, InvalidPhotoError) as error:
                 self.stderr.write(f"{progress} skipped: {error}")
