@@ -70,6 +70,8 @@ def report_post(post_id: UUID, user_id: UUID, reason: str) -> None:
     user = lock_user(user_id)
     # Without the lock, simultaneous reports would each count only themselves.
     post = lock_post(post_id)
+    if post.user_id == user_id:
+        raise ValidationError("You can't report your own post.")
     Report.objects.get_or_create(post=post, user=user, defaults={"reason": reason})
     if post.reports.filter(is_resolved=False).count() >= AUTO_HIDE_REPORT_COUNT:
         hide_post(post_id)

@@ -3,9 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from druzy.content.models import Article, ArticleKind, Horoscope
-from druzy.content.services import HoroscopeMonth, save_article
-from druzy.core.exceptions import EditConflictError
-from druzy.core.locks import acquire_transaction_lock
+from druzy.content.services import HoroscopeMonth, save_article, save_horoscope
 from druzy.core.models import Fields
 from druzy.core.serializers import EditorContentSerializer, RelatedIdField
 from druzy.guide.choices import ZodiacSign
@@ -103,19 +101,14 @@ class HoroscopeSerializer(EditorContentSerializer[Horoscope]):
     class Meta:
         model = Horoscope
         fields = ["id", "month", "sign", "text", "crystal_id", "updated_at"]
-        # `validate` replaces DRF's uniqueness check, which two simultaneous saves can both pass.
+        # `save_horoscope` replaces DRF's uniqueness check, which simultaneous saves can all pass.
         validators: list[Any] = []
 
-    def validate(self, attrs: Fields) -> Fields:
-        month = self.get_resulting_value(attrs, "month")
-        sign = self.get_resulting_value(attrs, "sign")
-        acquire_transaction_lock(f"horoscope:{month}:{sign}")
-        other_horoscopes = Horoscope.objects.exclude(id=self.get_resulting_value(attrs, "id"))
-        if other_horoscopes.filter(month=month, sign=sign).exists():
-            # A duplicate create means that two editors are writing the same missing horoscope.
-            error_class = serializers.ValidationError if self.instance else EditConflictError
-            raise error_class("This sign already has a horoscope for that month.")
-        return attrs
+    def create(self, validated_data: Fields) -> Horoscope:
+        return save_horoscope(Horoscope(), **validated_data)
+
+    def update(self, instance: Horoscope, validated_data: Fields) -> Horoscope:
+        return save_horoscope(instance, **validated_data)
 
 
 class HoroscopeMonthSerializer(serializers.Serializer[HoroscopeMonth]):

@@ -6,8 +6,11 @@ from django.contrib.postgres.aggregates import ArrayAgg
 from django.db import transaction
 from django.db.models import QuerySet, Subquery
 from django.utils import timezone
+from rest_framework.exceptions import ValidationError
 
 from druzy.content.models import Article, ArticleKind, Horoscope
+from druzy.core.exceptions import EditConflictError
+from druzy.core.locks import acquire_transaction_lock
 from druzy.core.models import assign_fields
 from druzy.guide.choices import ZodiacSign
 from druzy.photos.services import delete_unreferenced_photos
@@ -45,6 +48,19 @@ def select_daily_tip() -> Article | None:
     if not tip_ids:
         return None
     return tips.filter(id=tip_ids[day_start.toordinal() % len(tip_ids)]).first()
+
+
+@transaction.atomic
+def save_horoscope(horoscope: Horoscope, **fields: Any) -> Horoscope:
+    assign_fields(horoscope, fields)
+    acquire_transaction_lock(f"horoscope:{horoscope.month}:{horoscope.sign}")
+    other_horoscopes = Horoscope.objects.exclude(id=horoscope.id)
+    if other_horoscopes.filter(month=horoscope.month, sign=horoscope.sign).exists():
+        # A duplicate create means that two editors are writing the same missing horoscope.
+        error_class = EditConflictError if horoscope._state.adding else ValidationError
+        raise error_class("This sign already has a horoscope for that month.")
+    horoscope.save()
+    return horoscope
 
 
 def find_latest_horoscopes() -> QuerySet[Horoscope]:

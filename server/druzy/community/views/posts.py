@@ -5,7 +5,7 @@ from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import mixins, status, viewsets
 from rest_framework.decorators import action
-from rest_framework.exceptions import PermissionDenied, ValidationError
+from rest_framework.exceptions import PermissionDenied
 from rest_framework.generics import get_object_or_404
 from rest_framework.permissions import IsAuthenticatedOrReadOnly
 from rest_framework.request import Request
@@ -85,8 +85,6 @@ class PostViewSet(
         """Hides the post from the reporter, and from everyone once three users have reported it."""
         user = get_current_user(request)
         post = get_object_or_404(querysets.get_reportable_posts(user), id=pk)
-        if post.user_id == user.id:
-            raise ValidationError("You can't report your own post.")
         services.report_post(post.id, user.id, **validate_data(ReportSerializer, request.data))
         return Response(status=status.HTTP_204_NO_CONTENT)
 
