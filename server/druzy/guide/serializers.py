@@ -80,8 +80,7 @@ class CrystalSerializer(EditorContentSerializer[Crystal]):
         get_value = partial(self.get_resulting_value, attrs)
         errors = {}
         for quantity in ("hardness", "specific_gravity"):
-            # Negated, so that NaN fails too.
-            if not get_value(f"{quantity}_min") <= get_value(f"{quantity}_max"):
+            if get_value(f"{quantity}_min") > get_value(f"{quantity}_max"):
                 errors[f"{quantity}_max"] = "The highest value can't be below the lowest."
         is_hazardous = get_value("toxicity_rating") in (
             ToxicityRating.CAUTION,

@@ -47,29 +47,29 @@ class Question:
         return [*self.predicates, Observation.NOT_SURE]
 
 
-def match_transparency(transparency: Transparency) -> Predicate:
+def build_transparency_predicate(transparency: Transparency) -> Predicate:
     return lambda crystal: transparency in crystal.transparencies
 
 
-def match_lustre(*lustres: Lustre) -> Predicate:
+def build_lustre_predicate(*lustres: Lustre) -> Predicate:
     return lambda crystal: any(lustre in crystal.lustres for lustre in lustres)
 
 
-def match_specific_gravity(minimum: float, maximum: float) -> Predicate:
+def build_specific_gravity_predicate(minimum: float, maximum: float) -> Predicate:
     return lambda crystal: (
         crystal.specific_gravity_min <= maximum and crystal.specific_gravity_max >= minimum
     )
 
 
-def match_magnetism(*grades: Magnetism) -> Predicate:
+def build_magnetism_predicate(*grades: Magnetism) -> Predicate:
     return lambda crystal: crystal.magnetism in grades
 
 
-def match_hardness(minimum: float, maximum: float) -> Predicate:
+def build_hardness_predicate(minimum: float, maximum: float) -> Predicate:
     return lambda crystal: crystal.hardness_min <= maximum and crystal.hardness_max >= minimum
 
 
-def match_streak(*streaks: Streak) -> Predicate:
+def build_streak_predicate(*streaks: Streak) -> Predicate:
     return lambda crystal: crystal.streak in (*streaks, Streak.UNKNOWN)
 
 
@@ -77,20 +77,20 @@ QUESTIONS = [
     Question(
         PhysicalTest.TRANSPARENCY,
         {
-            Observation.TRANSPARENT: match_transparency(Transparency.TRANSPARENT),
-            Observation.TRANSLUCENT: match_transparency(Transparency.TRANSLUCENT),
-            Observation.OPAQUE: match_transparency(Transparency.OPAQUE),
+            Observation.TRANSPARENT: build_transparency_predicate(Transparency.TRANSPARENT),
+            Observation.TRANSLUCENT: build_transparency_predicate(Transparency.TRANSLUCENT),
+            Observation.OPAQUE: build_transparency_predicate(Transparency.OPAQUE),
         },
         JUDGEMENT_ERROR_RATE,
     ),
     Question(
         PhysicalTest.LUSTRE,
         {
-            Observation.GLASSY: match_lustre(Lustre.VITREOUS, Lustre.ADAMANTINE),
-            Observation.METALLIC: match_lustre(Lustre.METALLIC),
-            Observation.PEARLY: match_lustre(Lustre.PEARLY, Lustre.SILKY),
-            Observation.WAXY: match_lustre(Lustre.WAXY, Lustre.GREASY, Lustre.RESINOUS),
-            Observation.DULL: match_lustre(Lustre.DULL),
+            Observation.GLASSY: build_lustre_predicate(Lustre.VITREOUS, Lustre.ADAMANTINE),
+            Observation.METALLIC: build_lustre_predicate(Lustre.METALLIC),
+            Observation.PEARLY: build_lustre_predicate(Lustre.PEARLY, Lustre.SILKY),
+            Observation.WAXY: build_lustre_predicate(Lustre.WAXY, Lustre.GREASY, Lustre.RESINOUS),
+            Observation.DULL: build_lustre_predicate(Lustre.DULL),
         },
         JUDGEMENT_ERROR_RATE,
     ),
@@ -98,9 +98,9 @@ QUESTIONS = [
         PhysicalTest.HEFT,
         # The ranges overlap, because a hand cannot tell 3.3 from 3.5. Quartz is 2.65.
         {
-            Observation.LIGHT: match_specific_gravity(0, 2.35),
-            Observation.AVERAGE_WEIGHT: match_specific_gravity(2.1, 3.5),
-            Observation.HEAVY: match_specific_gravity(3.3, 23),
+            Observation.LIGHT: build_specific_gravity_predicate(0, 2.35),
+            Observation.AVERAGE_WEIGHT: build_specific_gravity_predicate(2.1, 3.5),
+            Observation.HEAVY: build_specific_gravity_predicate(3.3, 23),
         },
         JUDGEMENT_ERROR_RATE,
     ),
@@ -108,17 +108,19 @@ QUESTIONS = [
         PhysicalTest.MAGNET,
         # A weak pull is easy to miss, so it agrees with both observations.
         {
-            Observation.MAGNETIC: match_magnetism(Magnetism.STRONG, Magnetism.WEAK),
-            Observation.NOT_MAGNETIC: match_magnetism(Magnetism.NONE, Magnetism.WEAK),
+            Observation.MAGNETIC: build_magnetism_predicate(Magnetism.STRONG, Magnetism.WEAK),
+            Observation.NOT_MAGNETIC: build_magnetism_predicate(Magnetism.NONE, Magnetism.WEAK),
         },
         MEASUREMENT_ERROR_RATE,
     ),
     Question(
         PhysicalTest.SCRATCH,
         {
-            Observation.SCRATCHED_BY_FINGERNAIL: match_hardness(1, FINGERNAIL_HARDNESS),
-            Observation.SCRATCHED_BY_STEEL: match_hardness(FINGERNAIL_HARDNESS, STEEL_HARDNESS),
-            Observation.HARDER_THAN_STEEL: match_hardness(STEEL_HARDNESS, 10),
+            Observation.SCRATCHED_BY_FINGERNAIL: build_hardness_predicate(1, FINGERNAIL_HARDNESS),
+            Observation.SCRATCHED_BY_STEEL: build_hardness_predicate(
+                FINGERNAIL_HARDNESS, STEEL_HARDNESS
+            ),
+            Observation.HARDER_THAN_STEEL: build_hardness_predicate(STEEL_HARDNESS, 10),
         },
         MEASUREMENT_ERROR_RATE,
         can_mark_stone=True,
@@ -126,13 +128,13 @@ QUESTIONS = [
     Question(
         PhysicalTest.STREAK,
         {
-            Observation.WHITE_STREAK: match_streak(Streak.WHITE),
-            Observation.DARK_STREAK: match_streak(Streak.GREY, Streak.BLACK),
-            Observation.RED_STREAK: match_streak(
+            Observation.WHITE_STREAK: build_streak_predicate(Streak.WHITE),
+            Observation.DARK_STREAK: build_streak_predicate(Streak.GREY, Streak.BLACK),
+            Observation.RED_STREAK: build_streak_predicate(
                 Streak.RED, Streak.BROWN, Streak.PINK, Streak.PURPLE
             ),
-            Observation.YELLOW_STREAK: match_streak(Streak.YELLOW, Streak.ORANGE),
-            Observation.GREEN_OR_BLUE_STREAK: match_streak(Streak.GREEN, Streak.BLUE),
+            Observation.YELLOW_STREAK: build_streak_predicate(Streak.YELLOW, Streak.ORANGE),
+            Observation.GREEN_OR_BLUE_STREAK: build_streak_predicate(Streak.GREEN, Streak.BLUE),
         },
         MEASUREMENT_ERROR_RATE,
         can_mark_stone=True,
