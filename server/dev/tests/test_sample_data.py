@@ -2,7 +2,9 @@ import pytest
 from django.apps import apps
 from django.core.management import call_command
 
-from dev.sample_data import accounts, billing
+from dev.sample_data import accounts, billing, collection
+from druzy.accounts.models import User
+from druzy.guide.loader import load_content
 
 pytestmark = pytest.mark.django_db
 
@@ -39,3 +41,13 @@ def test_sample_login_matches_its_name(api_client, email, field_name, expected_v
     response = api_client.post("/auth/signin", {"email": email, "password": "druzy-sample"})
 
     assert response.json()["user"][field_name] == expected_value
+
+
+def test_full_account_holds_25_items():
+    load_content()
+    accounts.load_sample_data()
+    billing.load_sample_data()
+
+    collection.load_sample_data()
+
+    assert User.objects.get(email="full@example.com").items.count() == 25

@@ -22,10 +22,12 @@ def test_sign_up_returns_token_of_new_user():
     assert create_token_client(session["token"]).get("/account").json() == session["user"]
 
 
-def test_sign_up_normalises_email_and_display_name():
-    user = sign_up(email=" Ada@Example.com ", displayName=" Ada ").json()["user"]
+def test_sign_up_normalises_email():
+    assert sign_up(email=" Ada@Example.com ").json()["user"]["email"] == "ada@example.com"
 
-    assert (user["email"], user["displayName"]) == ("ada@example.com", "Ada")
+
+def test_sign_up_trims_display_name():
+    assert sign_up(displayName=" Ada ").json()["user"]["displayName"] == "Ada"
 
 
 def test_sign_up_without_display_name_generates_one(api_client):

@@ -60,6 +60,10 @@ def create_photo_rows():
         CrystalPhoto.objects.create(photo=Photo.objects.create(width=960, height=720), **credit)
 
 
+def test_guide_has_at_least_500_entries(entries):
+    assert len(entries) >= 500
+
+
 def test_entries_pass_editors_validation(entries):
     assert find_violations(entries, get_entry_errors) == {}
 
@@ -114,7 +118,7 @@ def test_photo_credits_belong_to_entries(entries, credits_by_slug):
 def test_all_entries_load(entries):
     load_content()
 
-    assert Crystal.objects.count() == len(entries) >= 500
+    assert Crystal.objects.count() == len(entries)
 
 
 def test_gzipped_guide_with_photo_credits_is_at_most_300_kb(api_client):

@@ -50,13 +50,24 @@ def test_five_references_make_crystal_identifiable(
     assert Crystal.objects.get().identifiable is expected_flag
 
 
-def test_removing_fifth_reference_withdraws_crystal(new_crystal, add_references, editor_client):
+def test_removing_fifth_reference_clears_identifiable_flag(
+    new_crystal, add_references, editor_client
+):
+    add_references(new_crystal, photo_count=5)
+
+    editor_client.delete(f"/reference-photos/{ReferencePhoto.objects.first().id}")
+
+    assert not Crystal.objects.get().identifiable
+
+
+def test_removing_fifth_reference_removes_label_from_loaded_model(
+    new_crystal, add_references, editor_client
+):
     add_references(new_crystal, photo_count=5)
     load_extended_model()
 
     editor_client.delete(f"/reference-photos/{ReferencePhoto.objects.first().id}")
 
-    assert not Crystal.objects.get().identifiable
     assert new_crystal.slug not in load_extended_model().labels
 
 
