@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { ActionSheet } from "./ActionSheet";
+import { PreparingPhotosOverlay } from "./PreparingPhotosOverlay";
 import type { SheetProps } from "./Sheet";
 
 import { usePhotoPicker } from "@/hooks/usePhotoPicker";
@@ -16,24 +17,23 @@ export function PhotoSourceSheet({
   onPick,
   ...sheetProps
 }: PhotoSourceSheetProps): ReactNode {
-  const { takePhoto, pickPhotos } = usePhotoPicker();
+  const { takePhoto, pickPhotos, isPending, cancelPick } = usePhotoPicker(onPick);
 
   return (
-    <ActionSheet
-      {...sheetProps}
-      title="Add a photo"
-      actions={[
-        {
-          icon: "camera-outline",
-          label: "Take a photo",
-          onPress: async () => onPick(await takePhoto()),
-        },
-        {
-          icon: "images-outline",
-          label: "Choose from gallery",
-          onPress: async () => onPick(await pickPhotos(maxCount)),
-        },
-      ]}
-    />
+    <>
+      <ActionSheet
+        {...sheetProps}
+        title="Add a photo"
+        actions={[
+          { icon: "camera-outline", label: "Take a photo", onPress: takePhoto },
+          {
+            icon: "images-outline",
+            label: "Choose from gallery",
+            onPress: () => pickPhotos(maxCount),
+          },
+        ]}
+      />
+      {isPending && <PreparingPhotosOverlay onCancel={cancelPick} />}
+    </>
   );
 }

@@ -1,3 +1,4 @@
+import { useMutation } from "@tanstack/react-query";
 import * as ImagePicker from "expo-image-picker";
 
 import { useSettingsPrompt } from "./useSettingsPrompt";
@@ -6,18 +7,23 @@ import { showToast } from "@/stores/toast";
 import { type LocalPhoto, preparePhoto } from "@/utils/photos";
 
 interface PhotoPicker {
-  takePhoto: () => Promise<LocalPhoto[]>;
-  pickPhotos: (maxCount: number) => Promise<LocalPhoto[]>;
+  takePhoto: () => Promise<void>;
+  pickPhotos: (maxCount: number) => void;
+  /** True from the picker's launch until its photos are resized. Show PreparingPhotosOverlay. */
+  isPending: boolean;
+  cancelPick: () => void;
 }
 
-async function preparePickedPhotos(
-  result: Promise<ImagePicker.ImagePickerResult>,
-  maxCount: number,
-): Promise<LocalPhoto[]> {
+interface PickRequest {
+  launchPicker: () => Promise<ImagePicker.ImagePickerResult>;
+  maxCount: number;
+}
+
+async function preparePickedPhotos({ launchPicker, maxCount }: PickRequest): Promise<LocalPhoto[]> {
   const photos: LocalPhoto[] = [];
   try {
     // Android's older document picker ignores the selection limit.
-    const assets = (await result).assets?.slice(0, maxCount) ?? [];
+    const assets = (await launchPicker()).assets?.slice(0, maxCount) ?? [];
     // One at a time: a decoded camera photo takes up to 200 MB.
     for (const asset of assets) photos.push(await preparePhoto(asset.uri));
   } catch {
@@ -26,25 +32,34 @@ async function preparePickedPhotos(
   return photos;
 }
 
-/** The system camera and gallery. Both resolve to no photos when the user backs out. */
-export function usePhotoPicker(): PhotoPicker {
+/** The system camera and gallery. `onPick` is called only with one photo or more. */
+export function usePhotoPicker(onPick: (photos: LocalPhoto[]) => void): PhotoPicker {
   const showSettingsPrompt = useSettingsPrompt();
+  const { mutate, reset, isPending } = useMutation({ mutationFn: preparePickedPhotos });
 
-  async function takePhoto(): Promise<LocalPhoto[]> {
+  function startPick(request: PickRequest): void {
+    // React Query drops a callback that is passed to `mutate` after `reset` or an unmount.
+    mutate(request, {
+      onSuccess: (photos) => {
+        if (photos.length > 0) onPick(photos);
+      },
+    });
+  }
+
+  async function takePhoto(): Promise<void> {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-    if (granted) return preparePickedPhotos(ImagePicker.launchCameraAsync(), 1);
+    if (granted) return startPick({ launchPicker: ImagePicker.launchCameraAsync, maxCount: 1 });
 
     showSettingsPrompt(
       "Camera access is off",
       "Turn it on in Settings, or choose from your gallery.",
     );
-    return [];
   }
 
-  function pickPhotos(maxCount: number): Promise<LocalPhoto[]> {
+  function pickPhotos(maxCount: number): void {
     const options = { allowsMultipleSelection: maxCount > 1, selectionLimit: maxCount };
-    return preparePickedPhotos(ImagePicker.launchImageLibraryAsync(options), maxCount);
+    startPick({ launchPicker: () => ImagePicker.launchImageLibraryAsync(options), maxCount });
   }
 
-  return { takePhoto, pickPhotos };
+  return { takePhoto, pickPhotos, isPending, cancelPick: reset };
 }

@@ -9,9 +9,10 @@ import type { PostFormValues } from "./postFormSchema";
 import type { CollectionItem } from "@/api/generated";
 import { IconButton } from "@/components/IconButton";
 import { PhotoImage } from "@/components/PhotoImage";
+import { PreparingPhotosOverlay } from "@/components/PreparingPhotosOverlay";
 import { type ControlledFieldProps, Field } from "@/components/form/Field";
 import { usePhotoPicker } from "@/hooks/usePhotoPicker";
-import type { AnyPhoto, LocalPhoto } from "@/utils/photos";
+import type { AnyPhoto } from "@/utils/photos";
 
 interface PostPhotoFieldProps extends ControlledFieldProps<PostFormValues, AnyPhoto | null> {
   /** Called when the photo comes from the collection. */
@@ -29,18 +30,21 @@ export function PostPhotoField({
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
-  const { takePhoto, pickPhotos } = usePhotoPicker();
+  const { takePhoto, pickPhotos, isPending, cancelPick } = usePhotoPicker(([photo]) =>
+    onChange(photo),
+  );
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function setPickedPhoto([photo]: LocalPhoto[]): void {
-    if (photo) onChange(photo);
-  }
 
   return (
     <Field ref={ref} label={label} errorMessage={fieldState.error?.message}>
       {value ? (
-        <View aspectRatio={6 / 5} borderRadius="$card" overflow="hidden">
-          <PhotoImage photo={value} size="full" label="The photo to share" />
+        <View
+          aspectRatio={6 / 5}
+          borderRadius="$card"
+          backgroundColor="$inputBackground"
+          overflow="hidden"
+        >
+          <PhotoImage photo={value} size="full" contentFit="contain" label="The photo to share" />
           <IconButton
             icon="close"
             label="Remove photo"
@@ -59,16 +63,8 @@ export function PostPhotoField({
             label="Collection"
             onPress={() => setIsSheetOpen(true)}
           />
-          <PhotoSourceButton
-            icon="camera-outline"
-            label="Camera"
-            onPress={async () => setPickedPhoto(await takePhoto())}
-          />
-          <PhotoSourceButton
-            icon="images-outline"
-            label="Gallery"
-            onPress={async () => setPickedPhoto(await pickPhotos(1))}
-          />
+          <PhotoSourceButton icon="camera-outline" label="Camera" onPress={takePhoto} />
+          <PhotoSourceButton icon="images-outline" label="Gallery" onPress={() => pickPhotos(1)} />
         </XStack>
       )}
       <CollectionPhotoSheet
@@ -79,6 +75,7 @@ export function PostPhotoField({
           onPickItem(item);
         }}
       />
+      {isPending && <PreparingPhotosOverlay onCancel={cancelPick} />}
     </Field>
   );
 }

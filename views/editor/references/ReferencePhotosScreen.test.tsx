@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { launchImageLibraryAsync } from "expo-image-picker";
 
 import { FakeApi } from "@/dev/api/FakeApi";
 import { buildReferencePhoto } from "@/dev/api/editing";
@@ -50,6 +51,19 @@ it("retries a failed upload without picking the photo again", async () => {
   await pressControl("Retry");
 
   expect(await screen.findByText("Processing")).toBeOnTheScreen();
+});
+
+it("keeps a failed batch when the picker is cancelled", async () => {
+  const { api } = await openReferences(0);
+  api.refuseRoute("POST /photos");
+  await addPhoto();
+  await screen.findByText("Not every photo was added.");
+  jest.mocked(launchImageLibraryAsync).mockResolvedValueOnce({ canceled: true, assets: null });
+
+  await addPhoto();
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();
 });
 
 it("removes a photo once confirmed", async () => {
