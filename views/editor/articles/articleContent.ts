@@ -68,6 +68,7 @@ export const ARTICLE_CONTENT: ContentType<Article, Values, Values, ArticleReques
   schema,
   fieldLabels: LABELS,
   formFieldNames: { coverPhotoId: "coverPhotos", publishedAt: "publishedOn" },
+  hasPhotos: ({ coverPhoto }) => coverPhoto !== null,
   buildValues,
   buildBody,
 };

@@ -1,20 +1,19 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
-import { type ReactNode, useEffect, useEffectEvent } from "react";
+import type { ReactNode } from "react";
 import type { Control, FieldValues } from "react-hook-form";
 
 import { ConflictActions } from "./ConflictActions";
 import type { ContentSource } from "./ContentType";
 import { useContentForm } from "./useContentForm";
 
-import { hasErrorCode, ignoreNotFound } from "@/api/ApiError";
+import { ignoreNotFound } from "@/api/ApiError";
 import type { EditableRow } from "@/api/editableResource";
 import { Button } from "@/components/Button";
 import { InlineError } from "@/components/InlineError";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { ScreenBody } from "@/components/ScreenBody";
-import { useConfirmation } from "@/hooks/useConfirmation";
+import { DeleteButton } from "@/components/form/DeleteButton";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
-import { useFinishScreen } from "@/hooks/useFinishScreen";
 
 export interface ContentFormProps<
   Row extends EditableRow,
@@ -31,10 +30,8 @@ export function ContentForm<Row extends EditableRow, Values extends FieldValues,
   children,
   ...source
 }: ContentFormProps<Row, Values, Output, Body> & { initialRow: Row | null }): ReactNode {
-  const { noun, deletionMessage, resource } = source.contentType;
+  const { noun, deletionMessage, resource, hasPhotos } = source.contentType;
   const queryClient = useQueryClient();
-  const requestConfirmation = useConfirmation();
-  const finishScreen = useFinishScreen();
   const { form, row, conflict } = useContentForm(source, initialRow);
   const deletion = useMutation({
     mutationFn: (id: string) => resource.deleteRow({ path: { id } }).catch(ignoreNotFound),
@@ -42,37 +39,27 @@ export function ContentForm<Row extends EditableRow, Values extends FieldValues,
   });
   const isDeleting = deletion.isPending || deletion.isSuccess;
   const { isDirty } = form.formState;
-  useDiscardPrompt({ isDirty, isSubmitting: form.isSubmitting || isDeleting });
-
-  // An effect, so that the discard prompt is off by the time that the screen closes.
-  const finishDeletion = useEffectEvent(() => finishScreen("Deleted"));
-  useEffect(() => {
-    if (deletion.isSuccess) finishDeletion();
-  }, [deletion.isSuccess]);
+  useDiscardPrompt(form.formState);
 
   function submitForm(): void {
     deletion.reset();
     void form.submit();
   }
 
-  function confirmDeletion(id: string): void {
-    requestConfirmation({
-      title: `Delete this ${noun}?`,
-      message: deletionMessage,
-      confirmLabel: "Delete",
-      onConfirm: () => deletion.mutate(id),
-    });
+  function getErrorDetail(): string {
+    const isDeletedElsewhere = initialRow !== null && row === null;
+    if (!isDeletedElsewhere) return "Your changes are still here.";
+    return hasPhotos?.(initialRow)
+      ? `This ${noun} was deleted along with its photos. Remove any old photo here, then save again to add it as a new ${noun}.`
+      : `Save again to add it as a new ${noun}.`;
   }
 
-  const errorDetail = hasErrorCode(form.submitError, "not_found")
-    ? `Save again to add it as a new ${noun}.`
-    : "Your changes are still here.";
   const footer = (
     <>
       {deletion.error ? (
         <InlineError error={deletion.error} />
       ) : (
-        <InlineError error={form.submitError} detail={errorDetail} />
+        <InlineError error={form.submitError} detail={getErrorDetail()} />
       )}
       {conflict ? (
         <ConflictActions
@@ -97,14 +84,12 @@ export function ContentForm<Row extends EditableRow, Values extends FieldValues,
       <OfflineBanner detail="Connect before you save." />
       {children(form.control, row)}
       {row && (
-        <Button
-          label={`Delete ${noun}`}
-          icon="trash-outline"
-          variant="danger"
-          marginTop={6}
-          isLoading={isDeleting}
+        <DeleteButton
+          rowId={row.id}
+          noun={noun}
+          message={deletionMessage}
+          deletion={deletion}
           disabled={form.isSubmitting}
-          onPress={() => confirmDeletion(row.id)}
         />
       )}
     </ScreenBody>

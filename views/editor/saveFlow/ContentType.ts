@@ -22,6 +22,8 @@ export interface ContentType<Row extends EditableRow, Values extends FieldValues
   fieldLabels: Record<keyof Values, string>;
   /** The form field that shows a request field's error, where their names differ. */
   formFieldNames?: Record<string, keyof Values>;
+  /** Whether deleting `row` also deletes photos, which a later save can then no longer refer to. */
+  hasPhotos?: (row: Row) => boolean;
   buildValues: (row: Row | null) => DefaultValues<Values>;
   buildBody: (output: Output, context: SaveContext<Row>) => Body | Promise<Body>;
 }
