@@ -1,9 +1,11 @@
 import { type ReactNode, useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
-import { Keyboard } from "react-native";
+import { Keyboard, Platform } from "react-native";
 import { View, XStack } from "tamagui";
 
 import { Button } from "../Button";
+import { Sheet } from "../Sheet";
+import { SheetScrollView } from "../SheetScrollView";
 
 import { type ControlledFieldProps, Field } from "./Field";
 import { PickerButton } from "./PickerButton";
@@ -32,15 +34,35 @@ export function DateField<Values extends FieldValues>({
     fieldState,
   } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
+  const selectedDate = value ? parseCalendarDate(value) : new Date();
 
-  function togglePicker(): void {
+  function openPicker(): void {
     Keyboard.dismiss();
-    setIsOpen(!isOpen);
+    setIsOpen(true);
+  }
+
+  function closePicker(): void {
+    setIsOpen(false);
   }
 
   function selectDate(date: Date): void {
     onChange(toCalendarDate(date));
   }
+
+  // The iOS calendar opens with today selected, and reports no tap on the selected day.
+  function confirmDate(): void {
+    selectDate(selectedDate);
+    closePicker();
+  }
+
+  const picker = (
+    <DatePicker
+      value={selectedDate}
+      maximumDate={maximumDate}
+      onChange={selectDate}
+      onClose={closePicker}
+    />
+  );
 
   return (
     <Field ref={ref} label={label} hint={hint} errorMessage={fieldState.error?.message}>
@@ -52,22 +74,24 @@ export function DateField<Values extends FieldValues>({
             valueText={value ? formatDate(value) : ""}
             placeholder="Choose a date"
             isInvalid={fieldState.invalid}
-            onPress={togglePicker}
+            onPress={openPicker}
             onClear={() => onChange(null)}
           />
         </View>
-        {/* The iOS calendar opens with today selected, and reports no tap on the selected day. */}
         {!value && (
           <Button label="Today" variant="neutral" onPress={() => selectDate(new Date())} />
         )}
       </XStack>
-      {isOpen && (
-        <DatePicker
-          value={value ? parseCalendarDate(value) : new Date()}
-          maximumDate={maximumDate}
-          onChange={selectDate}
-          onClose={() => setIsOpen(false)}
-        />
+      {/* Android's picker is a dialog. The iOS calendar needs the whole width of a small phone. */}
+      {Platform.OS === "android" ? (
+        isOpen && picker
+      ) : (
+        <Sheet title={label} isOpen={isOpen} onClose={closePicker}>
+          <SheetScrollView>
+            <View alignItems="center">{picker}</View>
+            <Button label="Done" marginTop={8} marginHorizontal="$screen" onPress={confirmDate} />
+          </SheetScrollView>
+        </Sheet>
       )}
     </Field>
   );

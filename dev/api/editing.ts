@@ -67,9 +67,9 @@ export function createEditingRoutes(api: FakeApi): FakeRoute[] {
       "GET /identification-statistics",
       () => api.statistics,
     ),
-    ...createWriteRoutes("/crystals", api.crystals, (body: Api.CrystalRequest) => ({
+    ...createWriteRoutes("/crystals", api.crystals, ({ photos, ...body }: Api.CrystalRequest) => ({
       ...body,
-      photos: body.photos?.map(buildCrystalPhoto),
+      ...(photos && { photos: photos.map(buildCrystalPhoto) }),
     })),
     ...createWriteRoutes("/articles", api.articles, (body: Api.ArticleRequest) => ({
       ...body,

@@ -1,5 +1,7 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+
+import { SHOW_COLLECTION_ACTION } from "../showCollectionAction";
 
 import { Button } from "@/components/Button";
 import { DetailSkeleton } from "@/components/DetailSkeleton";
@@ -39,9 +41,7 @@ export function MissingItem(): ReactNode {
           >
             <Button
               label="See your collection"
-              onPress={() =>
-                navigation.dispatch(StackActions.popTo("Tabs", { screen: "Collection" }))
-              }
+              onPress={() => navigation.dispatch(SHOW_COLLECTION_ACTION)}
             />
           </EmptyState>
         </ScreenBody>

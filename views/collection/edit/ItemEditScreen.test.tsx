@@ -1,8 +1,11 @@
 import { onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { launchImageLibraryAsync } from "expo-image-picker";
+import { Platform } from "react-native";
 
 import { FakeApi } from "@/dev/api/FakeApi";
 import { fillField, pressAlertButton, pressControl } from "@/dev/testing/actions";
+import { saveImage } from "@/dev/testing/fakeImageManipulator";
 import { renderApp } from "@/dev/testing/renderApp";
 
 const MISSING_NAME_MESSAGE = "Add a photo, a crystal or a name.";
@@ -34,6 +37,24 @@ async function enterNewCategory(name: string) {
   await pressControl(/^Category:/);
   await fillField("Find or create a category", name);
   await pressControl(`Create “${name}”`);
+}
+
+function waitOneSecond() {
+  return new Promise((resolve) => setTimeout(resolve, 1000));
+}
+
+async function pickPhotos(photoCount: number) {
+  const assets = Array(photoCount).fill({ uri: "file:///gallery/stone.heic" });
+  jest.mocked(launchImageLibraryAsync).mockResolvedValueOnce({ canceled: false, assets });
+  await pressControl("Add a photo");
+  await pressControl("Choose from gallery");
+}
+
+async function pickAcquiredDate(date: Date) {
+  await pressControl(/^Acquired on:/);
+  const picker = await screen.findByTestId("date-picker");
+  await act(async () => fireEvent(picker, "change", date));
+  if (Platform.OS === "ios") await pressControl("Done");
 }
 
 describe("a new item", () => {
@@ -110,12 +131,10 @@ describe("a new item", () => {
     expect(screen.getByLabelText("Storage location")).toHaveDisplayValue("Bedroom shelf");
   });
 
-  it.each([0, 23])("takes the local day of a date picked at hour %i", async (hour) => {
+  it("takes the local day of a date that is on the next day in UTC", async () => {
     const { api } = await openNamedItemForm();
-    await pressControl(/^Acquired on:/);
 
-    const date = new Date(2026, 2, 1, hour, 30);
-    await act(async () => fireEvent(screen.getByTestId("date-picker"), "change", date));
+    await pickAcquiredDate(new Date("2026-03-01T23:30:00-10:00"));
     await saveNewItem();
 
     expect(api.items.rows).toMatchObject([{ acquiredOn: "2026-03-01" }]);
@@ -128,6 +147,54 @@ describe("a new item", () => {
     await pressAlertButton(services, "Keep editing");
 
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Beach find");
+  });
+});
+
+describe("picked photos", () => {
+  it("block Save while they are resized", async () => {
+    await openNamedItemForm();
+    saveImage.mockReturnValueOnce(new Promise(() => {}));
+
+    await pickPhotos(1);
+    await screen.findByText("Preparing photos…");
+
+    expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
+  });
+
+  it("are dropped when the user cancels their resizing", async () => {
+    const { api } = await openNamedItemForm();
+    const file = { uri: "file:///cache/stone.jpg" };
+    saveImage.mockImplementationOnce(() => waitOneSecond().then(() => file));
+    await pickPhotos(1);
+
+    await pressControl("Cancel");
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await saveNewItem();
+
+    expect(api.items.rows).toMatchObject([{ photoIds: [] }]);
+  });
+
+  it("are uploaded one at a time", async () => {
+    const { services } = await openNewItemForm();
+    await pickPhotos(2);
+    services.fetch = jest.fn(() => new Promise(() => {}));
+
+    await pressControl("Save");
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect(services.fetch).toHaveBeenCalledTimes(1);
+  });
+
+  it("are not uploaded again when a save is retried", async () => {
+    const { api } = await openNewItemForm();
+    await pickPhotos(1);
+    api.dropNextResponse("POST /items");
+    await pressControl("Save");
+    await screen.findByText("Your changes are still here.");
+
+    await saveNewItem();
+
+    expect(api.getRequests("POST /photos")).toHaveLength(1);
   });
 });
 
@@ -159,8 +226,21 @@ describe("a failed save", () => {
     await pressControl("Save");
 
     await pressControl("Close");
+    await pressAlertButton(services, "Leave");
 
     expect(await screen.findByText("That didn't go through. You're offline")).toBeOnTheScreen();
+  });
+
+  it("keeps the draft of a user who chose to stay during the request", async () => {
+    const { services } = await openNamedItemForm();
+    services.fetch = () => new Promise((_resolve, reject) => setTimeout(reject, 1000));
+    await pressControl("Save");
+
+    await pressControl("Close");
+    await pressAlertButton(services, "Stay");
+    await screen.findByText("Your changes are still here.");
+
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Beach find");
   });
 
   it("is not replayed when the connection returns", async () => {
@@ -212,7 +292,7 @@ describe("an existing item", () => {
     const item = api.items.add({ customName: "Lake pebble", photos: [...photos] });
     const app = await renderApp({ api, path: `items/${item.id}` });
     await pressControl("Edit");
-    return { ...app, photos };
+    return { ...app, item, photos };
   }
 
   it("shows its change in Detail", async () => {
@@ -222,6 +302,31 @@ describe("an existing item", () => {
     await pressControl("Save");
 
     expect(await screen.findByRole("heading", { name: "Loch pebble" })).toBeOnTheScreen();
+  });
+
+  it("stays on Detail when the user confirms leaving after the save has succeeded", async () => {
+    const { api, services } = await openExistingItemForm();
+    services.fetch = (request) => waitOneSecond().then(() => api.fetch(request));
+    await fillField("Name", "Loch pebble");
+    await pressControl("Save");
+    await pressControl("Close");
+    await screen.findByText("Saved");
+
+    await pressAlertButton(services, "Leave");
+
+    expect(await screen.findByRole("heading", { name: "Loch pebble" })).toBeOnTheScreen();
+  });
+
+  it("keeps what another device has changed in other fields", async () => {
+    const { api, item } = await openExistingItemForm();
+    const theirFields = { notes: "From the tablet", photoIds: [api.photos.add().id] };
+    api.items.update(item.id, theirFields);
+
+    await fillField("Name", "Loch pebble");
+    await pressControl("Save");
+    await screen.findByText("Saved");
+
+    expect(item).toMatchObject({ ...theirFields, customName: "Loch pebble" });
   });
 
   it("takes another photo as its cover", async () => {

@@ -1,5 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
+
+import { SHOW_COLLECTION_ACTION } from "../showCollectionAction";
 
 import { ItemFields } from "./ItemFields";
 import { buildDefaultValues, type Prefill } from "./buildDefaultValues";
@@ -12,14 +14,12 @@ import { Button } from "@/components/Button";
 import { InlineError } from "@/components/InlineError";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { ScreenBody } from "@/components/ScreenBody";
+import { DeleteButton } from "@/components/form/DeleteButton";
 import { useDeleteItem } from "@/hooks/items";
 import { useApiForm } from "@/hooks/useApiForm";
-import { useConfirmation } from "@/hooks/useConfirmation";
 import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { useFinishScreen } from "@/hooks/useFinishScreen";
 import { showToast } from "@/stores/toast";
-
-const SHOW_COLLECTION_ACTION = StackActions.popTo("Tabs", { screen: "Collection" });
 
 interface ItemFormProps {
   /** Undefined for a new item. */
@@ -29,11 +29,10 @@ interface ItemFormProps {
 
 export function ItemForm({ initialItem, prefill }: ItemFormProps): ReactNode {
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
   const finishScreen = useFinishScreen();
   // A deletion or a sync can take the item out of the cache while its form is still on screen.
   const [item] = useState(initialItem);
-  const saveItem = useSaveItem(item?.id);
+  const saveItem = useSaveItem(item);
   const deletion = useDeleteItem();
   const form = useApiForm({
     schema: itemFormSchema,
@@ -42,14 +41,7 @@ export function ItemForm({ initialItem, prefill }: ItemFormProps): ReactNode {
     onSubmit: submitItem,
   });
   const isDeleting = deletion.isPending || deletion.isSuccess;
-  useDiscardPrompt({
-    isDirty: form.formState.isDirty,
-    isSubmitting: form.isSubmitting || isDeleting,
-  });
-
-  useEffect(() => {
-    if (deletion.isSuccess) navigation.dispatch(SHOW_COLLECTION_ACTION);
-  }, [deletion.isSuccess, navigation]);
+  useDiscardPrompt(form.formState);
 
   async function submitItem(output: ItemFormOutput): Promise<void> {
     deletion.reset();
@@ -74,16 +66,6 @@ export function ItemForm({ initialItem, prefill }: ItemFormProps): ReactNode {
     }
   }
 
-  function confirmDeletion(itemId: string): void {
-    requestConfirmation({
-      title: "Delete this stone?",
-      message:
-        "Its notes and photos are deleted too. A photo that you've posted stays on its post.",
-      confirmLabel: "Delete",
-      onConfirm: () => deletion.mutate(itemId),
-    });
-  }
-
   const errorDetail = form.submitError?.fields.photoIds
     ? "A photo is no longer stored. Remove it and save again."
     : "Your changes are still here.";
@@ -105,14 +87,13 @@ export function ItemForm({ initialItem, prefill }: ItemFormProps): ReactNode {
       <OfflineBanner detail="Connect before you save." />
       <ItemFields form={form} />
       {item && (
-        <Button
-          label="Delete stone"
-          icon="trash-outline"
-          variant="danger"
-          marginTop={6}
-          isLoading={isDeleting}
+        <DeleteButton
+          rowId={item.id}
+          noun="stone"
+          message="Its notes and photos are deleted too. A photo that you've posted stays on its post."
+          deletion={deletion}
           disabled={form.isSubmitting}
-          onPress={() => confirmDeletion(item.id)}
+          closeScreen={() => navigation.dispatch(SHOW_COLLECTION_ACTION)}
         />
       )}
     </ScreenBody>

@@ -34,7 +34,15 @@ it("opens the collapsed groups that have an empty required field", async () => {
 
   await pressControl("Save");
 
+  expect(await screen.findByLabelText("Composition")).toBeOnTheScreen();
+});
+
+it("leaves a group without errors collapsed", async () => {
+  await renderEditor(new FakeApi(), "Guide entries", "New entry");
+
+  await pressControl("Save");
   await screen.findByLabelText("Composition");
+
   expect(screen.getByRole("button", { name: "Ethical sourcing" })).toBeCollapsed();
 });
 
@@ -100,4 +108,15 @@ it("says why an entry in use cannot be deleted", async () => {
   await pressAlertButton(services, "Delete");
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+it("says to remove the photos of an entry that another editor has deleted", async () => {
+  const { api, crystal } = await openEntry({ photos: [buildCrystalPhoto()] });
+  await pressControl("Tradition");
+  await pressControl("Calm", "checkbox");
+  api.crystals.delete(crystal.id);
+
+  await pressControl("Save");
+
+  expect(await screen.findByText(/Remove any old photo here, then save again/)).toBeOnTheScreen();
 });

@@ -1,21 +1,32 @@
 import { CRYSTAL_CONTENT } from "./crystalContent";
 
+import type { Crystal } from "@/api/generated";
 import { zCrystalRequest } from "@/api/generated/zod.gen";
 import { buildCrystal, buildCrystalPhoto } from "@/dev/api/crystals";
 
 const { schema, buildValues, buildBody } = CRYSTAL_CONTENT;
 const VALID_VALUES = buildValues(buildCrystal());
 
-it("sends back every field of an untouched entry", async () => {
+function buildUneditedBody(crystal: Crystal, baseRow: Crystal | null) {
+  return buildBody(schema.parse(buildValues(crystal)), {
+    baseRow,
+    uploadPhoto: async ({ id }) => id,
+  });
+}
+
+it("sends every field of a new entry", async () => {
   const crystal = buildCrystal({ photos: [buildCrystalPhoto({ commonsFileName: "Geode.jpg" })] });
   const expectedBody = zCrystalRequest.omit({ id: true, updatedAt: true }).parse(crystal);
 
-  const body = await buildBody(schema.parse(buildValues(crystal)), {
-    baseRow: crystal,
-    uploadPhoto: async ({ id }) => id,
-  });
+  expect(await buildUneditedBody(crystal, null)).toEqual(expectedBody);
+});
 
-  expect(body).toEqual(expectedBody);
+it("leaves an existing entry's unchanged photos out", async () => {
+  const crystal = buildCrystal({ photos: [buildCrystalPhoto()] });
+
+  const body = await buildUneditedBody(crystal, crystal);
+
+  expect(body.photos).toBeUndefined();
 });
 
 it("starts a new entry with unknown hazards", () => {

@@ -9,7 +9,8 @@ import {
   type CrystalValues,
 } from "./crystalFormSchema";
 
-import type { Crystal, CrystalRequest } from "@/api/generated";
+import type { Crystal, CrystalPhotoRequest, CrystalRequest } from "@/api/generated";
+import { zCrystalPhotoRequest } from "@/api/generated/zod.gen";
 import { COLOUR_SWATCHES } from "@/constants/colourSwatches";
 import { crystalResource } from "@/hooks/crystals";
 
@@ -66,16 +67,23 @@ function buildValues(crystal: Crystal | null): DefaultValues<CrystalValues> {
   };
 }
 
+/** Includes only the fields that a request can set, in a fixed order. */
+function serialisePhotos(photos: CrystalPhotoRequest[]): string {
+  return JSON.stringify(photos, Object.keys(zCrystalPhotoRequest.shape));
+}
+
 async function buildBody(
   output: CrystalOutput,
-  { uploadPhoto }: SaveContext<Crystal>,
+  { baseRow, uploadPhoto }: SaveContext<Crystal>,
 ): Promise<CrystalRequest> {
   const photos = [];
   // One at a time, so that each upload has the whole connection within its timeout.
   for (const { photo, ...credit } of output.photos) {
     photos.push({ ...credit, id: await uploadPhoto(photo) });
   }
-  return { ...output, photos };
+  // A photo import keeps the entry's `updatedAt`, so an unchanged list would delete imported photos.
+  const isUnchanged = baseRow && serialisePhotos(photos) === serialisePhotos(baseRow.photos);
+  return { ...output, photos: isUnchanged ? undefined : photos };
 }
 
 export const CRYSTAL_CONTENT: ContentType<Crystal, CrystalValues, CrystalOutput, CrystalRequest> = {
@@ -85,6 +93,7 @@ export const CRYSTAL_CONTENT: ContentType<Crystal, CrystalValues, CrystalOutput,
   resource: crystalResource,
   schema: crystalFormSchema,
   fieldLabels: LABELS,
+  hasPhotos: ({ photos }) => photos.length > 0,
   buildValues,
   buildBody,
 };

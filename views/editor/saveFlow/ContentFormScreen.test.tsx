@@ -25,6 +25,15 @@ async function fillNewListing() {
   return api;
 }
 
+async function failCreate() {
+  const api = await fillNewListing();
+  api.refuseRoute(CREATE_ROUTE);
+  await pressControl("Save");
+  await screen.findByText("Your changes are still here.");
+  api.restoreRoute(CREATE_ROUTE);
+  return api;
+}
+
 async function causeConflict() {
   const { api, listing, services } = await renameListing();
   api.listings.update(listing.id, { hours: "Their hours", updatedAt: THEIR_VERSION });
@@ -59,19 +68,23 @@ describe("saving", () => {
     expect(api.getRequests(UPDATE_ROUTE)).toMatchObject([{ body: { updatedAt } }]);
   });
 
-  it("repeats a failed create with its ID, then applies the later changes", async () => {
-    const api = await fillNewListing();
-    api.refuseRoute(CREATE_ROUTE);
+  it("repeats a failed create with the same ID", async () => {
+    const api = await failCreate();
+
     await pressControl("Save");
-    await screen.findByText("Your changes are still here.");
-    api.restoreRoute(CREATE_ROUTE);
+
+    await findListRow(/^My name/);
+    const id = api.listings.rows[0]?.id;
+    expect(api.getRequests(CREATE_ROUTE)).toMatchObject([{ body: { id } }, { body: { id } }]);
+  });
+
+  it("follows a repeated create with an update of the later changes", async () => {
+    const api = await failCreate();
 
     await fillField("Name", "Later name");
     await pressControl("Save");
 
     await findListRow(/^Later name/);
-    const id = api.listings.rows[0]?.id;
-    expect(api.getRequests(CREATE_ROUTE)).toMatchObject([{ body: { id } }, { body: { id } }]);
     expect(api.getRequests(UPDATE_ROUTE)).toMatchObject([{ body: { name: "Later name" } }]);
   });
 
