@@ -9,13 +9,11 @@ import {
 
 import { hasErrorCode, ignoreNotFound, toApiError } from "@/api/ApiError";
 import {
-  createPost,
   deletePost,
   getPost,
   likePost,
   listPosts,
   type Post,
-  type PostRequest,
   reportPost,
   type ReportReason,
   unlikePost,
@@ -97,15 +95,11 @@ export function usePostLike(post: Post): PostLike {
   };
 }
 
-export function useCreatePost(): (body: PostRequest) => Promise<Post> {
+/** Returns a function that reloads each list of posts from its top, where a new post is. */
+export function useResetPostLists(): () => void {
   const queryClient = useQueryClient();
 
-  return async (body) => {
-    const { data: post } = await createPost({ body });
-    // A reset also returns each list to its top, where the new post is.
-    void queryClient.resetQueries({ queryKey: POST_LIST_KEY });
-    return post;
-  };
+  return () => void queryClient.resetQueries({ queryKey: POST_LIST_KEY });
 }
 
 export function useDeletePost(): (postId: string) => Promise<void> {

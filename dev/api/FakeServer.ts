@@ -37,6 +37,7 @@ export abstract class FakeServer {
   protected abstract readonly routes: FakeRoute[];
   private readonly requests: ReceivedRequest[] = [];
   private readonly refusals = new Map<string, Refusal>();
+  private readonly droppedRouteNames = new Set<string>();
 
   refuseRoute(routeName: string, refusal: Refusal = { status: 500 }): void {
     this.refusals.set(this.checkRouteName(routeName), refusal);
@@ -44,6 +45,11 @@ export abstract class FakeServer {
 
   restoreRoute(routeName: string): void {
     this.refusals.delete(this.checkRouteName(routeName));
+  }
+
+  /** The route handles its next request, but the connection fails before the response arrives. */
+  dropNextResponse(routeName: string): void {
+    this.droppedRouteNames.add(this.checkRouteName(routeName));
   }
 
   getRequests(routeName: string): ReceivedRequest[] {
@@ -63,13 +69,15 @@ export abstract class FakeServer {
       return Response.json(NOT_FOUND_ENVELOPE, { status: 404 });
     }
 
-    return this.buildResponse(route, {
+    const response = this.buildResponse(route, {
       routeName: route.name,
       headers: request.headers,
       path: { ...matchRoute(route, requestLine)?.groups },
       query: Object.fromEntries(url.searchParams),
       body: await readBody(request),
     });
+    if (this.droppedRouteNames.delete(route.name)) throw new TypeError("Network request failed");
+    return response;
   };
 
   private buildResponse(route: FakeRoute, request: ReceivedRequest): Response {

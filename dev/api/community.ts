@@ -43,8 +43,11 @@ function createPostRoutes({ posts, user }: FakeApi): FakeRoute[] {
           (!query.crystalId || post.crystalId === query.crystalId),
       ),
     ),
-    defineRoute<Api.CreatePostData, Api.Post>("POST /posts", ({ body }) =>
-      posts.add({ ...body, userId: user.id, authorName: user.displayName }),
+    defineRoute<Api.CreatePostData, Api.Post>(
+      "POST /posts",
+      ({ body }) =>
+        posts.rows.find(({ id }) => id === body.id) ??
+        posts.add({ ...body, userId: user.id, authorName: user.displayName }),
     ),
     defineRoute<Api.GetPostData, Api.Post>("GET /posts/{id}", ({ path }) => posts.get(path.id)),
     defineRoute<Api.DeletePostData, void>("DELETE /posts/{id}", ({ path }) =>

@@ -29,6 +29,12 @@ async function sharePost() {
   await screen.findByRole("button", { name: "Open post by Mara" });
 }
 
+async function shareWithLostResponse() {
+  api.dropNextResponse("POST /posts");
+  await pressControl("Share");
+  await screen.findByText("Your draft is still here.");
+}
+
 function addItem() {
   const fields = { crystalId: api.crystals.add().id, photos: [api.photos.add()] };
   return api.items.add({ ...fields, notes: "A gift", intention: "calm", storageLocation: "shelf" });
@@ -51,6 +57,26 @@ it("tags a photo from the collection with its item's crystal", async () => {
   await sharePost();
 
   expect(api.posts.rows).toMatchObject([{ photoId: photos[0].id, crystalId }]);
+});
+
+it("keeps the tag when the photo is of an unidentified stone", async () => {
+  const crystal = api.crystals.add({ name: "Amethyst" });
+  api.items.add({ photos: [api.photos.add()] });
+  await openCompose();
+  await pressControl(/^Crystal tag:/);
+  await pressControl(/^Amethyst/, "option");
+
+  await pressControl("Photo from collection");
+  await pressControl(/Photo 1 of 1/, "option");
+  await sharePost();
+
+  expect(api.posts.rows).toMatchObject([{ crystalId: crystal.id }]);
+});
+
+it("previews the photo without cropping it", async () => {
+  await writeDraft();
+
+  expect(screen.getByLabelText("The photo to share")).toHaveProp("contentFit", "contain");
 });
 
 it("shares only an item's photo and crystal from its detail", async () => {
@@ -115,18 +141,30 @@ it("repeats a failed post with the same ID", async () => {
 });
 
 it("publishes only the latest draft when an earlier response was lost", async () => {
-  api.refuseRoute("POST /posts");
   await writeDraft();
-  await pressControl("Share");
-  await screen.findByText("Your draft is still here.");
-  const storedPost = api.posts.add(api.getRequests("POST /posts")[0].body);
-  jest.spyOn(api.posts, "add").mockReturnValueOnce(storedPost);
-  api.restoreRoute("POST /posts");
+  await shareWithLostResponse();
 
   await fillField("Caption", "Green flash");
   await sharePost();
 
   expect(api.posts.rows).toMatchObject([{ caption: "Green flash" }]);
+});
+
+it("publishes only the latest draft when its replacement's response was lost too", async () => {
+  await writeDraft();
+  await shareWithLostResponse();
+  await fillField("Caption", "Green flash");
+  jest.spyOn(api.posts, "add").mockImplementationOnce((replacement) => {
+    api.dropNextResponse("POST /posts");
+    return api.posts.add(replacement);
+  });
+  await pressControl("Share");
+  await screen.findByText("Your draft is still here.");
+
+  await fillField("Caption", "Gold flash");
+  await sharePost();
+
+  expect(api.posts.rows).toMatchObject([{ caption: "Gold flash" }]);
 });
 
 it("asks before discarding a draft", async () => {

@@ -61,7 +61,9 @@ export function PostForm({ initialPhoto, initialCrystalId, onPosted }: PostFormP
         control={form.control}
         name="photo"
         label="Photo"
-        onPickItem={(item) => form.setValue("crystalId", item.crystalId)}
+        onPickItem={({ crystalId }) => {
+          if (crystalId) form.setValue("crystalId", crystalId);
+        }}
       />
       <TextField
         control={form.control}
