@@ -61,6 +61,17 @@ it("deletes the user's own post after a confirmation", async () => {
   expect(await screen.findByText("No posts yet")).toBeOnTheScreen();
 });
 
+it("reports a failure that arrives after the menu was closed", async () => {
+  api.posts.add({ userId: api.user.id });
+  const services = await pressMenuRow(/Delete post/);
+  services.fetch = () => new Promise((_resolve, reject) => setTimeout(reject, 1000));
+  await pressAlertButton(services, "Delete");
+
+  await pressControl("Close");
+
+  expect(await screen.findByText("That didn't go through. You're offline")).toBeOnTheScreen();
+});
+
 it("keeps the post when its deletion is cancelled", async () => {
   api.posts.add({ userId: api.user.id });
   const services = await pressMenuRow(/Delete post/);

@@ -25,10 +25,13 @@ export function PostMenu({ post, isOpen, onClose, onActionSuccess }: PostMenuPro
   const actions = usePostActions(post);
   const reportPost = useReportPost();
   const [isReportOpen, setIsReportOpen] = useState(false);
-  const { runAction, isPending, error, clearError } = useActionRunner(post.id, () => {
-    setIsReportOpen(false);
-    onClose();
-    onActionSuccess?.();
+  const { runAction, isPending, error, clearError } = useActionRunner(post.id, {
+    isErrorVisible: isOpen || isReportOpen,
+    onSuccess: () => {
+      setIsReportOpen(false);
+      onClose();
+      onActionSuccess?.();
+    },
   });
 
   function dismissSheet(): void {

@@ -1,12 +1,22 @@
 import type { Action } from "./useActionRunner";
 
-import type { Post } from "@/api/generated";
+import type { Author, Post } from "@/api/generated";
 import { useBlockAuthor } from "@/hooks/blocks";
 import { useHidePost, useRestorePost, useSetSuspension } from "@/hooks/moderation";
 import { useDeletePost } from "@/hooks/posts";
 
 export type PostActionName =
   "delete" | "block" | "hide" | "restore" | "remove" | "suspend" | "liftSuspension";
+
+/** Returns a function that builds the action that lets an author post again. */
+export function useLiftSuspensionAction(): (author: Author) => Action {
+  const setSuspension = useSetSuspension();
+
+  return ({ id, displayName }) => ({
+    sendRequest: () => setSuspension(id, false),
+    successMessage: `${displayName} can post again`,
+  });
+}
 
 /** What the post menu and the moderation queue can do to a post and its author. */
 export function usePostActions(post: Post): Record<PostActionName, Action> {
@@ -15,6 +25,7 @@ export function usePostActions(post: Post): Record<PostActionName, Action> {
   const hidePost = useHidePost();
   const restorePost = useRestorePost();
   const setSuspension = useSetSuspension();
+  const buildLiftSuspensionAction = useLiftSuspensionAction();
 
   return {
     delete: {
@@ -61,9 +72,6 @@ export function usePostActions(post: Post): Record<PostActionName, Action> {
       sendRequest: () => setSuspension(post.userId, true),
       successMessage: `${post.authorName} can no longer post`,
     },
-    liftSuspension: {
-      sendRequest: () => setSuspension(post.userId, false),
-      successMessage: `${post.authorName} can post again`,
-    },
+    liftSuspension: buildLiftSuspensionAction({ id: post.userId, displayName: post.authorName }),
   };
 }

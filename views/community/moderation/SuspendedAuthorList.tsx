@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
 
 import { AuthorList } from "../actions/AuthorList";
+import { useLiftSuspensionAction } from "../actions/usePostActions";
 
 import { EmptyState } from "@/components/EmptyState";
-import { useSetSuspension, useSuspendedAuthors } from "@/hooks/moderation";
+import { useSuspendedAuthors } from "@/hooks/moderation";
 
 export function SuspendedAuthorList(): ReactNode {
   const authorsQuery = useSuspendedAuthors();
-  const setSuspension = useSetSuspension();
+  const buildLiftSuspensionAction = useLiftSuspensionAction();
 
   return (
     <AuthorList
@@ -21,10 +22,7 @@ export function SuspendedAuthorList(): ReactNode {
         />
       }
       actionLabel="Reinstate"
-      buildAction={(author) => ({
-        sendRequest: () => setSuspension(author.id, false),
-        successMessage: `${author.displayName} can post again`,
-      })}
+      buildAction={buildLiftSuspensionAction}
     />
   );
 }
