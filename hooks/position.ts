@@ -1,4 +1,10 @@
-import { queryOptions, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import {
+  type QueryClient,
+  queryOptions,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
 
 import { useSettingsPrompt } from "./useSettingsPrompt";
 
@@ -6,11 +12,22 @@ import { type PositionResult, readPosition } from "@/services/readPosition";
 import { showToast } from "@/stores/toast";
 import type { Coordinates } from "@/utils/coordinates";
 
-const positionQuery = queryOptions({
-  queryKey: ["position"],
-  queryFn: () => readPosition({ isUserInitiated: false }),
-  // The user may be returning from Settings.
-  refetchOnWindowFocus: "always",
+const POSITION_KEY = ["position"];
+/** A new position reloads the directory, which must not happen after a short switch of apps. */
+const POSITION_STALE_TIME_MS = 10 * 60_000;
+
+/** Replaces an "unavailable" `result` with the cached coordinates, if there are any. */
+function applyCachedFallback(queryClient: QueryClient, result: PositionResult): PositionResult {
+  const cachedResult = queryClient.getQueryData<PositionResult>(POSITION_KEY);
+  return result.failure === "unavailable" && cachedResult?.coordinates ? cachedResult : result;
+}
+
+const positionQuery = queryOptions<PositionResult>({
+  queryKey: POSITION_KEY,
+  queryFn: async ({ client }) =>
+    applyCachedFallback(client, await readPosition({ isUserInitiated: false })),
+  // A failure is read again on every focus, because the user may be returning from Settings.
+  staleTime: ({ state }) => (state.data?.coordinates ? POSITION_STALE_TIME_MS : 0),
 });
 
 /** Undefined until the device answers. When not enabled, it gives only an earlier answer. */
@@ -28,12 +45,15 @@ interface PositionRequest {
 }
 
 /** For a "Use my location" control. It asks for permission, and explains a failure to the user. */
-export function usePositionRequest(onSuccess: (coordinates: Coordinates) => void): PositionRequest {
+export function usePositionRequest(
+  onSuccess: (coordinates: Coordinates) => void,
+  { isHighAccuracy = false } = {},
+): PositionRequest {
   const queryClient = useQueryClient();
   const showSettingsPrompt = useSettingsPrompt();
 
   function handleResult(result: PositionResult): void {
-    queryClient.setQueryData(positionQuery.queryKey, result);
+    queryClient.setQueryData(POSITION_KEY, applyCachedFallback(queryClient, result));
     if (result.coordinates) {
       onSuccess(result.coordinates);
     } else if (result.failure === "denied") {
@@ -44,7 +64,7 @@ export function usePositionRequest(onSuccess: (coordinates: Coordinates) => void
   }
 
   const { mutate, isPending } = useMutation({
-    mutationFn: () => readPosition({ isUserInitiated: true }),
+    mutationFn: () => readPosition({ isUserInitiated: true, isHighAccuracy }),
     onSuccess: handleResult,
   });
 

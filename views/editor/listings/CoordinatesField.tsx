@@ -13,7 +13,9 @@ import type { Coordinates } from "@/utils/coordinates";
 
 export function CoordinatesField({ control }: { control: ListingControl }): ReactNode {
   const { onChange } = useController({ control, name: "coordinates" }).field;
-  const { requestPosition, isRequesting } = usePositionRequest(setCoordinates);
+  const { requestPosition, isRequesting } = usePositionRequest(setCoordinates, {
+    isHighAccuracy: true,
+  });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function setCoordinates(coordinates: Coordinates): void {

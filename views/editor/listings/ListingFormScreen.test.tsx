@@ -44,6 +44,16 @@ it("takes coordinates from the current position", async () => {
   );
 });
 
+it("reads the current position with high accuracy", async () => {
+  jest.mocked(readPosition).mockResolvedValue({ coordinates: { lat: 48.85, lng: 2.35 } });
+  await openListing();
+
+  await pressControl("Use my location");
+  await screen.findByDisplayValue("48.85, 2.35");
+
+  expect(readPosition).toHaveBeenCalledWith({ isUserInitiated: true, isHighAccuracy: true });
+});
+
 it("takes coordinates from a city", async () => {
   await openListing();
 

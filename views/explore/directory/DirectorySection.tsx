@@ -5,13 +5,14 @@ import { View, XStack, YStack } from "tamagui";
 import { CityPrompt } from "./CityPrompt";
 import { ListingList } from "./ListingList";
 import { ListingSkeleton } from "./ListingSkeleton";
-import { OriginPicker } from "./OriginPicker";
+import { OriginSheet } from "./OriginSheet";
 import { TypeChips } from "./TypeChips";
 import { setChosenCity, useChosenCity } from "./chosenCity";
 import { formatDistance } from "./distance";
 import { DEFAULT_RADIUS_KM, RADII_KM } from "./radius";
 
 import { Notice } from "@/components/Notice";
+import { ScopePill } from "@/components/ScopePill";
 import { ScreenBody } from "@/components/ScreenBody";
 import { SelectPill } from "@/components/SelectPill";
 import type { ListingFilters } from "@/hooks/listings";
@@ -23,30 +24,20 @@ export function DirectorySection(): ReactNode {
   const isFocused = useIsFocused();
   const city = useChosenCity();
   const [filters, setFilters] = useState<ListingFilters>({ radiusKm: DEFAULT_RADIUS_KM });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const position = useCurrentPosition({ isEnabled: isFocused && city === null });
   const { requestPosition, isRequesting } = usePositionRequest(() => setChosenCity(null));
   const origin = city ?? position?.coordinates;
 
-  if (!origin && position?.failure) {
-    return (
-      <CityPrompt
-        failure={position.failure}
-        isLocating={isRequesting}
-        onSelectCity={setChosenCity}
-        onLocate={requestPosition}
-      />
-    );
-  }
-
-  return (
+  const listingBrowser = (
     <>
       <YStack gap={2} paddingHorizontal="$screen" paddingBottom={2}>
         <XStack gap={6}>
-          <OriginPicker
-            city={city}
-            isLocating={isRequesting}
-            onSelectCity={setChosenCity}
-            onLocate={requestPosition}
+          <ScopePill
+            label="Location"
+            icon={city ? "location" : "locate"}
+            value={isRequesting ? "Finding you…" : (city?.name ?? "Near you")}
+            onPress={() => setIsSheetOpen(true)}
           />
           <View flexShrink={0}>
             <SelectPill
@@ -61,13 +52,41 @@ export function DirectorySection(): ReactNode {
         <TypeChips type={filters.type} onChange={(type) => setFilters({ ...filters, type })} />
       </YStack>
       {origin ? (
-        <ListingList origin={origin} filters={filters} onChangeFilters={setFilters} />
+        <ListingList
+          // Another city starts again from the nearest listing.
+          key={JSON.stringify(city)}
+          origin={origin}
+          filters={filters}
+          onChangeFilters={setFilters}
+        />
       ) : (
         <ScreenBody>
           <Notice icon="locate" message="Finding your location…" />
           <ListingSkeleton />
         </ScreenBody>
       )}
+    </>
+  );
+
+  return (
+    <>
+      {!origin && position?.failure ? (
+        <CityPrompt
+          failure={position.failure}
+          isLocating={isRequesting}
+          onSelectCity={setChosenCity}
+          onLocate={requestPosition}
+        />
+      ) : (
+        listingBrowser
+      )}
+      {/* Outside the branches, because the position can time out while the user types in it. */}
+      <OriginSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        onSelectCity={setChosenCity}
+        onLocate={requestPosition}
+      />
     </>
   );
 }

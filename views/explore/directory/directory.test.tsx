@@ -1,4 +1,4 @@
-import { onlineManager } from "@tanstack/react-query";
+import { focusManager, onlineManager } from "@tanstack/react-query";
 import { act, screen } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import * as Location from "expo-location";
@@ -12,6 +12,7 @@ import { renderApp } from "@/dev/testing/renderApp";
 import { POSITION_TIMEOUT_MS } from "@/services/readPosition";
 
 jest.mock("expo-location", () => ({
+  Accuracy: jest.requireActual("expo-location").Accuracy,
   PermissionStatus: jest.requireActual("expo").PermissionStatus,
   getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
@@ -174,6 +175,45 @@ describe("with location allowed", () => {
   });
 });
 
+describe("on returning to the app", () => {
+  async function resumeAfter(minuteCount: number) {
+    act(() => focusManager.setFocused(false));
+    jest.setSystemTime(Date.now() + minuteCount * 60_000);
+    await act(async () => focusManager.setFocused(true));
+    await act(() => jest.advanceTimersByTimeAsync(100));
+  }
+
+  it("does not read a recent position again", async () => {
+    await openDirectory();
+    await screen.findByText("Near Shop");
+
+    await resumeAfter(2);
+
+    expect(Location.getCurrentPositionAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it("keeps the listings when a newer position is unavailable", async () => {
+    await openDirectory();
+    await screen.findByText("Near Shop");
+    jest.mocked(Location.getCurrentPositionAsync).mockRejectedValue(new Error("No signal"));
+
+    await resumeAfter(60);
+
+    expect(screen.getByText("Near Shop")).toBeOnTheScreen();
+  });
+
+  it("uses a permission that was granted in Settings", async () => {
+    setPermission(DENIED);
+    await openDirectory();
+    await screen.findByText(/Location access is off/);
+    setPermission(GRANTED);
+
+    await resumeAfter(0);
+
+    expect(await screen.findByText("Near Shop")).toBeOnTheScreen();
+  });
+});
+
 describe("without a position", () => {
   it("asks for permission on the first visit", async () => {
     setPermission(UNDETERMINED, GRANTED);
@@ -237,6 +277,32 @@ describe("without a position", () => {
     await act(async () => jest.advanceTimersByTime(POSITION_TIMEOUT_MS));
 
     expect(await screen.findByLabelText("Search for a city")).toBeOnTheScreen();
+  });
+
+  it("keeps a city search that is open when location times out", async () => {
+    jest.mocked(Location.getCurrentPositionAsync).mockReturnValue(new Promise(() => {}));
+    await openDirectory();
+    await pressControl("Location: Near you");
+    await fillField("Search for a city", "sao");
+
+    await act(() => jest.advanceTimersByTimeAsync(2 * POSITION_TIMEOUT_MS));
+
+    expect(screen.getByLabelText("Search for a city")).toHaveDisplayValue("sao");
+  });
+
+  it("waits longer for a position that the user asked for", async () => {
+    setPermission(DENIED, GRANTED);
+    jest
+      .mocked(Location.getCurrentPositionAsync)
+      .mockImplementation(
+        () => new Promise((resolve) => setTimeout(resolve, 2 * POSITION_TIMEOUT_MS, LONDON)),
+      );
+    await openDirectory();
+
+    await pressControl("Use my location");
+    await act(() => jest.advanceTimersByTimeAsync(2 * POSITION_TIMEOUT_MS));
+
+    expect(await screen.findByText("Near Shop")).toBeOnTheScreen();
   });
 
   it("says when no city matches", async () => {
