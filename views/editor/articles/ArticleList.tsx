@@ -14,6 +14,12 @@ import { useArticles } from "@/hooks/articles";
 import { formatShortDate } from "@/utils/dates";
 
 const SCHEDULED_STATUS = { label: "Scheduled", icon: "calendar-outline" } as const;
+const PLURAL_NOUNS: Record<ArticleKind | "all", string> = {
+  all: "articles",
+  news: "news articles",
+  industry: "industry articles",
+  tip: "tips",
+};
 
 export function ArticleList({ search }: { search: string | undefined }): ReactNode {
   const navigation = useNavigation();
@@ -27,9 +33,11 @@ export function ArticleList({ search }: { search: string | undefined }): ReactNo
         <SegmentedControl options={ARTICLE_FILTER_OPTIONS} value={scope} onChange={setScope} />
       </View>
       <PagedList
+        // New criteria start at the top.
+        key={`${scope}:${search}`}
         query={query}
         gap={CONTENT_ROW_GAP}
-        emptyState={<EmptyList pluralNoun="articles" search={search} />}
+        emptyState={<EmptyList pluralNoun={PLURAL_NOUNS[scope]} search={search} />}
         renderRow={(article) => (
           <ContentRow
             title={article.title}

@@ -7,6 +7,7 @@ import { CONTENT_ROW_GAP, ContentRow } from "../lists/ContentRow";
 import { EmptyList } from "../lists/EmptyList";
 
 import { CrystalImage } from "@/components/CrystalImage";
+import { EmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { SCREEN_MARGIN } from "@/constants/layout";
@@ -33,6 +34,16 @@ export function CrystalList({ search }: { search: string | undefined }): ReactNo
   const crystals = searchCrystals(search ?? "").filter(
     ({ identifiable }) => scope === "all" || !identifiable,
   );
+  const emptyState =
+    scope === "unidentifiable" && !search ? (
+      <EmptyState
+        icon="checkmark-done"
+        title="Every entry is identifiable"
+        message="A new entry stays here until it has enough reference photos."
+      />
+    ) : (
+      <EmptyList pluralNoun="entries" search={search} />
+    );
 
   return (
     <>
@@ -59,7 +70,7 @@ export function CrystalList({ search }: { search: string | undefined }): ReactNo
                 />
               </View>
             )}
-            ListEmptyComponent={<EmptyList pluralNoun="entries" search={search} />}
+            ListEmptyComponent={emptyState}
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"

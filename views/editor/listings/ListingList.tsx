@@ -18,6 +18,8 @@ export function ListingList({ search }: { search: string | undefined }): ReactNo
 
   return (
     <PagedList
+      // A new search starts at the top.
+      key={search}
       query={query}
       gap={CONTENT_ROW_GAP}
       emptyState={<EmptyList pluralNoun="listings" search={search} />}

@@ -33,6 +33,8 @@ export function VendorList({ search, isReviewDue }: VendorListProps): ReactNode 
 
   return (
     <PagedList
+      // New criteria start at the top.
+      key={`${isReviewDue}:${search}`}
       query={query}
       gap={CONTENT_ROW_GAP}
       emptyState={emptyState}
