@@ -10,6 +10,7 @@ import { PageHeading } from "@/components/PageHeading";
 import { RowGroup } from "@/components/RowGroup";
 import { ScreenBody } from "@/components/ScreenBody";
 import { SelectSheet } from "@/components/SelectSheet";
+import { useDiscardPrompt } from "@/hooks/useDiscardPrompt";
 import { formatCount } from "@/utils/formatCount";
 
 const SHEET_OPTIONS = Object.entries(FIELD_OPTIONS).map(([field, option]) => ({
@@ -23,6 +24,7 @@ interface ColumnsStepProps {
   /** Undefined until the user changes the server's matching. */
   chosenFields: ImportField[] | undefined;
   onContinue: (chosenFields: ImportField[] | undefined) => void;
+  onPickFile: () => void;
 }
 
 export function ColumnsStep({
@@ -30,9 +32,11 @@ export function ColumnsStep({
   columns,
   chosenFields,
   onContinue,
+  onPickFile,
 }: ColumnsStepProps): ReactNode {
   const [draftFields, setDraftFields] = useState(chosenFields);
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
+  useDiscardPrompt({ isDirty: draftFields !== undefined });
 
   const fields = draftFields ?? columns.map(({ field }) => field);
   const filledColumns = columns
@@ -72,6 +76,7 @@ export function ColumnsStep({
           />
         ))}
       </RowGroup>
+      <Button label="Choose another file" variant="neutral" onPress={onPickFile} />
       <SelectSheet
         title="What's in this column?"
         isOpen={editedIndex !== null}

@@ -4,7 +4,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import type { ImportReport } from "@/api/generated";
 import { FakeApi } from "@/dev/api/FakeApi";
 import { buildImportReport, buildImportRow } from "@/dev/api/catalogue";
-import { pressControl } from "@/dev/testing/actions";
+import { pressAlertButton, pressControl } from "@/dev/testing/actions";
 import { renderApp } from "@/dev/testing/renderApp";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
@@ -20,9 +20,10 @@ function createApi(report?: Partial<ImportReport>) {
 async function chooseFile(api: FakeApi, size = 100) {
   const asset = { uri: "file:///stones.csv", name: "stones.csv", size, lastModified: 0 };
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
-  await renderApp({ api, path: "collection" });
+  const { services } = await renderApp({ api, path: "collection" });
   await pressControl("Import a spreadsheet");
   await pressControl("Choose a CSV file");
+  return services;
 }
 
 async function openPreview(api: FakeApi) {
@@ -68,6 +69,27 @@ it("goes back from the preview to the columns", async () => {
   await pressControl("Back");
 
   expect(await screen.findByText("Match the columns")).toBeOnTheScreen();
+});
+
+it("takes another file at the columns step", async () => {
+  await chooseFile(createApi());
+  const asset = { uri: "file:///fossils.csv", name: "fossils.csv", size: 100, lastModified: 0 };
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+
+  await pressControl("Choose another file");
+
+  expect(await screen.findByText(/how we read fossils.csv/)).toBeOnTheScreen();
+});
+
+it("asks before discarding a changed column", async () => {
+  const services = await chooseFile(createApi());
+  await pressControl("Size: Leave out");
+  await pressControl(/^Notes/, "option");
+
+  await pressControl("Back");
+  await pressAlertButton(services, "Keep editing");
+
+  expect(screen.getByRole("button", { name: "Size: Notes" })).toBeOnTheScreen();
 });
 
 it("keeps the matched columns when their check fails", async () => {

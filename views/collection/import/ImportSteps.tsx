@@ -47,6 +47,7 @@ export function ImportSteps({ file, onPickFile }: ImportStepsProps): ReactNode {
           setOptions({ ...options, columnFields });
           setStep("preview");
         }}
+        onPickFile={onPickFile}
       />
     ) : (
       <FileStep
