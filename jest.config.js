@@ -1,5 +1,7 @@
 // Keeps Node's fetch classes, which the in-memory API uses, in place of Expo's native ones.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
+// UTC−10, so that code which confuses the local day with the UTC day fails its tests.
+process.env.TZ = "Pacific/Honolulu";
 
 const UNTRANSPILED_PACKAGES = [
   "react-native",

@@ -39,10 +39,12 @@ export function createVendorRoutes({ vendors }: FakeApi): FakeRoute[] {
   return [
     defineRoute<Api.ListVendorsData, Api.ListVendorsResponse>(
       "GET /vendors",
-      ({ query: { crystalId, search = "" } }) =>
+      ({ query: { crystalId, isReviewDue, search = "" } }) =>
         vendors.getPage(
-          ({ name, crystalIds }) =>
-            name.includes(search) && (!crystalId || crystalIds.includes(crystalId)),
+          ({ name, crystalIds, claims }) =>
+            name.includes(search) &&
+            (!crystalId || crystalIds.includes(crystalId)) &&
+            (!isReviewDue || claims.some((claim) => claim.isReviewDue)),
         ),
     ),
     defineRoute<Api.GetVendorData, Api.Vendor>("GET /vendors/{id}", ({ path }) =>

@@ -17,7 +17,8 @@ function openFeed(options = {}) {
 }
 
 function stallLikeRequests(request) {
-  return request.url.endsWith("/like") ? new Promise(() => {}) : api.fetch(request);
+  const isLike = request.method === "POST" && request.url.endsWith("/like");
+  return isLike ? new Promise(() => {}) : api.fetch(request);
 }
 
 describe("reading", () => {

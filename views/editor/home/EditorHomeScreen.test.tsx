@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { FakeApi } from "@/dev/api/FakeApi";
+import { buildClaim } from "@/dev/api/vendors";
 import { pressControl } from "@/dev/testing/actions";
 import { renderApp } from "@/dev/testing/renderApp";
 import { renderEditor } from "@/dev/testing/renderEditor";
@@ -35,12 +36,13 @@ it("leads to next month's missing horoscopes", async () => {
 
 it("leads to the vendors whose claims are due for review", async () => {
   const api = new FakeApi();
-  api.vendors.add({ name: "Quartz Mine" });
+  api.vendors.add({ name: "Quartz Mine", claims: [buildClaim({ isReviewDue: true })] });
+  api.vendors.add({ name: "Agate Shop" });
 
   await renderEditor(api, "Badges not reviewed for a year. Quartz Mine");
 
-  expect(await screen.findByRole("tab", { name: "Review due" })).toBeSelected();
-  expect(api.getRequests("GET /vendors")).toMatchObject([{ query: { isReviewDue: "true" } }]);
+  expect(await screen.findByRole("button", { name: /^Quartz Mine/ })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /^Agate Shop/ })).toBeNull();
 });
 
 it("shows how often the first candidate was chosen", async () => {

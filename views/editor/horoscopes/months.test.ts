@@ -1,7 +1,7 @@
 import { getUtcMonth, listEditableMonths } from "./months";
 
 it("takes the month from UTC, not from the editor's time zone", () => {
-  expect(getUtcMonth(new Date("2027-02-01T08:00:00+13:00"))).toBe("2027-01");
+  expect(getUtcMonth(new Date("2027-01-31T20:00:00-10:00"))).toBe("2027-02");
 });
 
 it("offers the gaps between known months, and one month beyond each end", () => {
