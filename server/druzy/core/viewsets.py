@@ -1,4 +1,5 @@
 from typing import Any, TypeVar
+from uuid import UUID
 
 from django.db import transaction
 from django.db.models import Model, QuerySet
@@ -32,17 +33,21 @@ class IdempotentCreateMixin(mixins.CreateModelMixin, GenericAPIView[ModelT]):
         """Return the rows that the requesting user may have created."""
         return self.get_queryset()
 
+    def find_created_row(self, client_id: UUID) -> ModelT | None:
+        """Return the row of an earlier request with `client_id`. Needs a transaction."""
+        # A simultaneous repeat waits here until the first request has committed.
+        acquire_transaction_lock(str(client_id))
+        own_rows = self.get_own_queryset()
+        row = own_rows.filter(pk=client_id).first()
+        if row is None and own_rows.model._default_manager.filter(pk=client_id).exists():
+            raise serializers.ValidationError({"id": "This ID is already in use."})
+        return row
+
     @transaction.atomic
     def create(self, request: Request, *args: Any, **kwargs: Any) -> Response:
         client_id = validate_data(ClientIdSerializer, request.data)["id"]
-        if client_id is not None:
-            # A simultaneous repeat waits here until the first request has committed.
-            acquire_transaction_lock(str(client_id))
-            own_rows = self.get_own_queryset()
-            if row := own_rows.filter(pk=client_id).first():
-                return Response(self.get_serializer(row).data, status=status.HTTP_201_CREATED)
-            if own_rows.model._default_manager.filter(pk=client_id).exists():
-                raise serializers.ValidationError({"id": "This ID is already in use."})
+        if client_id and (row := self.find_created_row(client_id)):
+            return Response(self.get_serializer(row).data, status=status.HTTP_201_CREATED)
         return super().create(request, *args, **kwargs)
 
 

@@ -1,5 +1,6 @@
 from django.conf import settings
 from django.db import models
+from django.db.models.functions import Now
 
 from druzy.core.models import UUIDModel
 
@@ -23,9 +24,11 @@ class Photo(UUIDModel):
 
 
 class PendingFileDeletion(UUIDModel):
-    """A deleted photo's file. The row stays until storage has removed it, so a retry finds it."""
+    """A file that no photo uses. The row stays until storage has removed it, for retries."""
 
-    file_name = models.CharField()
+    file_name = models.CharField(db_index=True)
+    # In the future for the files of an upload that may still be saved.
+    due_at = models.DateTimeField(db_default=Now())
 
     def __str__(self) -> str:
         return self.file_name

@@ -5,10 +5,8 @@ from django.db.models import Q, QuerySet
 from rest_framework import serializers
 from rest_framework.reverse import reverse
 
-from druzy.core.models import Fields
 from druzy.core.serializers import OwnedRelatedIdField, RelatedIdField
 from druzy.photos.models import Photo
-from druzy.photos.services import create_photo, decode_upload
 from druzy.photos.signatures import create_signature
 
 
@@ -49,7 +47,7 @@ class PhotoSerializer(PublicPhotoSerializer):
 
     def to_representation(self, instance: Photo) -> dict[str, Any]:
         data = super().to_representation(instance)
-        query_string = f"?signature={create_signature(instance.id)}"
+        query_string = f"?signature={create_signature(data['id'])}"
         data["url"] += query_string
         data["thumbnail_url"] += query_string
         return data
@@ -64,10 +62,6 @@ class PhotoUploadSerializer(PhotoSerializer):
 
     class Meta(PhotoSerializer.Meta):
         fields = [*PhotoSerializer.Meta.fields, "storage_ref", "file"]
-
-    def create(self, validated_data: Fields) -> Photo:
-        image = decode_upload(validated_data["file"])
-        return create_photo(image, self.context["request"].user.id, validated_data.get("id"))
 
 
 class OwnedPhotoIdField(OwnedRelatedIdField[Photo]):

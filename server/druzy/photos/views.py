@@ -1,26 +1,36 @@
+from typing import Any
+from uuid import uuid4
+
 from django.contrib.auth import get_user_model
+from django.db import transaction
 from django.db.models import QuerySet
 from django.db.models.fields.files import FieldFile
 from django.http import Http404, HttpResponse
 from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import OpenApiParameter, extend_schema
-from rest_framework import mixins, viewsets
+from rest_framework import mixins, status, viewsets
 from rest_framework.decorators import action
 from rest_framework.exceptions import NotAuthenticated
 from rest_framework.generics import get_object_or_404
 from rest_framework.permissions import SAFE_METHODS, IsAuthenticatedOrReadOnly
 from rest_framework.request import Request
-from rest_framework.serializers import BaseSerializer
+from rest_framework.response import Response
 from rest_framework.throttling import BaseThrottle
 
 from druzy.core.connections import release_database_connection
+from druzy.core.serializers import validate_data
 from druzy.core.viewsets import IdempotentCreateMixin
 from druzy.photos.exceptions import PhotoInUseError
 from druzy.photos.models import Photo
 from druzy.photos.references import is_photo_public
 from druzy.photos.serializers import PhotoUploadSerializer
-from druzy.photos.services import delete_unreferenced_photos
+from druzy.photos.services import (
+    decode_upload,
+    delete_unreferenced_photos,
+    save_staged_photo,
+    stage_photo,
+)
 from druzy.photos.signatures import is_signature_valid
 
 document_image_response = extend_schema(
@@ -45,14 +55,18 @@ class PhotoViewSet(
         # The app prefetches a whole collection's thumbnails at once.
         return [] if self.request.method in SAFE_METHODS else super().get_throttles()
 
-    def perform_create(self, serializer: BaseSerializer[Photo]) -> None:
-        photo = serializer.save()
-        # Deleting the account takes this lock too, so it either finds the photo or has finished.
-        locked_users = get_user_model().objects.select_for_update(no_key=True)
-        if not locked_users.filter(photos=photo).exists():
-            photo.image.delete(save=False)
-            photo.thumbnail.delete(save=False)
-            raise NotAuthenticated
+    def create(self, request: Request, *args: Any, **kwargs: Any) -> Response:
+        upload = validate_data(PhotoUploadSerializer, request.data)
+        image = decode_upload(upload["file"])
+        photo_id = upload.get("id") or uuid4()
+        # The files are stored before the transaction, so slow storage holds no connection.
+        with stage_photo(image, request.user.pk, photo_id) as staged_photo, transaction.atomic():
+            # Deleting the account takes this lock too, so it finds the photo or has finished.
+            locked_users = get_user_model().objects.select_for_update(no_key=True)
+            if not locked_users.filter(id=staged_photo.owner_id).exists():
+                raise NotAuthenticated
+            photo = self.find_created_row(photo_id) or save_staged_photo(staged_photo)
+        return Response(self.get_serializer(photo).data, status=status.HTTP_201_CREATED)
 
     def perform_destroy(self, instance: Photo) -> None:
         if delete_unreferenced_photos([instance.id]) == 0:

@@ -2,8 +2,8 @@ from typing import Any
 
 from django.core.management import BaseCommand
 
-from druzy.photos.models import PendingFileDeletion
-from druzy.photos.services import complete_file_deletions, delete_abandoned_photos
+from druzy.photos.file_deletions import complete_file_deletions, filter_due_deletions
+from druzy.photos.services import delete_abandoned_photos
 
 
 class Command(BaseCommand):
@@ -11,4 +11,4 @@ class Command(BaseCommand):
 
     def handle(self, *args: Any, **options: Any) -> None:
         self.stdout.write(f"Deleted photos: {delete_abandoned_photos()}")
-        complete_file_deletions(PendingFileDeletion.objects.all())
+        complete_file_deletions(filter_due_deletions())
