@@ -35,20 +35,20 @@ def record_choice(identification: Identification, crystal: Crystal | None) -> No
 def calculate_statistics() -> IdentificationStatistics:
     """Summarise the results that had a candidate and that a user then saved."""
     first_candidates = Candidate.objects.filter(position=0, identification__has_choice=True)
-    chosen_count = Count("id", filter=Q(crystal=F("identification__chosen_crystal")))
-    totals = first_candidates.aggregate(choice_count=Count("id"), chosen_count=chosen_count)
+    agreement_count = Count("id", filter=Q(crystal=F("identification__chosen_crystal")))
+    totals = first_candidates.aggregate(choice_count=Count("id"), agreement_count=agreement_count)
     choice_count = totals["choice_count"]
 
     corrected_rows = (
         first_candidates.filter(crystal__isnull=False)
         .values("crystal_id")
-        .annotate(choice_count=Count("id"), correction_count=Count("id") - chosen_count)
+        .annotate(choice_count=Count("id"), correction_count=Count("id") - agreement_count)
         .filter(correction_count__gt=0)
         .order_by("-correction_count", "choice_count", "crystal_id")
     )
     return IdentificationStatistics(
         choice_count=choice_count,
-        first_candidate_rate=totals["chosen_count"] / choice_count if choice_count else None,
+        first_candidate_rate=totals["agreement_count"] / choice_count if choice_count else None,
         most_corrected_crystals=[
             CorrectedCrystal(**row) for row in corrected_rows[:MOST_CORRECTED_CRYSTAL_COUNT]
         ],

@@ -9,13 +9,12 @@ from django.db import transaction
 
 from druzy.accounts.events import send_user_event
 from druzy.accounts.exceptions import InvalidTokenError
-from druzy.accounts.services import lock_user
 from druzy.identification.choices import JobStatus
 from druzy.identification.credits import charge_credit
 from druzy.identification.inference.ranking import Prediction
 from druzy.identification.models import Angle, Identification, PhotoJobQuerySet
 from druzy.identification.references import embed_photo, load_extended_model
-from druzy.identification.results import save_result
+from druzy.identification.results import lock_result, save_result
 from druzy.photos.models import Photo
 
 
@@ -29,7 +28,7 @@ def process_identification(identification_id: UUID) -> None:
     with report_outcome(job, identification):
         prediction = predict_stone([identification.photo])
         with transaction.atomic():
-            user = lock_user(identification.user_id)
+            user = lock_result(identification)
             if job.finish_pending(JobStatus.DONE):
                 save_prediction(identification.id, prediction)
                 charge_credit(user)
@@ -49,7 +48,7 @@ def process_angle(angle_id: UUID) -> None:
         )
         prediction = predict_stone([identification.photo, *earlier_photos, angle.photo])
         with transaction.atomic():
-            lock_user(identification.user_id)
+            lock_result(identification)
             if job.finish_pending(JobStatus.DONE):
                 save_prediction(identification.id, prediction)
 

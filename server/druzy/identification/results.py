@@ -2,16 +2,28 @@
 
 from collections.abc import Collection, Mapping
 
+from druzy.accounts.models import User
+from druzy.accounts.services import lock_user
 from druzy.guide.models import Crystal
 from druzy.guide.names import match_crystals
 from druzy.identification.inference.ranking import Prediction, rank_labels, select_candidates
 from druzy.identification.models import Candidate, Identification
 from druzy.identification.narrowing import apply_answers, order_questions
 from druzy.identification.questions import PHYSICAL_FIELDS
+from druzy.photos.services import lock_photos
 
 DAYLIGHT_TIP = "Try again in daylight, with the stone on a plain background."
 # The labels whose differences decide the order of the questions.
 LEADING_LABEL_COUNT = 10
+
+
+def lock_result(identification: Identification) -> User:
+    """Take the locks that a write of the result needs, and return the user's current row."""
+    user = lock_user(identification.user_id)
+    # Deleting the photo locks it and then the identification, so the other order can deadlock.
+    if identification.photo_id:
+        lock_photos([identification.photo_id])
+    return user
 
 
 def save_result(identification: Identification) -> None:

@@ -15,7 +15,7 @@ from druzy.identification.exceptions import IdentificationInProgressError
 from druzy.identification.models import Angle, Identification, PhotoJobQuerySet, ReferencePhoto
 from druzy.identification.questions import Answer
 from druzy.identification.references import refresh_identifiable_flags
-from druzy.identification.results import save_result
+from druzy.identification.results import lock_result, save_result
 from druzy.identification.tasks import embed_stale_references, run_angle, run_identification
 from druzy.photos.models import Photo
 from druzy.photos.services import delete_unreferenced_photos
@@ -86,7 +86,7 @@ def delete_reference_photo(reference: ReferencePhoto) -> None:
 
 def _lock_identification(identification: Identification) -> Identification:
     """Return the current row. Every writer of an identification holds its user's lock."""
-    lock_user(identification.user_id)
+    lock_result(identification)
     return Identification.objects.get(id=identification.id)
 
 

@@ -7,11 +7,13 @@ from kombu import Connection
 
 from druzy.accounts.models import User
 from druzy.accounts.services import delete_account
+from druzy.core.tests.concurrency import run_before_statement
 from druzy.identification import jobs
 from druzy.identification.models import Identification
 from druzy.identification.services import create_identification
 from druzy.identification.tasks import run_identification
 from druzy.identification.tests.factories import IdentificationFactory, expire_identifications
+from druzy.photos.services import delete_unreferenced_photos
 
 
 def test_unreadable_photo_fails_without_charge(identify_photo, amethyst_photo):
@@ -104,3 +106,14 @@ def test_rolled_back_identification_enqueues_no_task(
         transaction.set_rollback(True)
 
     run_identification.apply_async.assert_not_called()
+
+
+@pytest.mark.django_db(transaction=True)
+def test_photo_deleted_as_job_finishes_does_not_deadlock(collector, amethyst_photo):
+    identification = IdentificationFactory(user=collector, photo=amethyst_photo, status="pending")
+    delete_photo = partial(delete_unreferenced_photos, [amethyst_photo.id])
+
+    with run_before_statement('INSERT INTO "identification_candidate"', delete_photo):
+        jobs.process_identification(identification.id)
+
+    assert Identification.objects.values_list("status", "photo").get() == ("done", None)
