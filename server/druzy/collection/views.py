@@ -10,11 +10,13 @@ from rest_framework.serializers import BaseSerializer
 
 from druzy.accounts.authentication import get_current_user
 from druzy.accounts.services import lock_user
+from druzy.collection.item_rows import select_item_rows, serialize_item_row
 from druzy.collection.models import Category, CollectionItem, ItemPhoto
 from druzy.collection.serializers import CategorySerializer, CollectionItemSerializer
 from druzy.collection.services import delete_item
 from druzy.core.pagination import CursorPagination
 from druzy.core.viewsets import IdempotentCreateMixin
+from druzy.photos.serializers import PhotoSerializer
 
 ModelT = TypeVar("ModelT", bound=Model)
 
@@ -61,6 +63,13 @@ class CollectionItemViewSet(OwnedViewSet[CollectionItem]):
     )
     serializer_class = CollectionItemSerializer
     pagination_class = ItemPagination
+
+    def list(self, request: Request, *args: Any, **kwargs: Any) -> Response:
+        rows = self.paginate_queryset(select_item_rows(get_current_user(request).items.all())) or []
+        photo_serializer = PhotoSerializer(context=self.get_serializer_context())
+        return self.get_paginated_response(
+            [serialize_item_row(row, photo_serializer) for row in rows]
+        )
 
     def perform_destroy(self, instance: CollectionItem) -> None:
         delete_item(instance)

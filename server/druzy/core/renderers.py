@@ -1,6 +1,7 @@
 from functools import lru_cache
 from typing import Any
 
+import orjson
 from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
 from rest_framework.renderers import JSONRenderer
 
@@ -9,7 +10,10 @@ class CamelCaseJSONRenderer(JSONRenderer):
     """Unlike the library's renderer, converts each field name once, not once for every row."""
 
     def render(self, data: Any, *args: Any, **kwargs: Any) -> bytes:
-        return super().render(camelize_keys(data), *args, **kwargs)
+        if data is None:
+            return b""
+        # Decimals and UTC times are written as DRF's fields write them.
+        return orjson.dumps(camelize_keys(data), default=str, option=orjson.OPT_UTC_Z)
 
 
 def camelize_keys(data: Any) -> Any:

@@ -6,8 +6,8 @@ from druzy.guide.tests.factories import CrystalFactory
 from druzy.identification.tests.factories import IdentificationFactory
 from druzy.photos.tests.factories import PhotoFactory
 
-# The token with its user, the items, and their photos.
-PAGE_QUERY_COUNT = 3
+# The token with its user, and the items with their photos.
+PAGE_QUERY_COUNT = 2
 
 
 def create_items_with_relations(user, item_count):

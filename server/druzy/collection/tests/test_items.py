@@ -1,10 +1,15 @@
 from uuid import uuid4
 
 import pytest
+import time_machine
 from django.utils import timezone
 
 from druzy.collection.models import CollectionItem
-from druzy.collection.tests.factories import CategoryFactory, CollectionItemFactory
+from druzy.collection.tests.factories import (
+    CategoryFactory,
+    CollectionItemFactory,
+    ItemPhotoFactory,
+)
 from druzy.guide.tests.factories import CrystalFactory
 from druzy.identification.tests.factories import IdentificationFactory
 from druzy.photos.tests.factories import PhotoFactory
@@ -157,4 +162,19 @@ def test_crystal_in_a_collection_cannot_be_deleted(editor_client):
 
     response = editor_client.delete(f"/crystals/{item.crystal_id}")
 
-    assert response.json()["code"] == "crystal_in_use"
+    assert (response.status_code, response.json()["code"]) == (409, "crystal_in_use")
+
+
+def test_listed_item_equals_retrieved_item(collector, collector_client):
+    item = CollectionItemFactory(
+        user=collector, crystal=CrystalFactory(), acquired_on="2024-05-01", price=12, weight_grams=0
+    )
+    ItemPhotoFactory(item=item, position=1)
+    ItemPhotoFactory(item=item, position=0)
+
+    # Photo signatures hold the time.
+    with time_machine.travel(timezone.now(), tick=False):
+        listed_items = collector_client.get("/items").json()["results"]
+        retrieved_item = collector_client.get(f"/items/{item.id}").json()
+
+    assert listed_items == [retrieved_item]
