@@ -63,6 +63,10 @@ class Crystal(TimestampedModel):
     artwork = models.JSONField()
 
     class Meta:
+        # Lets `calculate_guide_version` skip the table's wide rows.
+        indexes = [
+            models.Index(name="crystal_version_index", fields=["updated_at", "identifiable"])
+        ]
         constraints = [
             models.UniqueConstraint(Lower("name"), name="crystal_name_is_unique"),
             models.CheckConstraint(

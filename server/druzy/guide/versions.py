@@ -1,13 +1,14 @@
 import hashlib
+from datetime import UTC, datetime
 
-from django.contrib.postgres.aggregates import StringAgg
-from django.db.models import Model, TextField
-from django.db.models.functions import MD5, Concat
+from django.db.models import F, Q, Sum
 
 from druzy.guide.models import Crystal, CrystalPhoto
 
 # Increase when the JSON of an entry changes shape, so that cached copies are replaced.
 GUIDE_FORMAT_VERSION = 1
+# Exact to the microsecond, so its sum changes with every insert, update and deletion.
+UPDATE_OFFSET = F("updated_at") - datetime(2026, 1, 1, tzinfo=UTC)
 
 
 def calculate_guide_version(base_url: str) -> str:
@@ -19,12 +20,10 @@ def calculate_guide_version(base_url: str) -> str:
         GUIDE_FORMAT_VERSION,
         base_url,
         # Setting `identifiable` and importing photos are not edits, and leave `updated_at` alone.
-        _hash_columns(Crystal, ["id", "updated_at", "identifiable"]),
-        _hash_columns(CrystalPhoto, ["id", "updated_at"]),
+        Crystal.objects.aggregate(
+            offset_sum=Sum(UPDATE_OFFSET),
+            identifiable_offset_sum=Sum(UPDATE_OFFSET, filter=Q(identifiable=True)),
+        ),
+        CrystalPhoto.objects.aggregate(offset_sum=Sum(UPDATE_OFFSET)),
     )
     return hashlib.sha256(repr(components).encode()).hexdigest()
-
-
-def _hash_columns(model: type[Model], field_names: list[str]) -> str:
-    rows = StringAgg(Concat(*field_names, output_field=TextField()), ",", order_by="id")
-    return str(model._default_manager.aggregate(digest=MD5(rows))["digest"])

@@ -181,3 +181,11 @@ def test_interrupted_download_resumes_with_missing_photo(commons):
     import_from_commons()
 
     assert commons.requested_paths == ["/wiki/Special:FilePath/Geode.jpg?width=960"]
+
+
+def test_oversized_file_is_reported_with_limit(photo_directory, capsys):
+    (photo_directory / "1.jpg").write_bytes(build_image_bytes(size=(8193, 1)))
+
+    import_from_directory(photo_directory)
+
+    assert "MAX_SOURCE_EDGE_PX=8192" in capsys.readouterr().err
