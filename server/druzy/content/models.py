@@ -1,13 +1,12 @@
 from typing import Self
 
-from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.core.validators import RegexValidator
 from django.db import models
 from django.db.models import Q
-from django.db.models.functions import Now, Upper
+from django.db.models.functions import Now
 from django.utils import timezone
 
-from druzy.core.models import TimestampedModel
+from druzy.core.models import TimestampedModel, build_search_index
 from druzy.core.months import get_current_month
 from druzy.core.validators import validate_http_url
 from druzy.guide.choices import ZodiacSign
@@ -48,11 +47,7 @@ class Article(TimestampedModel):
     class Meta:
         indexes = [
             models.Index(name="article_published_at_index", fields=["published_at", "id"]),
-            # Serves `icontains`, which compares upper case and would otherwise read every body.
-            GinIndex(
-                *(OpClass(Upper(name), "gin_trgm_ops") for name in ARTICLE_SEARCH_FIELDS),
-                name="article_search_index",
-            ),
+            build_search_index("article_search_index", ARTICLE_SEARCH_FIELDS),
         ]
         constraints = [
             models.CheckConstraint(

@@ -1,7 +1,10 @@
 import uuid
+from collections.abc import Iterable
 from typing import Any
 
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
+from django.db.models.functions import Upper
 from django.utils import timezone
 
 # A row's values by field name.
@@ -37,3 +40,8 @@ class StarterContentRecord(models.Model):
 def assign_fields(row: models.Model, fields: Fields) -> None:
     for name, value in fields.items():
         setattr(row, name, value)
+
+
+def build_search_index(name: str, field_names: Iterable[str]) -> GinIndex:
+    """Serves `icontains`, which compares upper case and would otherwise read every row."""
+    return GinIndex(*(OpClass(Upper(field), "gin_trgm_ops") for field in field_names), name=name)

@@ -1,8 +1,10 @@
 from django.db import models
 from django.db.models import Q
 
-from druzy.core.models import TimestampedModel
+from druzy.core.models import TimestampedModel, build_search_index
 from druzy.core.validators import validate_http_url
+
+LISTING_SEARCH_FIELDS = ["name", "address_text"]
 
 
 class ListingType(models.TextChoices):
@@ -35,6 +37,7 @@ class DirectoryListing(TimestampedModel):
                 name="listing_position_index", fields=["lat", "lng"], condition=Q(active=True)
             ),
             models.Index(name="listing_created_at_index", fields=["-created_at", "-id"]),
+            build_search_index("listing_search_index", LISTING_SEARCH_FIELDS),
         ]
         constraints = [
             models.CheckConstraint(

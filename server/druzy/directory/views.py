@@ -16,7 +16,7 @@ from druzy.core.serializers import validate_data
 from druzy.core.viewsets import EditorContentViewSet
 from druzy.directory.cities import search_cities
 from druzy.directory.geometry import Coordinates, build_distance_km, build_radius_condition
-from druzy.directory.models import DirectoryListing
+from druzy.directory.models import LISTING_SEARCH_FIELDS, DirectoryListing
 from druzy.directory.serializers import (
     CityQuerySerializer,
     CitySerializer,
@@ -45,7 +45,7 @@ class DirectoryListingViewSet(EditorContentViewSet[DirectoryListing]):
     serializer_class = DirectoryListingSerializer
     filter_backends = [DjangoFilterBackend, SearchFilter]
     filterset_fields = ["type", "active"]
-    search_fields = ["name", "address_text"]
+    search_fields = LISTING_SEARCH_FIELDS
 
     @cached_property
     def origin(self) -> Coordinates | None:

@@ -182,3 +182,12 @@ def test_untagged_overpass_node_is_ignored(import_elements):
 def test_bad_overpass_element_is_named(import_elements, element, expected_message):
     with pytest.raises(CommandError, match=expected_message):
         import_elements(element)
+
+
+def test_listing_saved_by_editor_is_counted_separately(import_text, capsys):
+    import_text(HEADER + ROW)
+    DirectoryListing.objects.get().save()
+
+    import_text(HEADER + ROW)
+
+    assert "0 saved, 0 unchanged.\n1 not imported" in capsys.readouterr().out
