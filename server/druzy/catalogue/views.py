@@ -9,7 +9,7 @@ from rest_framework.views import APIView
 
 from druzy.accounts.authentication import get_current_user
 from druzy.catalogue.exceptions import InvalidCsvError
-from druzy.catalogue.export.archive import stream_archive
+from druzy.catalogue.export.archive import check_photo_storage, stream_archive
 from druzy.catalogue.item_import.plan import plan_import
 from druzy.catalogue.item_import.rows import Conventions
 from druzy.catalogue.item_import.services import import_spreadsheet
@@ -31,8 +31,10 @@ class ExportItemsView(APIView):
     @extend_schema(responses={(200, "application/zip"): OpenApiTypes.BINARY})
     def get(self, request: Request) -> StreamingHttpResponse:
         """A ZIP of `collection.csv` and every photo."""
+        user = get_current_user(request)
+        check_photo_storage(user)
         return StreamingHttpResponse(
-            stream_archive(get_current_user(request)),
+            stream_archive(user),
             content_type="application/zip",
             headers=build_download_headers(f"druzy-collection-{timezone.localdate()}.zip"),
         )

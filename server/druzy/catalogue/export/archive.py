@@ -2,6 +2,7 @@
 
 import logging
 from collections.abc import AsyncIterator, Iterator
+from contextlib import suppress
 from zipfile import ZIP_DEFLATED
 
 from asgiref.sync import sync_to_async
@@ -19,6 +20,13 @@ logger = logging.getLogger(__name__)
 
 CSV_PATH = "collection.csv"
 ITEM_BATCH_SIZE = 250
+
+
+def check_photo_storage(user: User) -> None:
+    """Raise if storage is down. Once the archive streams, a fault can only cut it off."""
+    if photo := user.photos.first():
+        with suppress(FileNotFoundError):
+            photo.image.open().close()
 
 
 async def stream_archive(user: User) -> AsyncIterator[bytes]:

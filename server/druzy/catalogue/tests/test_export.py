@@ -17,6 +17,7 @@ from druzy.collection.tests.factories import (
     ItemPhotoFactory,
 )
 from druzy.guide.tests.factories import CrystalFactory
+from druzy.photos.tests.storage import interrupt_storage
 
 # Every other field is compared, so a new one fails the round trip until it is exported.
 ACCOUNT_SPECIFIC_FIELDS = {"id", "user", "category", "identification", "updated_at"}
@@ -100,3 +101,14 @@ def test_other_users_items_are_left_out(collector_client):
     CollectionItemFactory()
 
     assert read_records(collector_client) == []
+
+
+def test_export_during_storage_outage_answers_service_unavailable(
+    collector, collector_client, media_directory
+):
+    ItemPhotoFactory(item__user=collector)
+
+    with interrupt_storage(media_directory):
+        response = collector_client.get("/items/export")
+
+    assert response.status_code == 503
