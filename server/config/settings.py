@@ -1,5 +1,7 @@
 """Production settings. `.env.example` lists the environment variables."""
 
+import ssl
+
 import django_stubs_ext
 import redis
 from botocore.config import Config as BotoConfig
@@ -121,6 +123,9 @@ CHANNEL_LAYERS = {
     }
 }
 CELERY_BROKER_URL = REDIS_URL
+if REDIS_URL.startswith("rediss:"):
+    # Unlike the other Redis clients, Celery's verifies no certificate by default.
+    CELERY_BROKER_USE_SSL = {"ssl_cert_reqs": ssl.CERT_REQUIRED}
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": f"{REDIS_NAMESPACE}:",
     "socket_connect_timeout": SERVICE_TIMEOUT_SECONDS,

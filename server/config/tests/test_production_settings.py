@@ -63,3 +63,10 @@ def test_database_url_without_name_fails_with_one_line(monkeypatch):
     result = run_production_command("check")
 
     assert result.stderr == "DATABASE_URL names no database: expected a path such as /druzy\n"
+
+
+def test_worker_verifies_certificate_of_redis(monkeypatch):
+    monkeypatch.setitem(PRODUCTION_ENVIRONMENT, "REDIS_URL", "rediss://127.0.0.1")
+    script = "from config import celery_app; print(celery_app.connection().ssl)"
+
+    assert "CERT_REQUIRED" in run_production_command("shell", "--command", script).stdout
