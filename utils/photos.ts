@@ -8,7 +8,7 @@ import {
 
 const MAX_PHOTO_EDGE_PX = 1024;
 /** At this quality even 1024 × 1024 pixels of noise stay under the server's 1.5 MB. */
-const JPEG_QUALITY = 0.8;
+export const JPEG_QUALITY = 0.8;
 
 export type CropRectangle = ActionCrop["crop"];
 

@@ -87,6 +87,23 @@ it("turns on the flash", async () => {
   expect(screen.getByTestId("camera")).toHaveProp("flash", "on");
 });
 
+it("zooms in for a close-up", async () => {
+  await openIdentify();
+
+  await pressControl("Close-up", "switch");
+
+  expect(screen.getByTestId("camera").props.zoom).toBeGreaterThan(0);
+});
+
+it("keeps the header's action while the job runs", async () => {
+  await openIdentify();
+
+  await pressControl("Take a photo");
+  await screen.findByText("Taking a close look");
+
+  expect(screen.getByRole("button", { name: "History" })).toBeOnTheScreen();
+});
+
 it("says when the camera fails to take the picture", async () => {
   await openIdentify();
   takePicture.mockRejectedValueOnce(new Error("capture failed"));

@@ -24,6 +24,7 @@ export function CaptureFlow({ job, onDone, ...sourceProps }: CaptureFlowProps): 
     if (!job.isIdle) {
       return (
         <JobStep
+          header={sourceProps}
           photo={job.variables.photo}
           error={job.error}
           onRetry={() => flow.retryJob(job.variables)}

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { View, YStack } from "tamagui";
 
+import { CaptureHeader, type CaptureHeaderContent } from "./CaptureHeader";
 import { JobFailure } from "./JobFailure";
 import { ScanLine } from "./ScanLine";
 import { calculateFrameSize } from "./frameGeometry";
@@ -17,6 +18,7 @@ import type { AnyPhoto } from "@/utils/photos";
 const PROGRESS_MESSAGE = "Taking a close look";
 
 interface JobStepProps {
+  header: CaptureHeaderContent;
   photo: AnyPhoto;
   /** Null while the job runs. */
   error: Error | null;
@@ -24,12 +26,14 @@ interface JobStepProps {
   onDiscard: () => void;
 }
 
-export function JobStep({ photo, error, onRetry, onDiscard }: JobStepProps): ReactNode {
-  const frameSize = calculateFrameSize(useWindowDimensions());
+export function JobStep({ header, photo, error, onRetry, onDiscard }: JobStepProps): ReactNode {
+  // A smaller photo leaves room for the failure's buttons on a 320 × 568 screen.
+  const frameSize = calculateFrameSize(useWindowDimensions()) * (error ? 0.75 : 1);
   useAnnouncement(error ? null : PROGRESS_MESSAGE);
 
   return (
-    <Screen>
+    <Screen paddingTop={0}>
+      <CaptureHeader {...header} />
       <ScreenBody>
         <YStack flexGrow={1} alignItems="center" justifyContent="center" gap={20} paddingTop={12}>
           <View width={frameSize} height={frameSize} borderRadius="$card" overflow="hidden">

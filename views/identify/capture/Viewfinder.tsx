@@ -14,7 +14,8 @@ import { calculateFrameCrop, calculateFrameSize, type Size } from "./frameGeomet
 import type { SubmitPhoto } from "./useCaptureFlow";
 
 import { IconButton } from "@/components/IconButton";
-import { type LocalPhoto, preparePhoto } from "@/utils/photos";
+import { MIN_TOUCH_SIZE } from "@/constants/layout";
+import { JPEG_QUALITY, type LocalPhoto, preparePhoto } from "@/utils/photos";
 
 const SIDE_BUTTON_PROPS = { width: 50, height: 50, circleSize: 50, variant: "media" } as const;
 
@@ -46,14 +47,16 @@ export function Viewfinder({
   children,
 }: ViewfinderProps): ReactNode {
   const windowSize = useWindowDimensions();
+  const frameSize = calculateFrameSize(windowSize);
   const [previewSize, setPreviewSize] = useState<Size>(windowSize);
   const [isFlashOn, setIsFlashOn] = useState(false);
+  const [isCloseUp, setIsCloseUp] = useState(false);
   const [camera, setCamera] = useState<CameraView | null>(null);
 
   async function capturePhoto(source: CameraView): Promise<LocalPhoto> {
     void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
-    const picture = await source.takePictureAsync();
-    const crop = calculateFrameCrop(picture, previewSize, calculateFrameSize(windowSize));
+    const picture = await source.takePictureAsync({ quality: JPEG_QUALITY });
+    const crop = calculateFrameCrop(picture, previewSize, frameSize);
     return preparePhoto(picture.uri, crop);
   }
 
@@ -61,7 +64,12 @@ export function Viewfinder({
     <MediaScreen>
       <View flex={1} onLayout={({ nativeEvent }) => setPreviewSize(nativeEvent.layout)}>
         {isActive && (
-          <CameraPreview isFlashOn={isFlashOn} onCameraChange={setCamera} onError={onCameraError} />
+          <CameraPreview
+            isFlashOn={isFlashOn}
+            isCloseUp={isCloseUp}
+            onCameraChange={setCamera}
+            onError={onCameraError}
+          />
         )}
         <FrameOverlay {...caption} />
         <CaptureHeader {...header} buttonVariant="overlay">
@@ -74,6 +82,18 @@ export function Viewfinder({
             onPress={() => setIsFlashOn(!isFlashOn)}
           />
         </CaptureHeader>
+        <IconButton
+          role="switch"
+          aria-checked={isCloseUp}
+          icon={isCloseUp ? "contract" : "search"}
+          label="Close-up"
+          variant="overlay"
+          onPress={() => setIsCloseUp(!isCloseUp)}
+          position="absolute"
+          top="50%"
+          left="50%"
+          margin={frameSize / 2 - MIN_TOUCH_SIZE - 2}
+        />
       </View>
       <ControlBar>
         <XStack alignItems="center" justifyContent="space-evenly">
