@@ -32,3 +32,7 @@ export function getCareNotes(crystal: Crystal): CareNote[] {
 export function getCareWarnings(crystal: Crystal): CareNote[] {
   return getCareNotes(crystal).filter((note) => note.rating !== "safe");
 }
+
+export function describeUnknownHazard(crystalName: string): string {
+  return `${crystalName} isn't known to be safe. Avoid its dust and wash your hands.`;
+}

@@ -11,8 +11,7 @@ export function HazardWarnings({ candidates }: { candidates: Candidate[] }): Rea
   const crystalsById = useCrystalsById();
 
   return candidates
-    .flatMap(({ crystalId }) => crystalsById.get(crystalId) ?? [])
-    .flatMap((crystal) => describeHazard(crystal) ?? [])
+    .flatMap(({ name, crystalId }) => describeHazard(name, crystalsById.get(crystalId)) ?? [])
     .map((message) => (
       <Notice key={message} icon="warning-outline" fill="$dangerBackground" message={message} />
     ));

@@ -16,9 +16,13 @@ it("never shows certainty", () => {
 });
 
 it("has no warning for a safe crystal", () => {
-  expect(describeHazard(buildCrystal({ toxicityRating: "safe" }))).toBeNull();
+  expect(describeHazard("Jade", buildCrystal({ toxicityRating: "safe" }))).toBeNull();
 });
 
 it.each(["caution", "toxic", "unknown"] as const)("warns about the rating %s", (toxicityRating) => {
-  expect(describeHazard(buildCrystal({ name: "Galena", toxicityRating }))).toContain("Galena");
+  expect(describeHazard("Galena", buildCrystal({ toxicityRating }))).toContain("Galena");
+});
+
+it("warns about a stone that the guide lacks", () => {
+  expect(describeHazard("Violane", undefined)).toContain("Violane isn't known to be safe");
 });

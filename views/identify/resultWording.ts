@@ -1,4 +1,5 @@
 import type { Candidate, Crystal } from "@/api/generated";
+import { describeUnknownHazard } from "@/utils/careNotes";
 
 /** The model is evaluated at this confidence, so only from here does a result say "likely". */
 const LIKELY_CONFIDENCE = 0.7;
@@ -19,16 +20,16 @@ export function formatHeadline(topCandidate: Candidate | undefined): string {
   return `${name} is our best guess`;
 }
 
-/** Returns null only for a crystal that is known to be safe. */
-export function describeHazard({ name, toxicityRating, toxicityNote }: Crystal): string | null {
-  switch (toxicityRating) {
+/** Returns null only for a stone that the guide knows to be safe. */
+export function describeHazard(name: string, crystal: Crystal | undefined): string | null {
+  switch (crystal?.toxicityRating) {
     case "safe":
       return null;
     case "toxic":
-      return `${name} is toxic. ${toxicityNote}`;
+      return `${name} is toxic. ${crystal.toxicityNote}`;
     case "caution":
-      return `${name} needs careful handling. ${toxicityNote}`;
-    case "unknown":
-      return `${name} isn't known to be safe. Avoid its dust and wash your hands.`;
+      return `${name} needs careful handling. ${crystal.toxicityNote}`;
+    default:
+      return describeUnknownHazard(name);
   }
 }

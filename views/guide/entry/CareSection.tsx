@@ -6,7 +6,7 @@ import { Notice } from "@/components/Notice";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
 import { CareBadges } from "@/components/crystals/CareBadges";
-import { getCareNotes } from "@/utils/careNotes";
+import { describeUnknownHazard, getCareNotes } from "@/utils/careNotes";
 
 export function CareSection({ crystal }: { crystal: Crystal }): ReactNode {
   return (
@@ -19,7 +19,7 @@ export function CareSection({ crystal }: { crystal: Crystal }): ReactNode {
         <Notice
           icon="help-circle-outline"
           fill="$warningBackground"
-          message="We can't say that this stone is safe. Avoid its dust and wash your hands after handling it."
+          message={describeUnknownHazard(crystal.name)}
         />
       )}
       <Card>

@@ -56,7 +56,7 @@ export function CandidateCard({
             <Text bold flexShrink={1}>
               {name}
             </Text>
-            {crystal && describeHazard(crystal) !== null && (
+            {describeHazard(name, crystal) !== null && (
               <Icon name="warning" size={15} colour="$dangerText" />
             )}
             <Text bold color="$confidenceText" marginLeft="auto">
