@@ -28,14 +28,17 @@ export type PhotoJob = UseMutationResult<Identification, Error, PhotoJobInput>;
 type StatusSelector = (identification: Identification) => JobStatus | undefined;
 
 async function waitUntilDone(
-  started: Identification,
+  initialIdentification: Identification,
   selectStatus: StatusSelector,
   liveUpdates: LiveUpdates,
 ): Promise<Identification> {
   const deadline = Date.now() + REQUEST_TIMEOUT_MS;
-  let identification = started;
-  while (selectStatus(identification) === "pending" && Date.now() < deadline) {
+  let identification = initialIdentification;
+  let isLastPoll = false;
+  while (selectStatus(identification) === "pending" && !isLastPoll) {
     await liveUpdates.waitForUpdate(POLL_INTERVAL_MS);
+    // Read before the request, because a suspended app can handle an old response much later.
+    isLastPoll = Date.now() >= deadline;
     identification = await fetchIdentification(identification.id);
   }
   if (selectStatus(identification) !== "done") throw createClientError("identification_failed");

@@ -73,6 +73,7 @@ it("acceptance check 3: reports a failed job and keeps 2 credits", async () => {
   finishJob(api, { status: "failed" });
 
   expect(await screen.findByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+  expect(screen.getByText(/No credit was used/)).toBeOnTheScreen();
   await pressControl("Use another photo");
   expect(await screen.findByText("2 identifications left")).toBeOnTheScreen();
 });
@@ -102,6 +103,23 @@ it("fails a job that is still pending after 30 seconds", async () => {
   expect(
     await screen.findByText(FAILURE_MESSAGE, {}, { timeout: 35_000, interval: 500 }),
   ).toBeOnTheScreen();
+});
+
+it("polls again when the app was suspended during a poll", async () => {
+  const api = new FakeApi();
+  async function suspendDuringPoll(request) {
+    const response = await api.fetch(request);
+    if (request.url.includes("/identifications/")) {
+      finishJob(api, { status: "done" });
+      jest.setSystemTime(Date.now() + 60_000);
+    }
+    return response;
+  }
+  await renderApp({ api, path: "identify", services: { fetch: suspendDuringPoll } });
+
+  await takePhoto(api);
+
+  expect(await screen.findByRole("heading", { name: "Result" })).toBeOnTheScreen();
 });
 
 it("retries a failed job as a new job with the same picture", async () => {
