@@ -52,6 +52,14 @@ it("fails a request whose body stalls after the headers", async () => {
   expect((await result).code).toBe("timeout");
 });
 
+it("reports a truncated body as a lost connection", async () => {
+  const headers = { "Content-Type": "application/json" };
+
+  const error = await requestAccountWith(async () => new Response('{"id": "1', { headers }));
+
+  expect(error.code).toBe("offline");
+});
+
 it("goes offline when a connection fails", async () => {
   await requestAccountWith(failConnection);
 

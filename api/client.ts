@@ -9,27 +9,32 @@ import { endSession, getSessionToken } from "@/stores/session";
 import { showToast } from "@/stores/toast";
 
 export const REQUEST_TIMEOUT_MS = 30_000;
+const NULL_BODY_STATUSES = [204, 304];
 
 /** `fetch` resolves with the headers, and a mobile connection can still stall or drop after them. */
 async function bufferJsonBody(response: Response): Promise<Response> {
   if (!response.headers.get("Content-Type")?.includes("json")) return response;
-  // Statuses 204 and 304 accept only a null body.
-  return new Response((await response.text()) || null, response);
+  if (NULL_BODY_STATUSES.includes(response.status)) return response;
+
+  const text = await response.text();
+  // On Android, `text()` resolves with the part that arrived. Parsing that part throws.
+  JSON.parse(text);
+  return new Response(text, response);
 }
 
 /** Sends one request with a timeout, and records whether the server could be reached. */
 async function sendRequest(fetchResponse: typeof fetch, request: Request): Promise<Response> {
   const token = getSessionToken();
-  const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
+  const timeoutController = new AbortController();
+  const timer = setTimeout(() => timeoutController.abort(), REQUEST_TIMEOUT_MS);
 
   let response: Response;
   try {
-    const signal = AbortSignal.any([request.signal, timeout.signal]);
+    const signal = AbortSignal.any([request.signal, timeoutController.signal]);
     response = await bufferJsonBody(await fetchResponse(request, { signal }));
   } catch (error) {
     if (request.signal.aborted) throw error;
-    if (timeout.signal.aborted) throw createClientError("timeout", error);
+    if (timeoutController.signal.aborted) throw createClientError("timeout", error);
     onlineManager.setOnline(false);
     throw createClientError("offline", error);
   } finally {
