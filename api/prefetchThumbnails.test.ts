@@ -18,7 +18,7 @@ beforeEach(() => {
 });
 
 it("loads each thumbnail from the source that PhotoImage uses", async () => {
-  await prefetchThumbnails(photos, signal);
+  await prefetchThumbnails(photos, new Set(), signal);
 
   expect(loadImage.mock.calls).toEqual(
     photos.map((photo) => [buildPhotoSource(photo, "thumbnail")]),
@@ -28,15 +28,24 @@ it("loads each thumbnail from the source that PhotoImage uses", async () => {
 it("skips thumbnails that are on disk", async () => {
   getCachePath.mockResolvedValue("/cache/thumbnail");
 
-  await prefetchThumbnails(photos, signal);
+  await prefetchThumbnails(photos, new Set(), signal);
 
   expect(loadImage).not.toHaveBeenCalled();
+});
+
+it("checks the disk once for each photo over repeated calls", async () => {
+  const cachedPhotoIds = new Set<string>();
+
+  await prefetchThumbnails(photos, cachedPhotoIds, signal);
+  await prefetchThumbnails(photos, cachedPhotoIds, signal);
+
+  expect(getCachePath).toHaveBeenCalledTimes(photos.length);
 });
 
 it("limits concurrent downloads", async () => {
   loadImage.mockReturnValue(new Promise(() => {}));
 
-  void prefetchThumbnails(photos, signal);
+  void prefetchThumbnails(photos, new Set(), signal);
   await new Promise((resolve) => setImmediate(() => resolve(undefined)));
 
   expect(loadImage).toHaveBeenCalledTimes(MAX_CONCURRENT_DOWNLOAD_COUNT);
@@ -45,7 +54,7 @@ it("limits concurrent downloads", async () => {
 it("continues after a failed download", async () => {
   loadImage.mockRejectedValue(new Error("status=404"));
 
-  await prefetchThumbnails(photos, signal);
+  await prefetchThumbnails(photos, new Set(), signal);
 
   expect(loadImage).toHaveBeenCalledTimes(photos.length);
 });
@@ -53,7 +62,7 @@ it("continues after a failed download", async () => {
 it("takes no further photo after an abort", async () => {
   const controller = new AbortController();
 
-  const completion = prefetchThumbnails(photos, controller.signal);
+  const completion = prefetchThumbnails(photos, new Set(), controller.signal);
   controller.abort();
   await completion;
 

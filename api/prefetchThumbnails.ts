@@ -16,17 +16,21 @@ async function cacheThumbnail(photo: StoredPhoto): Promise<void> {
   image.release();
 }
 
-/** Stores thumbnails on disk, in order, where PhotoImage finds them offline. It skips failures. */
+/**
+ * Stores thumbnails on disk, in order, where PhotoImage finds them offline. It skips failures and
+ * the photos in `cachedPhotoIds`, to which it adds each success.
+ */
 export async function prefetchThumbnails(
   photos: readonly StoredPhoto[],
+  cachedPhotoIds: Set<string>,
   signal: AbortSignal,
 ): Promise<void> {
-  const sharedIterator = photos.values();
+  const sharedIterator = photos.filter(({ id }) => !cachedPhotoIds.has(id)).values();
 
   async function runWorker(): Promise<void> {
     for (const photo of sharedIterator) {
       if (signal.aborted) return;
-      await cacheThumbnail(photo).catch(noop);
+      await cacheThumbnail(photo).then(() => cachedPhotoIds.add(photo.id), noop);
     }
   }
 

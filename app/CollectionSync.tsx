@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 
 import { prefetchThumbnails } from "@/api/prefetchThumbnails";
 import { useCategories } from "@/hooks/categories";
@@ -10,6 +10,7 @@ export function CollectionSync(): null {
   useCategories();
   const { data: items, isFetched } = useItems();
   const isOffline = useIsOffline();
+  const cachedPhotoIds = useRef(new Set<string>());
 
   useEffect(() => {
     // The signed URLs in the device's copy may have expired, so this waits for the first download.
@@ -18,7 +19,7 @@ export function CollectionSync(): null {
     const covers = items.flatMap(({ photos }) => photos.slice(0, 1));
     const otherPhotos = items.flatMap(({ photos }) => photos.slice(1));
     const controller = new AbortController();
-    void prefetchThumbnails([...covers, ...otherPhotos], controller.signal);
+    void prefetchThumbnails([...covers, ...otherPhotos], cachedPhotoIds.current, controller.signal);
     return () => controller.abort();
   }, [items, isFetched, isOffline]);
 
