@@ -1,7 +1,8 @@
 import NetInfo from "@react-native-community/netinfo";
-import { onlineManager } from "@tanstack/react-query";
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { AppState } from "react-native";
 
-import { watchConnectivity } from "./watchDevice";
+import { watchAppFocus, watchConnectivity } from "./watchDevice";
 
 import { configureApiClient } from "@/api/client";
 import { FakeApi } from "@/dev/api/FakeApi";
@@ -27,4 +28,17 @@ it("goes online when an unreachable server returns", async () => {
   await jest.runOnlyPendingTimersAsync();
 
   expect(onlineManager.isOnline()).toBe(true);
+});
+
+it.each([
+  ["active", true],
+  ["inactive", true],
+  ["background", false],
+])("maps the app state %s to isFocused=%s", (appState, expectedIsFocused) => {
+  watchAppFocus();
+  const [, notifyListener] = jest.mocked(AppState.addEventListener).mock.lastCall;
+
+  notifyListener(appState);
+
+  expect(focusManager.isFocused()).toBe(expectedIsFocused);
 });

@@ -26,7 +26,8 @@ export function watchConnectivity(): () => void {
 /** Refreshes stale queries when the app resumes. Returns the unsubscribe function. */
 export function watchAppFocus(): () => void {
   const subscription = AppState.addEventListener("change", (status) => {
-    focusManager.setFocused(status === "active");
+    // iOS is "inactive" under Control Centre and system alerts, where the app is still visible.
+    focusManager.setFocused(status !== "background");
   });
   return () => subscription.remove();
 }
