@@ -16,6 +16,8 @@ import { TabHeader } from "@/components/TabHeader";
 import { Text } from "@/components/Text";
 import { TextLink } from "@/components/TextLink";
 import { useCrystals } from "@/hooks/crystals";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { formatCount } from "@/utils/formatCount";
 
@@ -33,6 +35,9 @@ export function GuideScreen(): ReactNode {
   );
   const searchResults = useMemo(() => searchCrystals(searchText), [searchCrystals, searchText]);
   const matches = useMemo(() => filterCrystals(searchResults, filters), [searchResults, filters]);
+  const matchCountText = formatCount(matches.length, "crystal");
+  const isFiltered = searchText !== "" || hasActiveFilters(filters);
+  useAnnouncement(useDebouncedValue(isFiltered ? matchCountText : null));
 
   function clearFilters(): void {
     setFilters(NO_FILTERS);
@@ -45,9 +50,9 @@ export function GuideScreen(): ReactNode {
           <TextLink label="Clear filters" marginRight={6} onPress={clearFilters} />
         )}
         {crystalsQuery.data && (
-          <Text variant="small" secondary aria-live="polite">
+          <Text variant="small" secondary>
             {isOffline && "Offline · "}
-            {formatCount(matches.length, "crystal")}
+            {matchCountText}
           </Text>
         )}
       </TabHeader>

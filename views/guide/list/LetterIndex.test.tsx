@@ -13,7 +13,7 @@ async function renderLetterIndex() {
   renderComponent(
     <LetterIndex sections={SECTIONS} onSelect={({ letter }) => selectedLetters.push(letter)} />,
   );
-  const slider = screen.getByRole("slider", { name: "Jump to letter" });
+  const slider = screen.getByRole("adjustable", { name: "Jump to letter" });
   await act(async () => fireEvent(slider, "layout", { nativeEvent: { layout: { height: 30 } } }));
   return { slider, selectedLetters };
 }

@@ -68,7 +68,8 @@ export function LetterIndex({ sections, onSelect }: LetterIndexProps): ReactNode
       <GestureDetector gesture={dragGesture}>
         <NativeView
           accessible
-          role="slider"
+          // On iOS, role="slider" does not set the trait that lets VoiceOver adjust it.
+          accessibilityRole="adjustable"
           aria-label="Jump to letter"
           aria-valuetext={sections[selectedIndex]?.letter}
           accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
