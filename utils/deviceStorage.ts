@@ -8,12 +8,15 @@ function parseJson<Value>(json: string | undefined, schema: ZodType<Value>): Val
   return json === undefined ? undefined : schema.safeParse(JSON.parse(json)).data;
 }
 
-/** Returns undefined when `key` is absent or its value does not match `schema`. */
+/** Returns undefined when `key` is absent, and removes a value that does not match `schema`. */
 export function readStoredValue<Value>(key: string, schema: ZodType<Value>): Value | undefined {
-  return parseJson(storage.getString(key), schema);
+  const value = parseJson(storage.getString(key), schema);
+  // A query without data reads its key on every render, and the guide is a megabyte to parse.
+  if (value === undefined && storage.contains(key)) storage.remove(key);
+  return value;
 }
 
-/** Like `readStoredValue`, and renders again when the value changes. */
+/** The value of `key` if it matches `schema`. Renders again when the value changes. */
 export function useStoredValue<Value>(key: string, schema: ZodType<Value>): Value | undefined {
   const json = useSyncExternalStore(subscribeToStoredValues, () => storage.getString(key));
   return useMemo(() => parseJson(json, schema), [json, schema]);
