@@ -13,14 +13,20 @@ it("reports a connection that drops during the download", async () => {
   });
 });
 
-it("reports a full disk and closes the file", async () => {
+describe("when the disk is full", () => {
   const file = createFile();
   file.write.mockImplementation(() => {
     throw new Error("no space left on device");
   });
+  const saveArchive = () => saveResponse(new Response("ZIP"), file, jest.fn());
 
-  await expect(saveResponse(new Response("ZIP"), file, jest.fn())).rejects.toMatchObject({
-    code: "file_not_saved",
+  it("reports that the file was not saved", async () => {
+    await expect(saveArchive()).rejects.toMatchObject({ code: "file_not_saved" });
   });
-  expect(file.close).toHaveBeenCalled();
+
+  it("closes the file", async () => {
+    await Promise.allSettled([saveArchive()]);
+
+    expect(file.close).toHaveBeenCalled();
+  });
 });

@@ -120,6 +120,7 @@ for (const timezoneId of ["Pacific/Honolulu", "Pacific/Tongatapu"]) {
       await pressControl(page, "Acquired on: 1 March 2026");
       await expect(page.getByLabel("Date picker")).toHaveValue("2026-03-01");
       await fillField(page, "Date picker", "2026-01-01");
+      await pressControl(page, "Done");
       await pressControl(page, "Save");
       await findText(page, /^Saved$/).waitFor();
 

@@ -41,16 +41,30 @@ it("shows the horoscope of the sign that the user chooses", async () => {
   expect(await screen.findByText("Share the stage.")).toBeOnTheScreen();
 });
 
-it("refreshes the articles and the credit badge when pulled", async () => {
-  await renderApp({ api });
-  await screen.findByText("How geodes form");
-  api.articles.add({ title: "Why stones glow" });
-  api.user.creditsRemaining = 2;
+describe("pull to refresh", () => {
+  const pullToRefresh = () =>
+    act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 
-  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  beforeEach(async () => {
+    await renderApp({ api });
+    await screen.findByText("How geodes form");
+  });
 
-  expect(await screen.findByText("Why stones glow")).toBeOnTheScreen();
-  expect(await screen.findByText("2 identifications left")).toBeOnTheScreen();
+  it("updates the articles", async () => {
+    api.articles.add({ title: "Why stones glow" });
+
+    await pullToRefresh();
+
+    expect(await screen.findByText("Why stones glow")).toBeOnTheScreen();
+  });
+
+  it("updates the credit badge", async () => {
+    api.user.creditsRemaining = 2;
+
+    await pullToRefresh();
+
+    expect(await screen.findByText("2 identifications left")).toBeOnTheScreen();
+  });
 });
 
 it("keeps the other sections when one fails", async () => {
