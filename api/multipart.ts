@@ -7,7 +7,8 @@ type Part = Blob | string | boolean;
 export function serializeMultipartBody(body: unknown): FormData {
   const formData = new FormData();
   for (const [name, value] of Object.entries(body as Record<string, Part | Part[] | undefined>)) {
-    for (const part of [value ?? []].flat()) {
+    if (value === undefined) continue;
+    for (const part of Array.isArray(value) ? value : [value]) {
       formData.append(name, typeof part === "boolean" ? String(part) : part);
     }
   }

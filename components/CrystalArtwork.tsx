@@ -1,8 +1,8 @@
 import { Image } from "expo-image";
 import { type ReactElement, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { useThemeName } from "tamagui";
 
+import { useColourScheme } from "@/hooks/useColourScheme";
 import { buildArtworkSvg } from "@/utils/artwork/buildArtworkSvg";
 import { createPalette } from "@/utils/artwork/palette";
 import type { NamedArtwork } from "@/utils/artwork/types";
@@ -19,8 +19,7 @@ export function CrystalArtwork({
   artwork,
   hasBackdrop = true,
 }: CrystalArtworkProps): ReactElement {
-  // Not useColorScheme: a listener for each drawing in a list exceeds React's nested update limit.
-  const colourScheme = useThemeName() === "dark" ? "dark" : "light";
+  const colourScheme = useColourScheme();
   const source = useMemo(
     () => buildSvgSource(buildArtworkSvg({ name, artwork, colourScheme, hasBackdrop })),
     [name, artwork, colourScheme, hasBackdrop],

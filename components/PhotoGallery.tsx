@@ -5,9 +5,9 @@ import { View } from "tamagui";
 import { PhotoImage } from "./PhotoImage";
 import { Touchable } from "./Touchable";
 import { PageDots } from "./gallery/PageDots";
-import { PhotoCreditPill } from "./gallery/PhotoCreditPill";
+import { PhotoAttributionPill } from "./gallery/PhotoAttributionPill";
 import { PhotoViewer } from "./gallery/PhotoViewer";
-import { type GalleryPhoto, hasCredit } from "./gallery/galleryPhoto";
+import { type GalleryPhoto, hasAttribution } from "./gallery/galleryPhoto";
 
 interface PhotoGalleryProps {
   photos: GalleryPhoto[];
@@ -66,7 +66,9 @@ export function PhotoGallery({
               photo={photo}
               size="full"
               fallback={fallback}
-              overlay={hasCredit(photo) && <PhotoCreditPill photo={photo} bottom={bottomInset} />}
+              overlay={
+                hasAttribution(photo) && <PhotoAttributionPill photo={photo} bottom={bottomInset} />
+              }
             />
           </Touchable>
         ))}

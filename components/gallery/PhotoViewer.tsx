@@ -11,8 +11,8 @@ import { IconButton } from "../IconButton";
 import { PhotoImage } from "../PhotoImage";
 import { Text } from "../Text";
 
-import { PhotoCredit } from "./PhotoCredit";
-import { type GalleryPhoto, hasCredit } from "./galleryPhoto";
+import { PhotoAttribution } from "./PhotoAttribution";
+import { type GalleryPhoto, hasAttribution } from "./galleryPhoto";
 
 /** Far enough that a slanted swipe between photos does not close the viewer. */
 const DISMISS_DRAG_DISTANCE = 110;
@@ -103,9 +103,9 @@ export function PhotoViewer({
             )}
           </XStack>
         </Toolbar>
-        {currentPhoto && hasCredit(currentPhoto) && (
+        {currentPhoto && hasAttribution(currentPhoto) && (
           <Toolbar bottom={0} paddingBottom={insets.bottom}>
-            <PhotoCredit photo={currentPhoto} />
+            <PhotoAttribution photo={currentPhoto} />
           </Toolbar>
         )}
       </GestureHandlerRootView>

@@ -7,6 +7,6 @@ export interface GalleryPhoto extends StoredPhoto {
 }
 
 /** The guide's photos are other people's work, and their licences require attribution. */
-export function hasCredit(photo: GalleryPhoto): photo is CrystalPhoto {
+export function hasAttribution(photo: GalleryPhoto): photo is CrystalPhoto {
   return "author" in photo;
 }

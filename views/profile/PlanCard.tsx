@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { XStack, YStack } from "tamagui";
 
-import { Allowances } from "./Allowances";
+import { Quotas } from "./Quotas";
 import { ManageSubscriptionButton } from "./ManageSubscriptionButton";
 import { summarisePlan } from "./summarisePlan";
 
@@ -32,7 +32,7 @@ export function PlanCard({ user }: { user: User }): ReactNode {
           </Text>
         ) : null}
       </YStack>
-      <Allowances user={user} />
+      <Quotas user={user} />
       {!hasUnlimitedPlan(user) && (
         <Button label="See plans" icon="sparkles" onPress={() => navigation.navigate("Paywall")} />
       )}

@@ -2,16 +2,16 @@ import type { User } from "@/api/generated";
 import { FREE_MONTHLY_CREDIT_COUNT } from "@/constants/plans";
 import { formatDayAndMonth } from "@/utils/dates";
 
-export interface Allowance {
+export interface Quota {
   value: string;
-  /** How much of the bar is filled, from 0 to 1. An unlimited allowance has no bar. */
+  /** How much of the bar is filled, from 0 to 1. An unlimited quota has no bar. */
   fraction?: number;
   note?: string;
 }
 
-const UNLIMITED: Allowance = { value: "Unlimited" };
+const UNLIMITED: Quota = { value: "Unlimited" };
 
-export function summariseCredits({ creditsRemaining, creditsResetOn }: User): Allowance {
+export function summariseCredits({ creditsRemaining, creditsResetOn }: User): Quota {
   if (creditsRemaining === null) return UNLIMITED;
 
   return {
@@ -21,7 +21,7 @@ export function summariseCredits({ creditsRemaining, creditsResetOn }: User): Al
   };
 }
 
-export function summariseItemCount(itemCount: number, itemLimit: number | null): Allowance {
+export function summariseItemCount(itemCount: number, itemLimit: number | null): Quota {
   if (itemLimit === null) return UNLIMITED;
 
   return {

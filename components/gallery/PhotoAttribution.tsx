@@ -8,7 +8,7 @@ import type { CrystalPhoto } from "@/api/generated";
 import { openWebPage } from "@/services/openWebPage";
 
 /** A photo's full attribution, on a dark background. */
-export function PhotoCredit({ photo }: { photo: CrystalPhoto }): ReactNode {
+export function PhotoAttribution({ photo }: { photo: CrystalPhoto }): ReactNode {
   const links = [
     { label: "Original photo", url: photo.sourceUrl },
     { label: "Licence", url: photo.licenceUrl },

@@ -8,7 +8,7 @@ import { ScrimPill } from "./ScrimPill";
 import type { CrystalPhoto } from "@/api/generated";
 
 /** A one-line attribution in a photo's corner. The viewer shows the full one. */
-export function PhotoCreditPill({
+export function PhotoAttributionPill({
   photo,
   bottom,
 }: {

@@ -1,4 +1,4 @@
-import { summariseItemCount } from "./summariseAllowances";
+import { summariseItemCount } from "./summariseQuotas";
 
 it("adds no note below the item limit", () => {
   expect(summariseItemCount(24, 25)).toEqual({ value: "24 of 25", fraction: 0.96 });

@@ -1,17 +1,12 @@
 import type { ReactNode } from "react";
 import { XStack, YStack } from "tamagui";
 
-import type { Allowance } from "./summariseAllowances";
+import type { Quota } from "./summariseQuotas";
 
 import { ProgressBar } from "@/components/ProgressBar";
 import { Text } from "@/components/Text";
 
-export function AllowanceMeter({
-  label,
-  value,
-  fraction,
-  note,
-}: Allowance & { label: string }): ReactNode {
+export function QuotaMeter({ label, value, fraction, note }: Quota & { label: string }): ReactNode {
   return (
     <YStack accessible gap={5}>
       <XStack flexWrap="wrap" justifyContent="space-between" columnGap={8}>
