@@ -28,5 +28,7 @@ def serialize_item_row(row: Fields, photo_serializer: PhotoSerializer) -> Fields
     return {
         **row,
         "photo_ids": [photo["id"] for photo in row["photos"]],
-        "photos": [photo_serializer.to_representation(photo) for photo in row["photos"]],
+        "photos": [
+            photo | photo_serializer.build_signed_urls(photo["id"]) for photo in row["photos"]
+        ],
     }

@@ -73,13 +73,10 @@ def summarise_months(
     horoscopes: QuerySet[Horoscope], required_months: Iterable[str]
 ) -> list[HoroscopeMonth]:
     """Describe each month of `horoscopes` and each of `required_months`, newest first."""
-    signs_by_month = dict(horoscopes.values_list("month").annotate(signs=ArrayAgg("sign")))
+    all_signs = list(ZodiacSign)
+    signs_by_month: dict[str, list[str]] = {month: [] for month in required_months}
+    signs_by_month.update(horoscopes.values_list("month").annotate(signs=ArrayAgg("sign")))
     return [
-        HoroscopeMonth(
-            month=month,
-            missing_signs=[
-                sign for sign in ZodiacSign if sign not in signs_by_month.get(month, [])
-            ],
-        )
-        for month in sorted({*signs_by_month, *required_months}, reverse=True)
+        HoroscopeMonth(month, missing_signs=[sign for sign in all_signs if sign not in signs])
+        for month, signs in sorted(signs_by_month.items(), reverse=True)
     ]

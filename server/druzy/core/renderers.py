@@ -5,6 +5,8 @@ import orjson
 from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
 from rest_framework.renderers import JSONRenderer
 
+CONTAINER_TYPES = (dict, list, tuple)
+
 
 class CamelCaseJSONRenderer(JSONRenderer):
     """Unlike the library's renderer, converts each field name once, not once for every row."""
@@ -18,8 +20,11 @@ class CamelCaseJSONRenderer(JSONRenderer):
 
 def camelize_keys(data: Any) -> Any:
     if isinstance(data, dict):
-        return {camelize_key(key): camelize_keys(value) for key, value in data.items()}
-    if isinstance(data, (list, tuple)):
+        return {
+            camelize_key(key): camelize_keys(value) if isinstance(value, CONTAINER_TYPES) else value
+            for key, value in data.items()
+        }
+    if isinstance(data, CONTAINER_TYPES):
         return [camelize_keys(value) for value in data]
     return data
 

@@ -46,11 +46,14 @@ class PhotoSerializer(PublicPhotoSerializer):
     """A photo with signed URLs, which work for a day for whoever holds them."""
 
     def to_representation(self, instance: Photo) -> dict[str, Any]:
-        data = super().to_representation(instance)
-        query_string = f"?signature={create_signature(data['id'])}"
-        data["url"] += query_string
-        data["thumbnail_url"] += query_string
-        return data
+        return super().to_representation(instance) | self.build_signed_urls(str(instance.id))
+
+    def build_signed_urls(self, photo_id: str) -> dict[str, str]:
+        signature = create_signature(photo_id)
+        return {
+            name: f"{self.fields[name].to_representation(photo_id)}?signature={signature}"
+            for name in ("url", "thumbnail_url")
+        }
 
 
 class PhotoUploadSerializer(PhotoSerializer):

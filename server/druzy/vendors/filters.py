@@ -1,3 +1,6 @@
+from functools import reduce
+from operator import or_
+
 from django.db.models import Exists, OuterRef, Q, QuerySet
 from django_filters.rest_framework import FilterSet, filters
 
@@ -25,8 +28,8 @@ class VendorFilterSet(FilterSet):
     def filter_by_search(self, vendors: Vendors, name: str, text: str) -> Vendors:
         for word in text.replace(CURLY_APOSTROPHE, "'").split():
             # Stored text has either apostrophe, depending on the editor's keyboard.
-            curly_word = word.replace("'", CURLY_APOSTROPHE)
-            vendors = vendors.filter(build_word_filter(word) | build_word_filter(curly_word))
+            spellings = {word, word.replace("'", CURLY_APOSTROPHE)}
+            vendors = vendors.filter(reduce(or_, map(build_word_filter, spellings)))
         return vendors
 
     def filter_by_practice(self, vendors: Vendors, practice: str, has_badge: bool) -> Vendors:

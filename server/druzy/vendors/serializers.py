@@ -1,4 +1,5 @@
 from datetime import date, timedelta
+from typing import Any
 
 from django.utils import timezone
 from rest_framework import serializers
@@ -31,7 +32,7 @@ class VendorClaimSerializer(NestedSerializer, serializers.ModelSerializer[Vendor
 
 class VendorSerializer(EditorContentSerializer[Vendor]):
     claims = VendorClaimSerializer(many=True, required=False)
-    crystal_ids = RelatedIdField[Crystal](
+    crystal_ids: serializers.Field[Any, Any, Any, Any] = RelatedIdField[Crystal](
         source="crystals", queryset=Crystal.objects.only("id"), many=True, required=False
     )
 
@@ -62,3 +63,9 @@ class VendorSerializer(EditorContentSerializer[Vendor]):
 
     def update(self, instance: Vendor, validated_data: Fields) -> Vendor:
         return save_vendor(instance, **validated_data)
+
+
+class ListedVendorSerializer(VendorSerializer):
+    """Reads the annotation `crystal_ids`, so that a page builds no Crystal instances."""
+
+    crystal_ids = serializers.ReadOnlyField()

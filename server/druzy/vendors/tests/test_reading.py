@@ -119,5 +119,14 @@ def test_malformed_crystal_id_is_refused(api_client):
 def test_list_query_count_is_constant(api_client, django_assert_num_queries, vendor_count):
     VendorFactory.create_batch(vendor_count, practices=Practice.values, crystals=[CrystalFactory()])
 
-    with django_assert_num_queries(3):
+    with django_assert_num_queries(2):
         api_client.get("/vendors")
+
+
+def test_listed_vendor_equals_retrieved_vendor(api_client):
+    crystals = [CrystalFactory(name="Zircon"), CrystalFactory(name="Agate")]
+    vendor = VendorFactory(crystals=crystals, practices=["transparency"])
+
+    listed_vendors = api_client.get("/vendors").json()["results"]
+
+    assert listed_vendors == [api_client.get(f"/vendors/{vendor.id}").json()]
