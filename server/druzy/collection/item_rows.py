@@ -20,7 +20,8 @@ def select_item_rows(items: QuerySet[CollectionItem]) -> QuerySet[CollectionItem
     photos = ItemPhoto.objects.filter(item=OuterRef("pk")).values(
         json=JSONObject(id="photo_id", width="photo__width", height="photo__height")
     )
-    return items.values(*COLUMN_NAMES, photos=ArraySubquery(photos))
+    rows: QuerySet[CollectionItem, Any] = items.values(*COLUMN_NAMES, photos=ArraySubquery(photos))
+    return rows
 
 
 def serialize_item_row(row: Fields, photo_serializer: PhotoSerializer) -> Fields:

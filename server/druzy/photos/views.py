@@ -63,7 +63,7 @@ class PhotoViewSet(
         with stage_photo(image, request.user.pk, photo_id) as staged_photo, transaction.atomic():
             # Deleting the account takes this lock too, so it finds the photo or has finished.
             locked_users = get_user_model().objects.select_for_update(no_key=True)
-            if not locked_users.filter(id=staged_photo.owner_id).exists():
+            if not locked_users.filter(id=str(request.user.pk)).exists():
                 raise NotAuthenticated
             photo = self.find_created_row(photo_id) or save_staged_photo(staged_photo)
         return Response(self.get_serializer(photo).data, status=status.HTTP_201_CREATED)
