@@ -5,7 +5,10 @@ import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 import { ScreenBody } from "./ScreenBody";
 
-type SignInPromptProps = Pick<ComponentProps<typeof EmptyState>, "title" | "message" | "specimen">;
+type SignInPromptProps = Pick<
+  ComponentProps<typeof EmptyState>,
+  "title" | "message" | "specimen" | "icon"
+>;
 
 /** The body of a screen that a guest cannot use. */
 export function SignInPrompt(props: SignInPromptProps): ReactNode {

@@ -12,6 +12,8 @@ export type TouchableProps = ViewStyle &
 export function Touchable({ disabled, testID, ...props }: TouchableProps): ReactNode {
   // Tamagui can rename or consume `disabled` and `testID`, so they go straight to Pressable.
   const [pressableProps, style] = usePropsAndStyle(props);
+  // A busy control's label reports progress, so it keeps its contrast.
+  const isDimmed = disabled && !props["aria-busy"];
 
   return (
     <Pressable
@@ -19,7 +21,7 @@ export function Touchable({ disabled, testID, ...props }: TouchableProps): React
       {...(pressableProps as PressableProps)}
       disabled={disabled}
       testID={testID}
-      style={({ pressed }) => [style as object, (pressed || disabled) && { opacity: 0.5 }]}
+      style={({ pressed }) => [style as object, (pressed || isDimmed) && { opacity: 0.5 }]}
     />
   );
 }

@@ -4,7 +4,6 @@ import { EmptyState } from "../EmptyState";
 import { ErrorState } from "../ErrorState";
 import { ListRow } from "../ListRow";
 import { ListSkeleton } from "../ListSkeleton";
-import { RowGroup } from "../RowGroup";
 
 import type { City } from "@/api/generated";
 import { useCities } from "@/hooks/cities";
@@ -31,7 +30,7 @@ export function CityResults({ searchText, onSelect }: CityResultsProps): ReactNo
   }
 
   return (
-    <RowGroup>
+    <>
       {cities.map((city) => {
         const area = city.region ? `${city.region}, ${city.country}` : city.country;
         return (
@@ -44,6 +43,6 @@ export function CityResults({ searchText, onSelect }: CityResultsProps): ReactNo
           />
         );
       })}
-    </RowGroup>
+    </>
   );
 }

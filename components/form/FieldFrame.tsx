@@ -4,7 +4,7 @@ export const FieldFrame = styled(XStack, {
   alignItems: "center",
   minHeight: "$control",
   borderWidth: 1,
-  borderColor: "$border",
+  borderColor: "$fieldBorder",
   borderRadius: "$control",
   backgroundColor: "$surface",
 

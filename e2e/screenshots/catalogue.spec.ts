@@ -64,7 +64,7 @@ test("interrupted import", async ({ page }) => {
 
   await disconnectApi(page);
   await chooseCsvFile(page, Buffer.from(CSV_TEXT));
-  await captureText(page, "Connect to import.", "catalogue/import-offline");
+  await captureText(page, "Check your connection", "catalogue/import-offline");
 });
 
 test("care, labels and export", async ({ page }) => {

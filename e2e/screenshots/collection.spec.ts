@@ -122,12 +122,27 @@ test("new item", async ({ page }) => {
   await pressControl(page, "Catalogue details");
   await fillField(page, "Price", "twelve");
   await pressControl(page, "Save");
-  await captureScreen(page, "collection/add-invalid");
+  await captureScrolled(page, findText(page, "Enter a price like"), "collection/add-invalid");
 
   await fillField(page, "Price", "12,50");
   await failRequests(page, "/items");
   await pressControl(page, "Save");
   await captureText(page, "Your changes are still here.", "collection/add-failed");
+});
+
+test("date and photo pickers", async ({ page }) => {
+  await openSampleCollection(page);
+  await pressControl(page, "Add a stone");
+
+  await findText(page, "Choose a date").click();
+  await captureText(page, "Done", "collection/add-date");
+  await pressControl(page, "Done");
+
+  // With a listener, Playwright leaves the file chooser open.
+  page.on("filechooser", () => {});
+  await pressControl(page, /Add a photo/);
+  await pressControl(page, /Choose from gallery/);
+  await captureText(page, "Preparing photos", "collection/add-preparing-photos");
 });
 
 test("categories", async ({ page }) => {

@@ -11,7 +11,7 @@ import {
   test,
 } from "../support/app";
 import { publishPost } from "../support/posts";
-import { captureScreen, captureText } from "../support/screenshots";
+import { captureScreen, captureScrolled, captureText } from "../support/screenshots";
 
 import { createItem, hidePost, suspendAuthor } from "@/api/generated";
 import { SAMPLE_EMAILS } from "@/dev/sampleLogins";
@@ -58,9 +58,7 @@ test("feed without posts", async ({ page }) => {
 
 test("recent posts in the guide", async ({ page }) => {
   await openApp(page, `/crystals/${(await findCrystal("amethyst")).id}`);
-  await findControl(page, "See all posts", "link").hover();
-  await page.mouse.wheel(0, 1000);
-  await captureScreen(page, "community/recent-posts");
+  await captureScrolled(page, findControl(page, "See all posts", "link"), "community/recent-posts");
 
   await pressControl(page, "See all posts", "link");
   await captureText(page, "Amethyst posts", "community/crystal-posts");
@@ -128,6 +126,7 @@ test("moderation", async ({ page }) => {
   const { editor } = await createSuspendedAuthor();
   await openApp(page, "/editor/moderation", editor);
   await captureText(page, "Dex Sample", "community/moderation");
+  await captureScrolled(page, findText(page, "Tomas Sample"), "community/moderation-reported");
   await pressControl(page, "Suspended authors", "tab");
   await captureScreen(page, "community/moderation-suspended");
 });

@@ -10,7 +10,7 @@ import {
   pressControl,
   test,
 } from "../support/app";
-import { captureScreen, captureScrolled } from "../support/screenshots";
+import { captureScreen, captureScrolled, captureText } from "../support/screenshots";
 import { API_URL } from "../support/urls";
 
 const SEARCH_LABEL = "Name, or what the shop called it";
@@ -49,7 +49,7 @@ test("guide list", async ({ page }) => {
   await page.mouse.up();
 
   await fillField(page, SEARCH_LABEL, "gold");
-  await captureScreen(page, "guide/search");
+  await captureText(page, "Golden healer quartz", "guide/search");
 
   await fillField(page, SEARCH_LABEL, "teapot");
   await captureScreen(page, "guide/search-no-matches");
@@ -80,7 +80,7 @@ test("guide entry", async ({ page }) => {
   await openEntry(page, "malachite");
   await captureScreen(page, "guide/entry");
   await captureSection(page, "Care and safety", "guide/entry-care");
-  await captureSection(page, "Treatments and fakes", "guide/entry-sourcing");
+  await captureSection(page, "Ethical sourcing", "guide/entry-sourcing");
   await captureSection(page, "Hardness", "guide/entry-hardness");
   await captureSection(page, "Mineral facts", "guide/entry-facts");
 

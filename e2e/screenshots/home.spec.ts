@@ -7,7 +7,7 @@ import {
   stubResponses,
   test,
 } from "../support/app";
-import { captureScreen, captureText } from "../support/screenshots";
+import { captureScreen, captureScrolled, captureText } from "../support/screenshots";
 
 function waitForCovers(page) {
   return findControl(page, / min$/).locator("img").waitFor();
@@ -31,8 +31,7 @@ test("collector", async ({ page }) => {
   await pressControl(page, "Choose your sign");
   await pressControl(page, /^Pisces/, "option");
   await page.getByRole("dialog").waitFor({ state: "detached" });
-  await findControl(page, /^Pisces/).evaluate((element) => element.scrollIntoView());
-  await captureScreen(page, "home/your-sign");
+  await captureScrolled(page, findControl(page, /^Pisces/), "home/your-sign");
 
   await disconnectApi(page);
   await page.reload();

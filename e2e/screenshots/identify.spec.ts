@@ -161,7 +161,7 @@ test("narrow it down: saving, error and offline", async ({ page }) => {
   await captureScreen(page, "identify/question-saving");
 
   await Promise.all(stalledRoutes.map(failRoute));
-  await captureText(page, "That answer wasn't saved", "identify/question-error");
+  await captureText(page, "Not saved. Tap your answer again", "identify/question-error");
 
   await disconnectApi(page);
   await answer.click();

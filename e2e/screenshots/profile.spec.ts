@@ -71,6 +71,7 @@ test("forms", async ({ page }) => {
   await pressControl(page, "Change password");
   await captureScreen(page, "profile/change-password");
 
+  await fillField(page, "Current password", "wrong password");
   await fillField(page, "New password", "moss agate 42");
   await pressControl(page, "Save password");
   await captureText(page, "That isn't your current password.", "profile/change-password-refused");

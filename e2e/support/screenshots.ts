@@ -17,13 +17,14 @@ const LAYOUT_DELAY_MS = 600;
 const THEME_DELAY_MS = 200;
 
 /** Saves the current state on both devices and in both themes, as screenshots/NAME-WIDTH-THEME.png. */
-export async function captureScreen(page, name) {
+export async function captureScreen(page, name, onResize = async () => {}) {
   const devTools = await page.context().newCDPSession(page);
 
   for (const { viewport, insets } of DEVICES) {
     await page.setViewportSize(viewport);
     await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
     await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await onResize();
     for (const colorScheme of ["dark", "light"]) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(THEME_DELAY_MS);
@@ -40,11 +41,13 @@ export async function captureText(page, text, name) {
 
 /** Captures the screen scrolled to `locator`, which stays clear of a header that overlays it. */
 export async function captureScrolled(page, locator, name) {
-  await locator.evaluate((element) => {
-    element.style.scrollMarginTop = "120px";
-    element.scrollIntoView();
-  });
-  await captureScreen(page, name);
+  const scrollToLocator = () =>
+    locator.evaluate((element) => {
+      element.style.scrollMarginTop = "120px";
+      element.scrollIntoView();
+    });
+  await scrollToLocator();
+  await captureScreen(page, name, scrollToLocator);
 }
 
 /** Captures a screen with nothing cached while `apiPath` is pending, fails, and is unreachable. */

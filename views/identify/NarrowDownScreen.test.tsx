@@ -67,6 +67,6 @@ it("stays on the question when an answer is not saved", async () => {
 
   await pressControl("Glassy", "radio");
 
-  expect(await screen.findByText("That answer wasn't saved.")).toBeOnTheScreen();
+  expect(await screen.findByText("Not saved. Tap your answer again.")).toBeOnTheScreen();
   expect(screen.getByRole("radio", { name: "Glassy" })).not.toBeChecked();
 });

@@ -17,7 +17,7 @@ export function PlanOffer({ onPaid }: { onPaid: () => void }): ReactNode {
   if (error) {
     return (
       <>
-        <InlineError error={error} detail="Your plan hasn't changed." />
+        <InlineError error={error} detail="We couldn't load the plans. Yours hasn't changed." />
         <Button label="Retry" icon="refresh" onPress={() => refetch()} />
         <LegalLinks />
       </>

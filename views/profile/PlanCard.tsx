@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { XStack, YStack } from "tamagui";
 
-import { Quotas } from "./Quotas";
 import { ManageSubscriptionButton } from "./ManageSubscriptionButton";
+import { Quotas } from "./Quotas";
 import { summarisePlan } from "./summarisePlan";
 
 import type { User } from "@/api/generated";

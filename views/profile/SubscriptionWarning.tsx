@@ -12,7 +12,7 @@ import { hasUnlimitedPlan } from "@/utils/hasUnlimitedPlan";
 /** A free user sees only a notice: the store may hold a payment that the server has not seen. */
 export function SubscriptionWarning(): ReactNode {
   const { data: user } = useAccount();
-  const message = `Deleting your account doesn't cancel a subscription. Cancel it in ${APP_STORE.name} to stop the payments.`;
+  const message = `Deleting your account doesn't cancel a subscription. Any paid plan renews until you cancel it in ${APP_STORE.name}.`;
 
   if (!user || !hasUnlimitedPlan(user)) return <Notice message={message} />;
 

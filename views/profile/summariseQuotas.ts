@@ -25,7 +25,7 @@ export function summariseItemCount(itemCount: number, itemLimit: number | null):
   if (itemLimit === null) return UNLIMITED;
 
   return {
-    value: `${itemCount} of ${itemLimit}`,
+    value: `${itemCount} of ${itemLimit} used`,
     fraction: Math.min(itemCount / itemLimit, 1),
     note: itemCount >= itemLimit ? "You can edit them all, but not add more" : undefined,
   };

@@ -70,6 +70,8 @@ def set_password(token: AuthToken, new_password: str, current_password: str = ""
     if not is_token_active(token):
         raise InvalidTokenError
     needs_current_password = user.has_usable_password() and not token.can_reset_password
+    if needs_current_password and not current_password:
+        raise ValidationError({"current_password": "Enter your current password."})
     if needs_current_password and not user.check_password(current_password):
         raise ValidationError({"current_password": "That isn't your current password."})
 

@@ -21,6 +21,7 @@ export function MissingItem(): ReactNode {
   if (!isSignedIn) {
     return (
       <SignInPrompt
+        icon="lock-closed-outline"
         title="Is this your stone?"
         message="Sign in to see it. Collections are private."
       />

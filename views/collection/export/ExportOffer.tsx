@@ -46,7 +46,7 @@ export function ExportOffer({ items }: { items: CollectionItem[] }): ReactNode {
 
   return (
     <ScreenBody footer={footer}>
-      <OfflineBanner detail="Connect to export." />
+      {!download.error && <OfflineBanner detail="Connect to export." />}
       <IntroCard
         specimen="agate"
         title="Your records are yours"

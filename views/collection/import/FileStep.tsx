@@ -32,7 +32,7 @@ export function FileStep({ error, isLoading, onPickFile }: FileStepProps): React
 
   return (
     <ScreenBody footer={footer}>
-      <OfflineBanner detail="Connect to import." />
+      {!error && <OfflineBanner detail="Connect to import." />}
       <IntroCard
         specimen="fluorite"
         title="Bring your spreadsheet"

@@ -38,7 +38,7 @@ export function PreviewRow({ row, crystal }: PreviewRowProps): ReactNode {
             {name}
           </Text>
           <Text variant="small" secondary numberOfLines={4}>
-            {facts.filter(Boolean).join(" · ")}
+            {facts.filter(Boolean).join("\u00A0· ")}
           </Text>
         </YStack>
         {crystal && (

@@ -48,7 +48,7 @@ export function LabelPicker({ items }: { items: CollectionItem[] }): ReactNode {
       {matches.length > 0 && (
         <XStack alignItems="center" gap={12} paddingHorizontal="$screen">
           <Text variant="small" secondary flex={1}>
-            Scan a label to open its stone.
+            Choose the stones to label.
           </Text>
           <TextLink
             label={areMatchesSelected ? "Clear" : "Select all"}

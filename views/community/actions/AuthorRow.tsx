@@ -23,7 +23,7 @@ export function AuthorRow({ author, actionLabel, action }: AuthorRowProps): Reac
     <Card padding={10}>
       <XStack alignItems="center" gap={10}>
         <Avatar name={author.displayName} />
-        <Text bold flex={1} minWidth={0}>
+        <Text bold flex={1} minWidth={0} numberOfLines={1}>
           {author.displayName}
         </Text>
         <Button

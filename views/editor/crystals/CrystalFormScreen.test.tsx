@@ -101,7 +101,7 @@ it("moves a credit with its photo", async () => {
 
 it("says why an entry in use cannot be deleted", async () => {
   const { api, services } = await openEntry();
-  const message = "This crystal is still in use, so its entry can't be deleted.";
+  const message = "This crystal is in someone's collection, so it can't be deleted.";
   api.refuseRoute("DELETE /crystals/{id}", { status: 409, code: "crystal_in_use", message });
 
   await pressControl("Delete entry");

@@ -26,7 +26,7 @@ export function ListingList({ search }: { search: string | undefined }): ReactNo
       renderRow={(listing) => (
         <ContentRow
           title={listing.name}
-          description={listing.addressText || formatCoordinates(listing)}
+          description={listing.addressText || `Coordinates ${formatCoordinates(listing)}`}
           thumbnail={<ListingIcon type={listing.type} size={THUMBNAIL_SIZE} />}
           status={listing.active ? undefined : INACTIVE_STATUS}
           onPress={() => navigation.navigate("EditorListingForm", { listingId: listing.id })}

@@ -4,7 +4,7 @@ import { DeletedState } from "../DeletedState";
 
 import { ReferencePhotos } from "./ReferencePhotos";
 
-import { DetailSkeleton } from "@/components/DetailSkeleton";
+import { CardListSkeleton } from "@/components/CardListSkeleton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { StackHeader } from "@/components/StackHeader";
@@ -19,7 +19,7 @@ export function ReferencePhotosScreen({ route }: ScreenProps<"EditorReferencePho
       <StackHeader title="Reference photos" />
       <QueryView
         query={query}
-        skeleton={<DetailSkeleton />}
+        skeleton={<CardListSkeleton cardCount={3} cardHeight={120} />}
         notFoundState={<DeletedState noun="entry" />}
       >
         {(references) => <ReferencePhotos {...references} />}

@@ -54,7 +54,7 @@ export function ClaimFields({ control, index, overdueDate }: ClaimFieldsProps): 
             message="That's over a year ago. Check that the source still says this."
           />
           <Button
-            label="Reviewed today"
+            label="Mark as reviewed"
             icon="checkmark"
             variant="warm"
             onPress={() => setReviewedOn(toCalendarDate(new Date()))}

@@ -46,7 +46,7 @@ it("marks an overdue claim as reviewed today", async () => {
     buildClaim({ reviewedOn: "2025-06-01", isReviewDue: true }),
   ]);
 
-  await pressControl("Reviewed today");
+  await pressControl("Mark as reviewed");
   await saveVendor();
 
   expect(vendor.claims).toMatchObject([{ reviewedOn: "2027-01-09" }]);

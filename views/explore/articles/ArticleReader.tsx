@@ -37,7 +37,6 @@ export function ArticleReader({ article }: { article: Article }): ReactNode {
       </YStack>
       {article.kind === "industry" && (
         <Notice
-          icon="create-outline"
           fill="$accentSubtle"
           message={`Druzy's summary, in our own words.\nSource: ${article.sourceOrg}`}
         />

@@ -52,7 +52,7 @@ export function ListingDetail({ listing, origin }: ListingDetailProps): ReactNod
             />
           ) : null}
         </Card>
-        <Notice message="Hours can change, so check before you travel." />
+        <Notice message="Check that it's open before you travel." />
         {attribution ? <Notice icon="map-outline" message={attribution} /> : null}
         <TextLink
           label="Suggest a correction"

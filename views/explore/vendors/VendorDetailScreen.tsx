@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { VendorDetail } from "./VendorDetail";
 
 import { Button } from "@/components/Button";
-import { DetailSkeleton } from "@/components/DetailSkeleton";
+import { CardListSkeleton } from "@/components/CardListSkeleton";
 import { EmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
@@ -32,7 +32,11 @@ export function VendorDetailScreen({ navigation, route }: ScreenProps<"VendorDet
   return (
     <Screen>
       <StackHeader title="Vendor" />
-      <QueryView query={query} skeleton={<DetailSkeleton />} notFoundState={notFoundState}>
+      <QueryView
+        query={query}
+        skeleton={<CardListSkeleton hasHeading cardCount={3} cardHeight={150} />}
+        notFoundState={notFoundState}
+      >
         {(vendor) => <VendorDetail vendor={vendor} />}
       </QueryView>
     </Screen>

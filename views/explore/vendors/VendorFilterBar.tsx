@@ -22,7 +22,7 @@ export function VendorFilterBar({ filters, onChange }: VendorFilterBarProps): Re
         <View flex={1}>
           <SearchField
             value={filters.searchText}
-            placeholder="Search vendors"
+            placeholder={filters.crystalId ? "Search" : "Search vendors"}
             onChangeText={(searchText) => onChange({ ...filters, searchText })}
           />
         </View>

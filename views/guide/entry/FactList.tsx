@@ -29,7 +29,9 @@ export function FactList({ facts, header }: FactListProps): ReactNode {
           borderColor="$border"
         >
           <Text secondary>{label}</Text>
-          <Text flexShrink={1}>{value}</Text>
+          <Text flexGrow={1} flexShrink={1} textAlign="right">
+            {value}
+          </Text>
         </XStack>
       ))}
     </RowGroup>

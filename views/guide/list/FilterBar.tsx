@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import { FacetOptions, type FilterProps } from "./FacetOptions";
-import { FACET_NAMES, type FacetName, FACETS } from "./guideFilters";
+import { FACET_NAMES, type FacetName, FACETS, getActiveFacetNames } from "./guideFilters";
 
 import { Chip } from "@/components/Chip";
 import { HorizontalList } from "@/components/HorizontalList";
@@ -25,6 +25,8 @@ export function FilterBar({ crystals, filters, disabled, onChange }: FilterBarPr
   // The facet outlives `isSheetOpen`, so that the sheet keeps its content while it closes.
   const [sheetFacetName, setSheetFacetName] = useState<FacetName>("colour");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // Active facets come first, and the list's key scrolls it back to them.
+  const facetNames = [...new Set([...getActiveFacetNames(filters), ...FACET_NAMES])];
 
   function openSheet(facetName: FacetName): void {
     setSheetFacetName(facetName);
@@ -37,8 +39,8 @@ export function FilterBar({ crystals, filters, disabled, onChange }: FilterBarPr
 
   return (
     <>
-      <HorizontalList>
-        {FACET_NAMES.map((facetName) => (
+      <HorizontalList key={facetNames.join()}>
+        {facetNames.map((facetName) => (
           <Chip
             key={facetName}
             label={formatFacetLabel(facetName, filters[facetName])}

@@ -114,7 +114,7 @@ export const NO_FILTERS: GuideFilters = {
   isIdentifiable: false,
 };
 
-function getActiveFacetNames(filters: GuideFilters): FacetName[] {
+export function getActiveFacetNames(filters: GuideFilters): FacetName[] {
   return FACET_NAMES.filter((name) => filters[name].length > 0);
 }
 

@@ -58,7 +58,7 @@ export function CameraPrompt({
           title="The camera isn't available"
           message="Another app may be using it. A photo from your gallery works just as well."
         >
-          {galleryButton}
+          <Button label="Choose from gallery" icon="images" onPress={onPickImage} />
           <Button label="Try the camera again" variant="plain" onPress={onRestartCamera} />
         </EmptyState>
       );

@@ -39,17 +39,20 @@ export function SourceStep({
   );
 
   if (permission?.granted && !hasCameraFailed && !isOffline) {
-    const hint =
+    const caption =
       usesCredit && user?.creditsRemaining === 0
-        ? `Free identifications return on ${formatDayAndMonth(user.creditsResetOn)}`
-        : "Daylight and a plain background work best";
+        ? {
+            instruction: "Tap the shutter to see plans",
+            hint: `Free identifications return on ${formatDayAndMonth(user.creditsResetOn)}`,
+          }
+        : { instruction, hint: "Daylight and a plain background work best" };
 
     return (
       <Viewfinder
         {...actions}
         isActive={isOnScreen}
         header={header}
-        caption={{ instruction, hint }}
+        caption={caption}
         onCameraError={() => setHasCameraFailed(true)}
       >
         {savedPhotoBar}

@@ -37,7 +37,7 @@ export function QuestionView({
           <Notice
             icon="alert-circle-outline"
             fill="$warningBackground"
-            message="This test can mark your stone and make dust. Skip it for a polished, borrowed or toxic piece."
+            message="This test can mark your stone and make dust. Choose “Not sure” for a polished, borrowed or toxic piece."
           />
           <HazardWarnings candidates={candidates} />
         </>

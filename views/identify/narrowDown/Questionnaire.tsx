@@ -39,7 +39,7 @@ export function Questionnaire({ identification, onDone }: QuestionnaireProps): R
       key={question?.test}
       footer={
         <>
-          <InlineError error={mutation.error} detail="That answer wasn't saved." />
+          <InlineError error={mutation.error} detail="Not saved. Tap your answer again." />
           {!mutation.error && <CandidateRanking candidates={candidates} />}
           <Button label="See result" onPress={onDone} />
         </>

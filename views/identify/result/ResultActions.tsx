@@ -3,6 +3,7 @@ import { XStack } from "tamagui";
 
 import type { Candidate } from "@/api/generated";
 import { Button } from "@/components/Button";
+import { useAccount } from "@/hooks/account";
 import { useAddItem } from "@/hooks/useAddItem";
 
 interface ResultActionsProps {
@@ -21,6 +22,7 @@ export function ResultActions({
   onRetake,
 }: ResultActionsProps): ReactNode {
   const addItem = useAddItem();
+  const { data: user } = useAccount();
 
   function saveUnidentified(): void {
     addItem({ itemId, identificationId });
@@ -32,9 +34,10 @@ export function ResultActions({
   }
 
   if (!candidate) {
+    const retakeLabel = user?.creditsRemaining ? "Retake (uses a credit)" : "Retake";
     return (
       <>
-        <Button label="Retake" icon="camera" onPress={onRetake} />
+        <Button label={retakeLabel} icon="camera" onPress={onRetake} />
         <Button label="Save as unidentified" variant="neutral" onPress={saveUnidentified} />
       </>
     );

@@ -126,7 +126,7 @@ class ColumnParser:
             row.values[self.field] = int(match[1])
         else:
             row.append_note(self.note_prefix + text)
-            row.warnings.append("It gets a plain number. Your own is kept in its notes.")
+            row.warnings.append("It gets a new catalogue number. Yours is kept in its notes.")
 
 
 def parse_item_id(text: str) -> UUID:
