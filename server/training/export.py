@@ -8,36 +8,25 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import numpy as np
-import onnx
 import torch
-from torch import nn
 
 from druzy.identification.evaluation.manifest import LabelledPhoto, read_manifest
 from druzy.identification.inference.encoder import ENCODER_FILE_NAME, Encoder
 from druzy.identification.inference.metadata import ModelMetadata
 from druzy.identification.inference.model import MODEL_DIRECTORY
 from druzy.identification.inference.vectors import normalize_vectors
-from training.embedding import INPUT_SIZE_PX, EmbeddingNetwork, FeatureExtractor
+from training.embedding import EmbeddingNetwork, FeatureExtractor
 from training.network import fold_batch_norms, load_backbone
+from training.onnx_file import save_encoder
 from training.projection import fit_projection
 from training.prototypes import build_prototypes
-from training.sampling import calculate_sampling_probabilities, index_labels
+from training.sampling import calculate_balanced_probabilities, index_labels
 
 LOGIT_SCALE = 12
-# At this value, 85% of the validation answers with a confidence of 0.7 or more are right.
-TEMPERATURE = 1.3
+# At these values, 85% of the validation answers with a confidence of 0.7 or more are right.
+TEMPERATURE = 1.2
+UNIFORM_FRACTION = 0.15
 VERSION_LENGTH = 12
-
-
-def save_encoder(network: nn.Module, directory: Path) -> None:
-    path = directory / ENCODER_FILE_NAME
-    example_pixels = torch.zeros(1, 3, INPUT_SIZE_PX, INPUT_SIZE_PX)
-    torch.onnx.export(network.eval(), (example_pixels,), path, external_data=False, verbose=False)
-    model = onnx.load(path)
-    # The exporter records local source paths on each node.
-    for node in model.graph.node:
-        node.ClearField("metadata_props")
-    onnx.save(model, path)
 
 
 def extract_features(extractor: FeatureExtractor, photos: Sequence[LabelledPhoto]) -> torch.Tensor:
@@ -58,7 +47,7 @@ def export_model(
     features = extract_features(extractor, photos)
 
     _, label_indices = index_labels(photos)
-    weights = calculate_sampling_probabilities(photos, ranked_labels)
+    weights = calculate_balanced_probabilities(photos, ranked_labels)
     projection = fit_projection(
         features, torch.from_numpy(label_indices), torch.from_numpy(weights).float()
     )
@@ -68,7 +57,8 @@ def export_model(
     save_encoder(EmbeddingNetwork(extractor, projection), output_directory)
     build_prototypes(photos, embeddings, ranked_labels).save(output_directory)
     digest = hashlib.sha256((output_directory / ENCODER_FILE_NAME).read_bytes()).hexdigest()
-    ModelMetadata(digest[:VERSION_LENGTH], LOGIT_SCALE, TEMPERATURE).save(output_directory)
+    metadata = ModelMetadata(digest[:VERSION_LENGTH], LOGIT_SCALE, TEMPERATURE, UNIFORM_FRACTION)
+    metadata.save(output_directory)
 
 
 def main() -> None:

@@ -1,5 +1,6 @@
 """The MobileNetV2 backbone and the classifier that fine-tunes it."""
 
+from copy import deepcopy
 from itertools import pairwise
 from pathlib import Path
 
@@ -12,7 +13,7 @@ from torchvision.models import mobilenet_v2  # type: ignore[import-untyped]  # N
 FEATURE_COUNT = 1280
 FROZEN_BLOCK_COUNT = 5
 COSINE_SCALE = 20
-DROPOUT_PROBABILITY = 0.1
+DROPOUT_PROBABILITY = 0.2
 
 
 def load_backbone(checkpoint_path: Path) -> nn.Sequential:
@@ -44,20 +45,27 @@ def fold_batch_norms(backbone: nn.Sequential) -> nn.Sequential:
     return backbone
 
 
+def split_backbone(backbone: nn.Sequential) -> tuple[nn.Sequential, nn.Sequential]:
+    """Return a frozen copy of the first blocks of `backbone`, and its other blocks.
+
+    The first blocks detect generic edges and colours, and are the slowest to train.
+    """
+    stem = fold_batch_norms(deepcopy(backbone[:FROZEN_BLOCK_COUNT])).requires_grad_(False)
+    return stem, backbone[FROZEN_BLOCK_COUNT:]
+
+
 class CosineClassifier(nn.Module):
     """Scores labels by cosine similarity, as the served prototypes do."""
 
-    def __init__(self, backbone: nn.Sequential, label_count: int) -> None:
+    def __init__(self, blocks: nn.Sequential, label_count: int) -> None:
         super().__init__()
-        self.features = backbone
+        self.blocks = blocks
         self.embedding_norm = nn.BatchNorm1d(FEATURE_COUNT, affine=False)
         self.dropout = nn.Dropout(DROPOUT_PROBABILITY)
         self.label_weights = nn.Parameter(torch.randn(label_count, FEATURE_COUNT) * 0.01)
-        # The first blocks detect generic edges and colours, and are the slowest to train.
-        self.features[:FROZEN_BLOCK_COUNT].requires_grad_(False).eval()
 
-    def forward(self, pixels: torch.Tensor) -> torch.Tensor:
-        embeddings = self.dropout(self.embedding_norm(self.features(pixels).mean(dim=(2, 3))))
+    def forward(self, stem_features: torch.Tensor) -> torch.Tensor:
+        embeddings = self.dropout(self.embedding_norm(self.blocks(stem_features).mean(dim=(2, 3))))
         return COSINE_SCALE * functional.linear(
             functional.normalize(embeddings), functional.normalize(self.label_weights)
         )

@@ -32,7 +32,7 @@ def calculate_photo_weights(photos: Sequence[LabelledPhoto]) -> NDArray[np.float
     )
 
 
-def calculate_sampling_probabilities(
+def calculate_balanced_probabilities(
     photos: Sequence[LabelledPhoto], popular_labels: Collection[str]
 ) -> NDArray[np.float64]:
     """Return each photo's probability. A label's share is the square root of its total weight."""

@@ -6,7 +6,7 @@ import pytest
 
 from druzy.identification.evaluation.manifest import LabelledPhoto, read_manifest
 from training.merge_manifests import remove_duplicates
-from training.prototypes import build_prototypes
+from training.prototypes import build_prototypes, calculate_priors
 from training.sampling import calculate_photo_weights
 
 
@@ -22,6 +22,15 @@ def test_label_with_one_photo_has_a_prototype_only_if_it_is_popular(manifest_pat
     prototypes = build_prototypes(photos, np.eye(len(photos)), popular_labels=["citrine"])
 
     assert prototypes.labels == ("amethyst", "citrine", "not-a-stone")
+
+
+def test_label_with_more_sources_has_a_higher_prior():
+    jade_photos = [LabelledPhoto(Path("jade.jpg"), "jade", source, "raw") for source in "ab"]
+    opal_photos = [LabelledPhoto(Path("opal.jpg"), "opal", "a", "raw")] * 9
+
+    priors = calculate_priors(jade_photos + opal_photos, popular_labels=[])
+
+    assert priors["jade"] > priors["opal"]
 
 
 def test_resized_copy_is_removed_as_a_duplicate(manifest_path, tmp_path):

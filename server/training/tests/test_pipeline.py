@@ -6,12 +6,14 @@ import pytest
 
 pytest.importorskip("torch", reason="the optional training dependency group is not installed")
 
+import numpy as np
 import torch
 from torchvision.models import mobilenet_v2
 
 from druzy.identification.inference.model import load_model
 from druzy.identification.inference.ranking import select_candidates
 from druzy.identification.tests.photos import read_sample_image
+from training.dataset import splice_stones
 from training.export import export_model
 from training.fine_tune import FineTuningOptions, fine_tune
 
@@ -33,9 +35,18 @@ def options(manifest_path, tmp_path):
         output=tmp_path / "fine-tuned.pt",
         step_count=3,
         batch_size=4,
-        size_px=64,
+        sizes_px=[48, 64],
         seed=0,
     )
+
+
+def test_spliced_target_matches_share_of_pixels():
+    pixels = torch.stack([torch.zeros(3, 100, 100), torch.ones(3, 100, 100)])
+    targets = torch.eye(2)
+
+    splice_stones(pixels, targets, np.arange(2), np.random.default_rng(0))
+
+    assert 0 < targets[0, 1].item() == pytest.approx(pixels[0].mean().item(), abs=0.01)
 
 
 def test_fine_tuning_changes_the_weights(options):

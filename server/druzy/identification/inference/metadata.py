@@ -16,6 +16,9 @@ class ModelMetadata:
     logit_scale: float
     # Divides the logits. It calibrates confidence and does not change the ranking.
     temperature: float
+    # The probability that is shared equally by all stones, because even a close match can be a
+    # variety or a look-alike.
+    uniform_fraction: float
 
     @classmethod
     def load(cls, directory: Path) -> Self:

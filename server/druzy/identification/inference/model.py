@@ -50,11 +50,12 @@ class IdentificationModel:
         mean_embedding = normalize_vectors(np.stack(stone_embeddings or embeddings).mean(axis=0))
         scores = self._score_labels(mean_embedding)
         del scores[NOT_A_STONE_LABEL]
-        total_score = sum(scores.values())
-        return Prediction(
-            probabilities={label: score / total_score for label, score in scores.items()},
-            is_stone=bool(stone_embeddings),
-        )
+        return Prediction(self._normalize_scores(scores), is_stone=bool(stone_embeddings))
+
+    def _normalize_scores(self, scores: Mapping[str, float]) -> dict[str, float]:
+        scale = (1 - self.metadata.uniform_fraction) / sum(scores.values())
+        min_probability = self.metadata.uniform_fraction / len(scores)
+        return {label: min_probability + scale * score for label, score in scores.items()}
 
     def _is_stone(self, embedding: Embedding) -> bool:
         scores = self._score_labels(embedding)
