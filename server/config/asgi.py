@@ -29,5 +29,6 @@ application = ProtocolTypeRouter({"http": http_application, "websocket": websock
 import_module(settings.ROOT_URLCONF)
 # Otherwise each full garbage collection pauses a request to traverse every imported module.
 gc.freeze()
-# At the default threshold, serialising one long list can trigger a full collection.
-gc.set_threshold(50_000)
+# At the default threshold, serialising one long list can trigger a full collection. At 50,000,
+# each collection pauses a request for 20 ms.
+gc.set_threshold(10_000)
