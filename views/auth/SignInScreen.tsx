@@ -72,7 +72,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
         </Text>
       </Touchable>
       <Text variant="small" color="$accentText" textAlign="center">
-        Forgotten your password? Ask for a sign-in link.
+        Forgotten your password? Ask for a link.
       </Text>
     </AuthLayout>
   );
