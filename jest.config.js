@@ -21,7 +21,8 @@ const UNTRANSPILED_PACKAGES = [
 const ANDROID_TEST_PATTERNS = [
   "<rootDir>/{app,components,services}/**/*.test.{ts,tsx}",
   "**/{Categories,Collection,Community,DeleteAccount,Identify,ItemEdit,Paywall}Screen.test.tsx",
-  "**/directory.test.tsx",
+  "**/ItemEdit{Failures,Photos}.test.tsx",
+  "**/directory*.test.tsx",
 ];
 
 function buildProject(platform) {

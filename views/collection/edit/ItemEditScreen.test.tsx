@@ -1,53 +1,23 @@
-import { onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { launchImageLibraryAsync } from "expo-image-picker";
 import { Platform } from "react-native";
 
 import { FakeApi } from "@/dev/api/FakeApi";
 import { fillField, pressAlertButton, pressControl } from "@/dev/testing/actions";
-import { saveImage } from "@/dev/testing/fakeImageManipulator";
+import {
+  enterNewCategory,
+  openNamedItemForm,
+  openNewItemForm,
+  saveNewItem,
+  waitOneSecond,
+} from "@/dev/testing/itemForm";
 import { renderApp } from "@/dev/testing/renderApp";
 
 const MISSING_NAME_MESSAGE = "Add a photo, a crystal or a name.";
-
-async function openNewItemForm(api = new FakeApi()) {
-  const app = await renderApp({ api, path: "collection" });
-  await pressControl("Add a stone");
-  return app;
-}
-
-async function openNamedItemForm(api = new FakeApi()) {
-  const app = await openNewItemForm(api);
-  await fillField("Name", "Beach find");
-  return app;
-}
-
-async function saveNewItem() {
-  await pressControl("Save");
-  await screen.findByText("Added to your collection");
-}
 
 async function enterCustomCrystal(name: string) {
   await pressControl(/^Crystal:/);
   await fillField("Search crystals", name);
   await pressControl(`Use “${name}”`);
-}
-
-async function enterNewCategory(name: string) {
-  await pressControl(/^Category:/);
-  await fillField("Find or create a category", name);
-  await pressControl(`Create “${name}”`);
-}
-
-function waitOneSecond() {
-  return new Promise((resolve) => setTimeout(resolve, 1000));
-}
-
-async function pickPhotos(photoCount: number) {
-  const assets = Array(photoCount).fill({ uri: "file:///gallery/stone.heic" });
-  jest.mocked(launchImageLibraryAsync).mockResolvedValueOnce({ canceled: false, assets });
-  await pressControl("Add a photo");
-  await pressControl("Choose from gallery");
 }
 
 async function pickAcquiredDate(date: Date) {
@@ -147,141 +117,6 @@ describe("a new item", () => {
     await pressAlertButton(services, "Keep editing");
 
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Beach find");
-  });
-});
-
-describe("picked photos", () => {
-  it("block Save while they are resized", async () => {
-    await openNamedItemForm();
-    saveImage.mockReturnValueOnce(new Promise(() => {}));
-
-    await pickPhotos(1);
-    await screen.findByText("Preparing photos…");
-
-    expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
-  });
-
-  it("are dropped when the user cancels their resizing", async () => {
-    const { api } = await openNamedItemForm();
-    const file = { uri: "file:///cache/stone.jpg" };
-    saveImage.mockImplementationOnce(() => waitOneSecond().then(() => file));
-    await pickPhotos(1);
-
-    await pressControl("Cancel");
-    await act(() => jest.advanceTimersByTimeAsync(1000));
-    await saveNewItem();
-
-    expect(api.items.rows).toMatchObject([{ photoIds: [] }]);
-  });
-
-  it("are uploaded one at a time", async () => {
-    const { services } = await openNewItemForm();
-    await pickPhotos(2);
-    services.fetch = jest.fn(() => new Promise(() => {}));
-
-    await pressControl("Save");
-    await act(() => jest.advanceTimersByTimeAsync(1000));
-
-    expect(services.fetch).toHaveBeenCalledTimes(1);
-  });
-
-  it("are not uploaded again when a save is retried", async () => {
-    const { api } = await openNewItemForm();
-    await pickPhotos(1);
-    api.dropNextResponse("POST /items");
-    await pressControl("Save");
-    await screen.findByText("Your changes are still here.");
-
-    await saveNewItem();
-
-    expect(api.getRequests("POST /photos")).toHaveLength(1);
-  });
-});
-
-describe("a failed save", () => {
-  it("keeps the draft under the Paywall when the server enforces the limit", async () => {
-    const { api } = await openNamedItemForm();
-    api.refuseRoute("POST /items", { status: 402, code: "collection_limit_exceeded" });
-
-    await pressControl("Save");
-    await screen.findByText("Room for every stone");
-    await pressControl("Close");
-
-    expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Beach find");
-  });
-
-  it("shows a refused category name at the Category field", async () => {
-    const { api } = await openNamedItemForm();
-    api.refuseRoute("POST /categories", { status: 400, fields: { name: ["Already in use."] } });
-    await enterNewCategory("Quartz");
-
-    await pressControl("Save");
-
-    expect(await screen.findByText("Already in use.")).toBeOnTheScreen();
-  });
-
-  it("is reported to a user who closed the form during the request", async () => {
-    const { services } = await openNamedItemForm();
-    services.fetch = () => new Promise((_resolve, reject) => setTimeout(reject, 1000));
-    await pressControl("Save");
-
-    await pressControl("Close");
-    await pressAlertButton(services, "Leave");
-
-    expect(await screen.findByText("That didn't go through. You're offline")).toBeOnTheScreen();
-  });
-
-  it("keeps the draft of a user who chose to stay during the request", async () => {
-    const { services } = await openNamedItemForm();
-    services.fetch = () => new Promise((_resolve, reject) => setTimeout(reject, 1000));
-    await pressControl("Save");
-
-    await pressControl("Close");
-    await pressAlertButton(services, "Stay");
-    await screen.findByText("Your changes are still here.");
-
-    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Beach find");
-  });
-
-  it("is not replayed when the connection returns", async () => {
-    const { api } = await openNamedItemForm();
-    api.isReachable = false;
-    await act(async () => onlineManager.setOnline(false));
-    await pressControl("Save");
-    await screen.findByText("Your changes are still here.");
-
-    api.isReachable = true;
-    await act(async () => onlineManager.setOnline(true));
-    await act(() => jest.advanceTimersByTimeAsync(5000));
-
-    expect(api.getRequests("POST /items")).toEqual([]);
-  });
-
-  it("keeps a photo that could not be uploaded", async () => {
-    const { api } = await openNewItemForm();
-    api.refuseRoute("POST /photos");
-    await pressControl("Add a photo");
-    await pressControl(/gallery/i);
-
-    await pressControl("Save");
-    await screen.findByText("Your changes are still here.");
-
-    expect(screen.getByRole("button", { name: "Remove photo 1" })).toBeOnTheScreen();
-  });
-
-  it("yields one item, with the latest fields, when only its response was lost", async () => {
-    const { api } = await openNamedItemForm();
-    api.refuseRoute("POST /items");
-    await pressControl("Save");
-    await screen.findByText("Your changes are still here.");
-    const storedItem = api.items.add(api.getRequests("POST /items")[0]?.body as object);
-    jest.spyOn(api.items, "add").mockReturnValue(storedItem);
-    api.restoreRoute("POST /items");
-
-    await fillField("Name", "Beach flint");
-    await saveNewItem();
-
-    expect(api.items.rows).toMatchObject([{ customName: "Beach flint" }]);
   });
 });
 
